@@ -1,0 +1,47 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+// Each layer may import only from its own row and from later rows.
+const layers = [
+  ['dev', 'tests', 'e2e', 'benchmarks', 'scripts'],
+  ['app', 'index.ts'],
+  ['src/pages'],
+  ['src/components', 'src/hooks'],
+  ['src/services'],
+  ['src/storage'],
+  ['src/logic'],
+  ['src/data'],
+];
+const layerZones = layers.slice(1).map((target, layerIndex) => ({
+  target,
+  from: layers.slice(0, layerIndex + 1).flat(),
+}));
+
+module.exports = defineConfig([
+  globalIgnores(['build', 'server', '**/.expo', '**/expo-env.d.ts', '**/*.generated.ts']),
+  expoConfig,
+  {
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: layerZones }],
+      'no-restricted-imports': ['error', { patterns: ['@react-navigation/*'] }],
+    },
+  },
+  {
+    // These rules parse every imported package to repeat checks that tsc already makes.
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      'import/default': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*', 'tests/**', 'e2e/**'],
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+]);
