@@ -1,0 +1,20 @@
+import { AccessibilityInfo } from 'react-native';
+
+import { XP_AMOUNTS, type XpSourceType } from '@/logic/xp';
+import { isCompleted } from '@/services/xpAwards';
+
+import { useStoreSelector } from './useRecords';
+import { useServices } from './useServices';
+
+export function useIsCompleted(sourceType: XpSourceType, sourceId: string): boolean {
+  return useStoreSelector((store) => isCompleted(store, sourceType, sourceId));
+}
+
+/** Returns a function that plays the completion haptic and announces the XP to screen readers. */
+export function useCompletionFeedback(): (sourceType: XpSourceType) => void {
+  const { haptics } = useServices();
+  return (sourceType) => {
+    haptics.playSuccess();
+    AccessibilityInfo.announceForAccessibility(`Done. You earned ${XP_AMOUNTS[sourceType]} XP.`);
+  };
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+// With the `u` flag, the surrogate range matches only unpaired surrogates.
+const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+/** Trims `text` and removes NUL and lone surrogates, which the server rejects. */
+export function normalizeText(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '').trim();
+}
+
+/** Returns the length that text limits apply to: Unicode code points after normalization. */
+export function countCodePoints(text: string): number {
+  return Array.from(normalizeText(text)).length;
+}
+
+/** Returns `text` in lower case, without diacritics and with straight apostrophes. */
+export function normalizeSearchText(text: string): string {
+  return text.normalize('NFD').replace(COMBINING_MARKS, '').replace(/[‘’]/g, "'").toLowerCase();
+}
+
+interface TextLimits {
+  minLength?: number;
+  maxLength: number;
+  /** Member-facing message for text shorter than `minLength`. */
+  tooShortMessage?: string;
+}
+
+/** Creates the schema of a text field. Its output is normalized. */
+export function createTextSchema({
+  minLength = 0,
+  maxLength,
+  tooShortMessage = 'Please add a few words.',
+}: TextLimits): z.ZodString {
+  return z
+    .string()
+    .overwrite(normalizeText)
+    .refine((text) => countCodePoints(text) >= minLength, tooShortMessage)
+    .refine(
+      (text) => countCodePoints(text) <= maxLength,
+      `Please keep this to ${maxLength.toLocaleString('en-GB')} characters or fewer.`,
+    );
+}

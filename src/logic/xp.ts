@@ -1,0 +1,16 @@
+import type { RecordOf } from './records';
+
+export type XpSourceType = RecordOf<'xpAward'>['sourceType'];
+
+export const XP_AMOUNTS: Record<XpSourceType, number> = {
+  goal: 10,
+  plan_step: 5,
+  challenge: 15,
+  exercise: 20,
+  module: 50,
+};
+
+/** Returns the natural key of an XpAward, so that two devices create the same record. */
+export function getAwardId(sourceType: XpSourceType, sourceId: string): string {
+  return `${sourceType}:${sourceId}`;
+}

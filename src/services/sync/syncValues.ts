@@ -1,0 +1,18 @@
+import type { Schemas } from '@/logic/records';
+import { defineLocalValue } from '@/storage/localValues';
+
+export type SyncPosition = Pick<Schemas['SyncRequest'], 'cursor' | 'syncEpoch'>;
+
+export const syncPositionValue = defineLocalValue<SyncPosition>('syncPosition', {
+  cursor: 0,
+  syncEpoch: null,
+});
+
+/** Time of the last complete pull. It is null until this device has restored the account. */
+export const lastSyncedAtValue = defineLocalValue<string | null>('lastSyncedAt', null);
+
+export const accountStatusValue = defineLocalValue<Schemas['AccountStatus']>('accountStatus', {
+  isModerator: false,
+  suspended: false,
+  authoredReplyCount: 0,
+});

@@ -1,0 +1,28 @@
+import { defineLocalValue, type LocalValue } from './localValues';
+import type { RecordStore } from './recordStore';
+
+const DRAFT_KEY_PREFIX = 'draft:';
+
+export function defineDraft<Draft>(draftKey: string): LocalValue<Draft | undefined> {
+  return defineLocalValue<Draft | undefined>(DRAFT_KEY_PREFIX + draftKey, undefined);
+}
+
+export function removeDraft(store: RecordStore, draftKey: string): void {
+  store.removeLocalValue(defineDraft(draftKey));
+}
+
+/** Stores `draft`, or removes the stored draft if `draft` equals `initialValue`. */
+export function saveDraft<Draft>(
+  store: RecordStore,
+  draftKey: string,
+  draft: Draft,
+  initialValue: Draft,
+): void {
+  if (JSON.stringify(draft) === JSON.stringify(initialValue)) removeDraft(store, draftKey);
+  else store.setLocalValue(defineDraft<Draft>(draftKey), draft);
+}
+
+export function countDrafts(store: RecordStore): number {
+  const keys = Object.keys(store.state.getState().localValues);
+  return keys.filter((key) => key.startsWith(DRAFT_KEY_PREFIX)).length;
+}
