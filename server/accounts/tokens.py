@@ -1,0 +1,44 @@
+"""Per-device bearer tokens."""
+
+import hashlib
+import secrets
+
+from accounts.models import AuthToken, DeletedAccountToken, User
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode(errors="replace")).hexdigest()
+
+
+def create_token(user: User) -> str:
+    token = secrets.token_urlsafe(32)
+    AuthToken.objects.create(digest=hash_token(token), user=user)
+    return token
+
+
+def find_user_by_token(token: str) -> User | None:
+    try:
+        return User.objects.get(auth_tokens__digest=hash_token(token))
+    except User.DoesNotExist:
+        return None
+
+
+def is_deleted_account_token(token: str) -> bool:
+    return DeletedAccountToken.objects.filter(digest=hash_token(token)).exists()
+
+
+def revoke_token(token: str) -> None:
+    AuthToken.objects.filter(digest=hash_token(token)).delete()
+
+
+def revoke_other_tokens(*, user: User, current_token: str) -> None:
+    user.auth_tokens.exclude(digest=hash_token(current_token)).delete()
+
+
+def revoke_deleted_account_tokens(user: User) -> None:
+    """Revoke every token of `user`, so that each now fails with `account_deleted`."""
+    tokens = user.auth_tokens.all()
+    DeletedAccountToken.objects.bulk_create(
+        DeletedAccountToken(digest=token.digest) for token in tokens
+    )
+    tokens.delete()

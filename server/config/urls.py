@@ -1,0 +1,10 @@
+from django.urls import include, path
+
+urlpatterns = [
+    path("", include("rooms.urls")),
+    path("", include("community.urls")),
+]
+
+handler400 = "core.error_handlers.handle_bad_request"
+handler404 = "core.error_handlers.handle_not_found"
+handler500 = "core.error_handlers.handle_server_error"

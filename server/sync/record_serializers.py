@@ -1,0 +1,43 @@
+"""The base of the serializers that validate and render one record type each."""
+
+from typing import Any
+
+from rest_framework import serializers
+
+from core.fields import TextField
+from core.serializers import CamelCaseModelSerializer
+from sync.models import MAX_RECORD_ID_LENGTH, validate_record_id
+
+
+class RecordIdField(TextField):
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=MAX_RECORD_ID_LENGTH, validators=[validate_record_id], **kwargs)
+
+
+class RecordSerializer(CamelCaseModelSerializer):
+    """Exposes every column of a SyncRecord model. All are required in both directions."""
+
+    id: serializers.Field[Any, Any, Any, Any] = RecordIdField(source="record_id")
+
+    class Meta:
+        exclude = ["user", "record_id"]
+        # A push is an upsert, so uniqueness is not a validation rule.
+        validators: list[Any] = []
+
+    def get_fields(self) -> dict[str, Any]:
+        fields = super().get_fields()
+        for field in fields.values():
+            field.required = True
+        return fields
+
+
+class MediaRecordSerializer(RecordSerializer):
+    media_id = serializers.UUIDField(allow_null=True)
+
+    class Meta(RecordSerializer.Meta):
+        exclude = [*RecordSerializer.Meta.exclude, "media"]
+
+
+def create_singleton_id_field(record_id: str) -> serializers.ChoiceField:
+    """Return the `id` field of a type that has one record per member."""
+    return serializers.ChoiceField([record_id], source="record_id")
