@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+
+type ConfirmDialogProps = {
+  visible: boolean;
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+  destructive?: boolean;
+  loading?: boolean;
+  confirmDisabled?: boolean;
+  children?: ReactNode;
+};
+
+export function ConfirmDialog({
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  onConfirm,
+  onCancel,
+  destructive = false,
+  loading,
+  confirmDisabled,
+  children,
+  ...dialogProps
+}: ConfirmDialogProps): ReactElement {
+  return (
+    <Dialog {...dialogProps} onClose={onCancel}>
+      {children}
+      <Button
+        label={confirmLabel}
+        variant={destructive ? 'destructive' : 'primary'}
+        loading={loading}
+        disabled={confirmDisabled}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+    </Dialog>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+
+import { TextField, type TextFieldProps } from './TextField';
+
+type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
+  TextFieldProps,
+  'value' | 'error' | 'onBlur' | 'ref'
+> & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+};
+
+export function FormTextField<Values extends FieldValues, Output = Values>({
+  control,
+  name,
+  onChangeText,
+  ...textFieldProps
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      {...textFieldProps}
+      ref={ref}
+      value={value ?? ''}
+      error={fieldState.error?.message}
+      onBlur={onBlur}
+      onChangeText={(text) => {
+        onChange(text);
+        onChangeText?.(text);
+      }}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { PastelName } from '@/theme/colors';
+import { spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { CARD_PADDING } from './Card';
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { RowText } from './RowText';
+import { Touchable } from './Touchable';
+
+export type ListRowContent = {
+  title: string;
+  caption?: string;
+  icon?: IconName;
+  pastel?: PastelName;
+};
+
+type ListRowProps = ListRowContent & {
+  value?: string;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row; `null` removes it. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  destructive?: boolean;
+  disabled?: boolean;
+};
+
+export function ListRow({
+  title,
+  caption,
+  icon,
+  pastel,
+  value,
+  leading,
+  trailing,
+  onPress,
+  destructive = false,
+  disabled,
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      {icon && <IconTile icon={icon} pastel={pastel} size={40} />}
+      <RowText title={title} caption={caption} titleColor={destructive ? 'error' : 'onSurface'} />
+      {value ? (
+        <AppText color="onSurfaceVariant" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {trailing}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={value ? `${title}, ${value}` : title}
+      accessibilityHint={caption}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+      {trailing === undefined && <Icon name="chevron-forward" size={20} color="onSurfaceVariant" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: CARD_PADDING,
+    paddingVertical: 10,
+  },
+  value: { maxWidth: '40%' },
+});

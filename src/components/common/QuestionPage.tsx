@@ -1,0 +1,104 @@
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ScrollViewInstance, StyleSheet, View } from 'react-native';
+
+import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { Button, type ButtonAction } from './Button';
+import { IconButton } from './IconButton';
+import { ProgressDots } from './ProgressDots';
+import { Screen } from './Screen';
+import { useAndroidBack } from './useAndroidBack';
+import { useAnnouncement } from './useAnnouncement';
+
+type QuestionPageProps = {
+  stepIndex: number;
+  stepCount: number;
+  title: string;
+  description?: string;
+  illustration?: ReactNode;
+  children?: ReactNode;
+  /** Handles the Back button and the Android back action. Without it there is no Back button. */
+  onBack?: () => void;
+  onNext: () => void;
+  nextLabel?: string;
+  nextDisabled?: boolean;
+  nextLoading?: boolean;
+  secondaryAction?: ButtonAction;
+  headerAction?: ReactNode;
+};
+
+const MAX_LARGE_TITLE_LENGTH = 48;
+
+export function QuestionPage({
+  stepIndex,
+  stepCount,
+  title,
+  description,
+  illustration,
+  children,
+  onBack,
+  onNext,
+  nextLabel = 'Next',
+  nextDisabled,
+  nextLoading,
+  secondaryAction,
+  headerAction,
+}: QuestionPageProps): ReactElement {
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  useAndroidBack(onBack);
+  useAnnouncement(title);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [stepIndex]);
+
+  return (
+    <Screen
+      scrollRef={scrollRef}
+      header={
+        <View style={styles.header}>
+          <View style={styles.headerSlot}>
+            {onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
+          </View>
+          <ProgressDots stepIndex={stepIndex} stepCount={stepCount} />
+          <View style={styles.headerSlot}>{headerAction}</View>
+        </View>
+      }
+      footer={
+        <>
+          <Button
+            label={nextLabel}
+            disabled={nextDisabled}
+            loading={nextLoading}
+            onPress={onNext}
+          />
+          {secondaryAction && <Button variant="text" {...secondaryAction} />}
+        </>
+      }
+    >
+      {illustration ? <View style={styles.illustration}>{illustration}</View> : null}
+      <View style={styles.question}>
+        <AppText
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
+          role="heading"
+        >
+          {title}
+        </AppText>
+        {description ? <AppText color="onSurfaceVariant">{description}</AppText> : null}
+      </View>
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
+  headerSlot: { minWidth: MIN_TOUCH_TARGET, minHeight: MIN_TOUCH_TARGET },
+  illustration: { alignItems: 'center' },
+  question: { gap: spacing.sm, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,91 @@
+import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
+import { type ReactElement, type ReactNode, type Ref, use } from 'react';
+import {
+  KeyboardAvoidingView,
+  type ScrollViewInstance,
+  type StyleProp,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyleHook } from '@/theme/createStyleHook';
+import { screenContentStyle, spacing } from '@/theme/tokens';
+
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { ToastOutlet } from './ToastOutlet';
+
+type ScreenProps = Partial<ScreenHeaderProps> & {
+  children: ReactNode;
+  /** Fixed content below the title row, or instead of it when `title` is omitted. */
+  header?: ReactNode;
+  /** Fixed content above the keyboard and the bottom inset. */
+  footer?: ReactNode;
+  /** False gives an unpadded body that fills the screen, for a virtualised list. */
+  scrollable?: boolean;
+  scrollRef?: Ref<ScrollViewInstance | null>;
+  contentStyle?: StyleProp<ViewStyle>;
+};
+
+export function Screen({
+  children,
+  title,
+  header,
+  footer,
+  scrollable = true,
+  scrollRef,
+  contentStyle,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+
+  return (
+    // The keyboard covers the bottom inset, so the negative offset subtracts it from the padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
+      <View
+        role="main"
+        style={[styles.column, { paddingTop: insets.top, paddingBottom: bottomInset }]}
+      >
+        <View style={styles.header}>
+          {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
+          {header}
+        </View>
+        <View style={styles.body}>
+          {scrollable ? (
+            <KeyboardAwareScrollView
+              ref={scrollRef}
+              contentContainerStyle={[screenContentStyle, contentStyle]}
+            >
+              {children}
+            </KeyboardAwareScrollView>
+          ) : (
+            <View style={[styles.body, contentStyle]}>{children}</View>
+          )}
+          <ToastOutlet />
+        </View>
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { flex: 1, width: '100%', maxWidth: 600, alignSelf: 'center' },
+  header: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  body: { flex: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+}));

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+
+type SectionHeaderProps = { title: string; caption?: string; action?: ReactNode };
+
+export function SectionHeader({ title, caption, action }: SectionHeaderProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <AppText variant="heading" role="heading">
+          {title}
+        </AppText>
+        {caption ? (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {caption}
+          </AppText>
+        ) : null}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  text: { flexGrow: 1, flexBasis: 140 },
+});

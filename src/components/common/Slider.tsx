@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+
+import { IconButton } from './IconButton';
+import { SliderTrack } from './SliderTrack';
+
+type SliderProps = {
+  /** The accessible name. */
+  label: string;
+  value: number;
+  onChange: (value: number) => void;
+  min?: number;
+  max?: number;
+  step?: number;
+  /** The value as a screen reader speaks it, such as "25 minutes". */
+  valueText?: string;
+  showButtons?: boolean;
+  style?: StyleProp<ViewStyle>;
+};
+
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+export function Slider({
+  label,
+  value,
+  onChange,
+  min = 0,
+  max = 100,
+  step = 5,
+  valueText = String(value),
+  showButtons = false,
+  style,
+}: SliderProps): ReactElement {
+  const fraction = (value - min) / (max - min);
+
+  function changeValue(requestedValue: number): void {
+    const snappedValue = min + Math.round((requestedValue - min) / step) * step;
+    // toFixed removes the floating-point error of a fractional step.
+    const nextValue = Number(Math.min(max, Math.max(min, snappedValue)).toFixed(6));
+    if (nextValue !== value) {
+      onChange(nextValue);
+    }
+  }
+
+  return (
+    <View style={[styles.row, style]}>
+      {showButtons && (
+        <IconButton
+          icon="remove"
+          label={`Decrease ${label}`}
+          disabled={value <= min}
+          onPress={() => changeValue(value - step)}
+        />
+      )}
+      <SliderTrack
+        fraction={fraction}
+        onSeek={(seekFraction) => changeValue(min + seekFraction * (max - min))}
+        accessible
+        role="slider"
+        // iOS derives the adjustable trait only from accessibilityRole.
+        accessibilityRole="adjustable"
+        aria-label={label}
+        // Native accessibility values are integers, so the position is reported as a percentage.
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(fraction * 100)}
+        aria-valuetext={valueText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          changeValue(nativeEvent.actionName === 'increment' ? value + step : value - step)
+        }
+      />
+      {showButtons && (
+        <IconButton
+          icon="add"
+          label={`Increase ${label}`}
+          disabled={value >= max}
+          onPress={() => changeValue(value + step)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+});

@@ -1,0 +1,64 @@
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import type { ButtonAction } from './Button';
+
+type Toast = { message: string; action?: ButtonAction };
+
+type ToastControls = {
+  /** Replaces the current toast. */
+  showToast: (message: string, action?: ButtonAction) => void;
+  hideToast: () => void;
+};
+
+const MESSAGE_DURATION_MS = 4000;
+const ACTION_DURATION_MS = 10_000;
+
+const ToastControlsContext = createContext<ToastControls | null>(null);
+export const CurrentToastContext = createContext<Toast | null>(null);
+
+/** Holds the current toast. `ToastOutlet` renders it inside the focused screen. */
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const controls = useMemo<ToastControls>(
+    () => ({
+      showToast: (message, action) => setToast({ message, action }),
+      hideToast: () => setToast(null),
+    }),
+    [],
+  );
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(
+      controls.hideToast,
+      toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS,
+    );
+    return () => clearTimeout(timeoutId);
+  }, [toast, controls]);
+
+  return (
+    <ToastControlsContext value={controls}>
+      <CurrentToastContext value={toast}>{children}</CurrentToastContext>
+    </ToastControlsContext>
+  );
+}
+
+export function useToast(): ToastControls {
+  const controls = use(ToastControlsContext);
+  if (!controls) {
+    throw new Error('useToast requires a ToastProvider ancestor');
+  }
+  return controls;
+}

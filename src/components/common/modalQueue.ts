@@ -1,0 +1,51 @@
+import { createStore, type StoreApi } from 'zustand';
+
+export const MODAL_EXIT_DURATION_MS = 160;
+
+/** The exit animation plus the time that iOS needs to release the presented view controller. */
+export const MODAL_DISMISSAL_DURATION_MS = MODAL_EXIT_DURATION_MS + 90;
+
+type ModalRequest = { modalId: string };
+
+type ModalQueueState = {
+  requests: ModalRequest[];
+  isDismissing: boolean;
+};
+
+/** iOS presents one modal per view controller, so sibling modals are presented in FIFO order. */
+export type ModalQueue = StoreApi<ModalQueueState>;
+
+export function createModalQueue(): ModalQueue {
+  return createStore<ModalQueueState>(() => ({ requests: [], isDismissing: false }));
+}
+
+export function getPresentedModalId({
+  requests,
+  isDismissing,
+}: ModalQueueState): string | undefined {
+  return isDismissing ? undefined : requests[0]?.modalId;
+}
+
+/** Appends `modalId` to `queue` and returns the function that dismisses it. */
+export function enqueueModal(queue: ModalQueue, modalId: string): () => void {
+  const request = { modalId };
+  queue.setState(({ requests }) => ({ requests: [...requests, request] }));
+
+  function getOtherRequests(): ModalRequest[] {
+    return queue.getState().requests.filter((queuedRequest) => queuedRequest !== request);
+  }
+
+  return function dismissModal(): void {
+    if (getPresentedModalId(queue.getState()) !== modalId) {
+      queue.setState({ requests: getOtherRequests() });
+      return;
+    }
+    setTimeout(() => {
+      queue.setState({ requests: getOtherRequests(), isDismissing: true });
+      setTimeout(
+        () => queue.setState({ isDismissing: false }),
+        MODAL_DISMISSAL_DURATION_MS - MODAL_EXIT_DURATION_MS,
+      );
+    }, MODAL_EXIT_DURATION_MS);
+  };
+}

@@ -1,0 +1,21 @@
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { darkTheme, lightTheme, type Theme } from './themes';
+
+export type ThemePreference = 'system' | 'light' | 'dark';
+
+type ThemeProviderProps = { preference: ThemePreference; children: ReactNode };
+
+/** A surface with a fixed background colour provides its own theme through this context. */
+export const ThemeContext = createContext<Theme>(lightTheme);
+
+export function ThemeProvider({ preference, children }: ThemeProviderProps): ReactElement {
+  const systemScheme = useColorScheme();
+  const scheme = preference === 'system' ? systemScheme : preference;
+  return <ThemeContext value={scheme === 'dark' ? darkTheme : lightTheme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
