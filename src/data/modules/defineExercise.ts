@@ -1,0 +1,117 @@
+import { ratingKeys, ratingScales } from './ratings';
+import type {
+  ExerciseDefinition,
+  PracticeTask,
+  RatingQuestion,
+  RatingScale,
+  TextQuestion,
+} from './types';
+
+type CommonFields = Omit<ExerciseDefinition, 'type' | 'prompts' | 'beliefId'>;
+type Wording = Pick<TextQuestion, 'question' | 'hint' | 'example'>;
+type KeyedWording = Wording & Pick<TextQuestion, 'answerKey'>;
+
+interface ThoughtRecordFields extends CommonFields {
+  questions: {
+    situation: Wording;
+    thought: Wording;
+    feelingBefore: Wording;
+    evidenceFor: Wording;
+    evidenceAgainst: Wording;
+    balancedThought: Wording;
+    feelingAfter: Wording;
+  };
+}
+
+interface ReflectionFields extends CommonFields {
+  questions: KeyedWording[];
+}
+
+interface BeliefRatingFields extends ReflectionFields {
+  beliefId: string;
+  rating: Wording;
+}
+
+interface HandsOnReflectionFields extends CommonFields {
+  questionsBefore: KeyedWording[];
+  distressBefore: Wording;
+  task: Omit<PracticeTask, 'kind'>;
+  distressAfter: Wording;
+  questionsAfter: KeyedWording[];
+}
+
+function createRequiredQuestion(wording: KeyedWording): TextQuestion {
+  return { kind: 'text', isRequired: true, ...wording };
+}
+
+function createOptionalQuestion(wording: KeyedWording): TextQuestion {
+  return { kind: 'text', isRequired: false, ...wording };
+}
+
+/** Only the first question is required, so that a difficult question never blocks the programme. */
+function createOpeningQuestions(wordings: KeyedWording[]): TextQuestion[] {
+  return wordings.map((wording, index) =>
+    index === 0 ? createRequiredQuestion(wording) : createOptionalQuestion(wording),
+  );
+}
+
+function createRating(answerKey: string, scale: RatingScale, wording: Wording): RatingQuestion {
+  return { kind: 'rating', answerKey, scale, ...wording };
+}
+
+export function defineThoughtRecord(fields: ThoughtRecordFields): ExerciseDefinition {
+  const { questions, ...commonFields } = fields;
+  return {
+    ...commonFields,
+    type: 'thought_record',
+    beliefId: null,
+    prompts: [
+      createRequiredQuestion({ answerKey: 'situation', ...questions.situation }),
+      createRequiredQuestion({ answerKey: 'thought', ...questions.thought }),
+      createRating(ratingKeys.feelingBefore, ratingScales.feeling, questions.feelingBefore),
+      createOptionalQuestion({ answerKey: 'evidence_for', ...questions.evidenceFor }),
+      createOptionalQuestion({ answerKey: 'evidence_against', ...questions.evidenceAgainst }),
+      createRequiredQuestion({ answerKey: 'balanced_thought', ...questions.balancedThought }),
+      createRating(ratingKeys.feelingAfter, ratingScales.feeling, questions.feelingAfter),
+    ],
+  };
+}
+
+export function defineReflection(fields: ReflectionFields): ExerciseDefinition {
+  const { questions, ...commonFields } = fields;
+  return {
+    ...commonFields,
+    type: 'reflection',
+    beliefId: null,
+    prompts: createOpeningQuestions(questions),
+  };
+}
+
+export function defineBeliefRating(fields: BeliefRatingFields): ExerciseDefinition {
+  const { rating, questions, ...commonFields } = fields;
+  return {
+    ...commonFields,
+    type: 'belief_rating',
+    prompts: [
+      createRating(ratingKeys.belief, ratingScales.belief, rating),
+      ...createOpeningQuestions(questions),
+    ],
+  };
+}
+
+export function defineHandsOnReflection(fields: HandsOnReflectionFields): ExerciseDefinition {
+  const { questionsBefore, distressBefore, task, distressAfter, questionsAfter, ...commonFields } =
+    fields;
+  return {
+    ...commonFields,
+    type: 'reflection',
+    beliefId: null,
+    prompts: [
+      ...createOpeningQuestions(questionsBefore),
+      createRating(ratingKeys.distressBefore, ratingScales.distress, distressBefore),
+      { kind: 'task', ...task },
+      createRating(ratingKeys.distressAfter, ratingScales.distress, distressAfter),
+      ...questionsAfter.map(createOptionalQuestion),
+    ],
+  };
+}
