@@ -1,0 +1,36 @@
+import { ratingKeys } from '@/data/modules';
+
+export type Answers = Record<string, string>;
+
+export interface RatingChange {
+  before: number;
+  after: number;
+}
+
+export const MAX_RATING = 100;
+export const DEFAULT_RATING = 50;
+
+/** Returns null unless `answer` is an integer from 0 to 100. */
+export function parseRating(answer: string | undefined): number | null {
+  if (answer === undefined || !/^\d+$/.test(answer)) {
+    return null;
+  }
+  const rating = Number(answer);
+  return rating <= MAX_RATING ? rating : null;
+}
+
+function getChange(answers: Answers, beforeKey: string, afterKey: string): RatingChange | null {
+  const before = parseRating(answers[beforeKey]);
+  const after = parseRating(answers[afterKey]);
+  return before === null || after === null ? null : { before, after };
+}
+
+/** Returns null unless `answers` belong to a hands-on exercise. */
+export function getDistressChange(answers: Answers): RatingChange | null {
+  return getChange(answers, ratingKeys.distressBefore, ratingKeys.distressAfter);
+}
+
+/** Returns null unless `answers` belong to a thought record. */
+export function getFeelingChange(answers: Answers): RatingChange | null {
+  return getChange(answers, ratingKeys.feelingBefore, ratingKeys.feelingAfter);
+}
