@@ -1,11 +1,30 @@
 import { aSaferHomeFirst } from './aSaferHomeFirst';
+import { howItCameToBe } from './howItCameToBe';
+import { justInCase } from './justInCase';
+import { keepingItGoing } from './keepingItGoing';
+import { kindnessAndCompany } from './kindnessAndCompany';
+import { lettingGoGently } from './lettingGoGently';
+import { memoriesAndMeaning } from './memoriesAndMeaning';
+import { pausingBeforeThingsComeIn } from './pausingBeforeThingsComeIn';
 import { startingWhereYouAre } from './startingWhereYouAre';
+import { tenMinutesAtATime } from './tenMinutesAtATime';
 import type { CbtModule, Exercise, ModuleDefinition } from './types';
 
 export { ratingKeys, ratingScales } from './ratings';
 export type * from './types';
 
-const moduleDefinitions: ModuleDefinition[] = [startingWhereYouAre, aSaferHomeFirst];
+const moduleDefinitions: ModuleDefinition[] = [
+  startingWhereYouAre,
+  aSaferHomeFirst,
+  howItCameToBe,
+  pausingBeforeThingsComeIn,
+  tenMinutesAtATime,
+  lettingGoGently,
+  justInCase,
+  memoriesAndMeaning,
+  kindnessAndCompany,
+  keepingItGoing,
+];
 
 /** The programme in order. Each module's prerequisite is the module before it. */
 export const cbtModules: CbtModule[] = moduleDefinitions.map((definition, index) => ({
