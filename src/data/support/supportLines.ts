@@ -1,9 +1,11 @@
+export type ContactMethod = 'call' | 'text';
+
 export interface SupportLine {
   name: string;
   description: string;
   /** As printed locally, with spaces. */
   phoneNumber: string;
-  contactMethods: readonly ('call' | 'text')[];
+  contactMethods: readonly ContactMethod[];
   /** The word that the first text message must contain. */
   textKeyword?: string;
 }

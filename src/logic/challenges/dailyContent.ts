@@ -1,7 +1,6 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
 import { type Challenge, CHALLENGES } from '@/data/daily/challenges';
 import { QUOTES } from '@/data/daily/quotes';
+import { getEpochDay, type LocalDate } from '@/logic/dates';
 
 const ROTATION_DAY_COUNT = 365;
 
@@ -10,10 +9,8 @@ export interface DailyContent {
   challenge: Challenge;
 }
 
-/** Returns the content for `date`, the member's local date as YYYY-MM-DD. */
-export function getDailyContent(date: string): DailyContent {
-  // A date-only string parses as UTC midnight, so the device's time zone has no effect.
-  const dayIndex = (Date.parse(date) / millisecondsInDay) % ROTATION_DAY_COUNT;
+export function getDailyContent(date: LocalDate): DailyContent {
+  const dayIndex = getEpochDay(date) % ROTATION_DAY_COUNT;
   const quote = QUOTES[dayIndex];
   const challenge = CHALLENGES[dayIndex % CHALLENGES.length];
   if (quote === undefined || challenge === undefined) {

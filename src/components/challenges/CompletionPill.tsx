@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+
+import { Pill } from '@/components/common/Pill';
+import { XP_AMOUNTS } from '@/logic/xp';
+
+export function CompletionPill(): ReactElement {
+  return (
+    <Animated.View entering={ZoomIn} style={styles.container}>
+      <Pill icon="checkmark-circle" label={`Done · +${XP_AMOUNTS.challenge} XP`} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { alignItems: 'flex-start' } });

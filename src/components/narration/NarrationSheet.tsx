@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { BottomSheet } from '@/components/common/BottomSheet';
+import { ChipGroup } from '@/components/common/ChipGroup';
+import { OptionCard } from '@/components/common/OptionCard';
+import { useNarrationSettings } from '@/hooks/narration/useNarrationSettings';
+import { useRecordStore } from '@/hooks/useRecords';
+import type { NarrationVoice } from '@/logic/narration/voices';
+import { updateNarrationSettings } from '@/services/narration/narrationSettings';
+import { spacing } from '@/theme/tokens';
+
+import { NarrationButton } from './NarrationButton';
+
+const RATE_OPTIONS = [
+  { value: 0.7, label: 'Slow' },
+  { value: 0.85, label: 'Gentle' },
+  { value: 1, label: 'Normal' },
+  { value: 1.15, label: 'Brisk' },
+];
+
+const SAMPLE_TEXT = 'Hello. This is how I’ll sound when I read to you.';
+
+interface NarrationSheetProps {
+  voices: readonly NarrationVoice[];
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function NarrationSheet({ voices, visible, onClose }: NarrationSheetProps): ReactElement {
+  const store = useRecordStore();
+  const { voice: selectedVoice, rate: selectedRate } = useNarrationSettings();
+
+  return (
+    <BottomSheet
+      title="Narration"
+      visible={visible}
+      onClose={onClose}
+      footer={
+        <View style={styles.footer}>
+          <NarrationButton label="Hear a sample" text={SAMPLE_TEXT} />
+        </View>
+      }
+    >
+      <AppText variant="bodyStrong">Speed</AppText>
+      <ChipGroup
+        label="Speed"
+        options={RATE_OPTIONS}
+        value={selectedRate}
+        onChange={(rate) => updateNarrationSettings(store, { rate })}
+      />
+      <AppText variant="bodyStrong">Voice</AppText>
+      <View role="radiogroup" aria-label="Voice" style={styles.voices}>
+        <OptionCard
+          title="Standard"
+          caption="Your phone’s usual voice"
+          selected={selectedVoice === undefined}
+          onPress={() => updateNarrationSettings(store, { voiceId: null })}
+        />
+        {voices.map((voice) => (
+          <OptionCard
+            key={voice.id}
+            title={voice.name}
+            caption={voice.accent}
+            selected={voice.id === selectedVoice?.id}
+            onPress={() => updateNarrationSettings(store, { voiceId: voice.id })}
+          />
+        ))}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  voices: { gap: spacing.sm },
+  footer: { alignSelf: 'center' },
+});

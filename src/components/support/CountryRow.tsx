@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { BottomSheet } from '@/components/common/BottomSheet';
+import { Button } from '@/components/common/Button';
+import { Icon } from '@/components/common/Icon';
+import { OptionCard } from '@/components/common/OptionCard';
+import { SUPPORT_COUNTRIES, type SupportCountry } from '@/data/support/supportLines';
+import { spacing } from '@/theme/tokens';
+
+interface CountryRowProps {
+  country: SupportCountry;
+  onSelect: (countryCode: string) => void;
+}
+
+export function CountryRow({ country, onSelect }: CountryRowProps): ReactElement {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function selectCountry(countryCode: string): void {
+    onSelect(countryCode);
+    setIsSheetVisible(false);
+  }
+
+  return (
+    <View style={styles.row}>
+      <Icon name="location" size={20} color="onSurfaceVariant" />
+      <AppText variant="bodyStrong" style={styles.name}>
+        {country.name}
+      </AppText>
+      <Button
+        label="Change"
+        aria-label="Change country"
+        variant="outlined"
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <BottomSheet
+        title="Where are you?"
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      >
+        <View role="radiogroup" aria-label="Country" style={styles.options}>
+          {SUPPORT_COUNTRIES.map(({ code, name }) => (
+            <OptionCard
+              key={code}
+              title={name}
+              selected={code === country.code}
+              onPress={() => selectCountry(code)}
+            />
+          ))}
+        </View>
+      </BottomSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1, marginHorizontal: 6 },
+  options: { gap: spacing.sm },
+});

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useSupportCountry } from '@/hooks/support/useSupportCountry';
+import { spacing } from '@/theme/tokens';
+
+import { ContactButton } from './ContactButton';
+import { ContactCard } from './ContactCard';
+import { CountryRow } from './CountryRow';
+
+/** The support and emergency numbers of the member's country. Needs no session or network. */
+export function SupportLines(): ReactElement {
+  const { country, selectCountry } = useSupportCountry();
+
+  return (
+    <View style={styles.list}>
+      <CountryRow country={country} onSelect={selectCountry} />
+      {country.lines.map(({ name, description, contactMethods, phoneNumber, textKeyword }) => (
+        <ContactCard
+          key={name}
+          title={name}
+          caption={description}
+          icon={contactMethods.includes('call') ? 'heart' : 'chatbubbles'}
+          pastel={contactMethods.includes('call') ? 'rose' : 'sky'}
+        >
+          {contactMethods.map((contactMethod) => (
+            <ContactButton
+              key={contactMethod}
+              contactMethod={contactMethod}
+              phoneNumber={phoneNumber}
+              textKeyword={textKeyword}
+              variant={contactMethod === 'call' ? 'primary' : 'secondary'}
+            />
+          ))}
+        </ContactCard>
+      ))}
+      {country.lines.length === 0 && (
+        <ContactCard
+          title="Someone to talk to"
+          caption="We don’t have a support line for your country. Your doctor or local health service can give you one."
+          icon="heart"
+          pastel="rose"
+        />
+      )}
+      <ContactCard
+        title="In an emergency"
+        caption={
+          country.emergencyNumbers.length > 0
+            ? 'For a fire, a bad fall or danger to anyone’s life.'
+            : 'For a fire, a bad fall or danger to anyone’s life, call your local emergency number.'
+        }
+        icon="medkit"
+        pastel="peach"
+      >
+        {country.emergencyNumbers.map((phoneNumber) => (
+          <ContactButton
+            key={phoneNumber}
+            contactMethod="call"
+            phoneNumber={phoneNumber}
+            variant="secondary"
+          />
+        ))}
+      </ContactCard>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: spacing.sm } });
