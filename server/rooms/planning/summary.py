@@ -1,0 +1,26 @@
+"""The member-facing description of a severity. It names areas only, never objects."""
+
+from rooms.planning.layout import describe_side
+
+OBSERVATIONS = {
+    1: "This room has plenty of space to use and enjoy",
+    2: "There are some things out and about",
+    3: "Things have gathered in a few places",
+    4: "This room is holding a lot",
+    5: "This room is very full",
+}
+
+ENCOURAGEMENTS = {
+    1: "A few small habits will keep it that way.",
+    2: "A few short sessions will make a difference you can see.",
+    3: "One patch at a time will give you room back.",
+    4: "A safe way through is a kind place to begin.",
+    5: "Looking at it took courage. Safety comes first, and you needn't do it alone.",
+}
+
+
+def build_summary(*, severity: int, fullest_side: str | None) -> str:
+    observation = OBSERVATIONS[severity]
+    if fullest_side is not None and severity > 1:
+        observation += f", mostly {describe_side(fullest_side)}"
+    return f"{observation}. {ENCOURAGEMENTS[severity]}"
