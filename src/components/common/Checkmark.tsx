@@ -1,32 +1,19 @@
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii } from '@/theme/tokens';
 
 import { Icon } from './Icon';
+import { useIncreaseAnimation } from './useIncreaseAnimation';
 
 const BOX_SIZE = 28;
 
 /** The visual part of a checkbox. It animates when `checked` changes to true. */
 export function Checkmark({ checked }: { checked: boolean }): ReactElement {
   const styles = useStyles();
-  const progress = useSharedValue(1);
-  const wasChecked = useRef(checked);
-
-  useEffect(() => {
-    if (checked && !wasChecked.current) {
-      progress.set(withSequence(withTiming(0, { duration: 0 }), withTiming(1, { duration: 480 })));
-    }
-    wasChecked.current = checked;
-  }, [checked, progress]);
+  const progress = useIncreaseAnimation(Number(checked), 420);
 
   const boxStyle = useAnimatedStyle(() => ({
     transform: [{ scale: interpolate(progress.get(), [0, 0.4, 1], [0.7, 1.25, 1]) }],

@@ -1,6 +1,7 @@
 import { type ReactElement, type Ref, useState } from 'react';
 import { TextInput, type TextInputInstance, type TextInputProps, View } from 'react-native';
 
+import { countCodePoints } from '@/logic/text';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radii, spacing } from '@/theme/tokens';
@@ -37,7 +38,7 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
-  const codePointCount = Array.from((inputProps.value ?? '').trim()).length;
+  const codePointCount = countCodePoints(inputProps.value ?? '');
   const supportingText = error || hint;
   useAnnouncement(error);
 

@@ -1,0 +1,18 @@
+import { useEffect, useRef } from 'react';
+import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+
+/** Returns a shared value that rests at 1 and runs from 0 to 1 each time `count` increases. */
+export function useIncreaseAnimation(count: number, durationMs: number): SharedValue<number> {
+  const progress = useSharedValue(1);
+  const previousCount = useRef(count);
+
+  useEffect(() => {
+    if (count > previousCount.current) {
+      progress.set(0);
+      progress.set(withTiming(1, { duration: durationMs, easing: Easing.linear }));
+    }
+    previousCount.current = count;
+  }, [count, durationMs, progress]);
+
+  return progress;
+}
