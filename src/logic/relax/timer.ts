@@ -1,0 +1,25 @@
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
+
+export interface FocusTimer {
+  durationMinutes: number;
+  remainingMs: number;
+}
+
+export const MIN_TIMER_MINUTES = 5;
+export const MAX_TIMER_MINUTES = 90;
+
+/** Creates a timer of `minutes`, clamped to the supported range. */
+export function createFocusTimer(minutes: number): FocusTimer {
+  const durationMinutes = Math.min(MAX_TIMER_MINUTES, Math.max(MIN_TIMER_MINUTES, minutes));
+  return { durationMinutes, remainingMs: minutesToMilliseconds(durationMinutes) };
+}
+
+/** Rounds up, so that 0 is shown only when the timer has finished. */
+export function getRemainingSeconds(timer: FocusTimer): number {
+  return Math.ceil(timer.remainingMs / 1000);
+}
+
+/** Formats `totalSeconds` as minutes and seconds, such as "90:00" or "0:05". */
+export function formatCountdown(totalSeconds: number): string {
+  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
+}
