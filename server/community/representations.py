@@ -1,0 +1,122 @@
+"""Builds the JSON of posts, replies and blocks from `values()` rows.
+
+The feed is the hottest read path. Model instances and DRF serializers would cost several times
+more than its query, so `community.serializers` only describes these responses.
+"""
+
+from typing import Any
+
+from django.db.models import Exists, OuterRef, QuerySet
+
+from accounts.models import User
+from community.models import Block, ContentState, Heart, Post, Reply
+from core.timestamps import format_timestamp
+
+DELETED_MEMBER_NAME = "Deleted member"
+MEMBER_COLUMNS = [
+    "is_deleted",
+    "profile__display_name",
+    "pet__species",
+    "pet__accessories",
+    "progress_snapshot",
+]
+CONTENT_COLUMNS = [
+    "id",
+    "author_id",
+    "text",
+    "media_ids",
+    "state",
+    "created_at",
+    *(f"author__{column}" for column in MEMBER_COLUMNS),
+]
+
+Row = dict[str, Any]
+
+
+def select_post_rows(posts: QuerySet[Post], viewer: User) -> QuerySet[Post, Row]:
+    return posts.values(
+        *CONTENT_COLUMNS,
+        "category",
+        "reply_count",
+        "heart_count",
+        "has_unread_replies",
+        is_hearted=Exists(Heart.objects.filter(post=OuterRef("pk"), user=viewer)),
+    )
+
+
+def select_reply_rows(replies: QuerySet[Reply]) -> QuerySet[Reply, Row]:
+    return replies.values(*CONTENT_COLUMNS, "post_id")
+
+
+def select_block_rows(blocks: QuerySet[Block]) -> QuerySet[Block, Row]:
+    member_columns = [f"blocked__{column}" for column in MEMBER_COLUMNS]
+    return blocks.values("blocked_id", "created_at", *member_columns)
+
+
+def serialize_post(row: Row, viewer: User) -> dict[str, object]:
+    return {
+        **_serialize_content(row, viewer),
+        "category": row["category"],
+        "mediaIds": _get_media_ids(row),
+        "replyCount": row["reply_count"],
+        "heartCount": row["heart_count"],
+        "isHearted": row["is_hearted"],
+        "hasUnreadReplies": row["has_unread_replies"]
+        and row["reply_count"] > 0
+        and row["author_id"] == viewer.id,
+    }
+
+
+def serialize_reply(row: Row, viewer: User) -> dict[str, object]:
+    media_ids = _get_media_ids(row)
+    return {
+        **_serialize_content(row, viewer),
+        "postId": str(row["post_id"]),
+        "mediaId": media_ids[0] if media_ids else None,
+    }
+
+
+def serialize_block(row: Row) -> dict[str, object]:
+    return {
+        "blockedId": str(row["blocked_id"]),
+        "displayName": row["blocked__profile__display_name"],
+        "pet": _serialize_pet(row, relation="blocked"),
+    }
+
+
+def _serialize_content(row: Row, viewer: User) -> dict[str, object]:
+    return {
+        "id": str(row["id"]),
+        **_serialize_author(row),
+        "isOwn": row["author_id"] == viewer.id,
+        "text": row["text"],
+        "status": "visible" if row["state"] == ContentState.VISIBLE else "hidden",
+        "isUnderReview": row["state"] == ContentState.UNDER_REVIEW,
+        "createdAt": format_timestamp(row["created_at"]),
+    }
+
+
+def _serialize_author(row: Row) -> dict[str, object]:
+    if row["author__is_deleted"]:
+        return {"authorId": None, "authorName": DELETED_MEMBER_NAME, "authorPet": None}
+    return {
+        "authorId": str(row["author_id"]),
+        "authorName": row["author__profile__display_name"],
+        "authorPet": _serialize_pet(row, relation="author"),
+    }
+
+
+def _serialize_pet(row: Row, *, relation: str) -> dict[str, object] | None:
+    species = row[f"{relation}__pet__species"]
+    if species is None:
+        return None
+    snapshot = row[f"{relation}__progress_snapshot"]
+    return {
+        "species": species,
+        "stage": snapshot["stage"] if snapshot else "egg",
+        "accessories": row[f"{relation}__pet__accessories"],
+    }
+
+
+def _get_media_ids(row: Row) -> list[str]:
+    return [] if row["author__is_deleted"] else [str(media_id) for media_id in row["media_ids"]]
