@@ -5,7 +5,7 @@ import { useSupportCountry } from '@/hooks/support/useSupportCountry';
 import { spacing } from '@/theme/tokens';
 
 import { ContactButton } from './ContactButton';
-import { ContactCard } from './ContactCard';
+import { SupportCard } from './SupportCard';
 import { CountryRow } from './CountryRow';
 
 /** The support and emergency numbers of the member's country. Needs no session or network. */
@@ -16,7 +16,7 @@ export function SupportLines(): ReactElement {
     <View style={styles.list}>
       <CountryRow country={country} onSelect={selectCountry} />
       {country.lines.map(({ name, description, contactMethods, phoneNumber, textKeyword }) => (
-        <ContactCard
+        <SupportCard
           key={name}
           title={name}
           caption={description}
@@ -32,17 +32,17 @@ export function SupportLines(): ReactElement {
               variant={contactMethod === 'call' ? 'primary' : 'secondary'}
             />
           ))}
-        </ContactCard>
+        </SupportCard>
       ))}
       {country.lines.length === 0 && (
-        <ContactCard
+        <SupportCard
           title="Someone to talk to"
           caption="We don’t have a support line for your country. Your doctor or local health service can give you one."
           icon="heart"
           pastel="rose"
         />
       )}
-      <ContactCard
+      <SupportCard
         title="In an emergency"
         caption={
           country.emergencyNumbers.length > 0
@@ -60,7 +60,7 @@ export function SupportLines(): ReactElement {
             variant="secondary"
           />
         ))}
-      </ContactCard>
+      </SupportCard>
     </View>
   );
 }

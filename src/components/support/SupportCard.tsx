@@ -2,20 +2,21 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
+import type { IconName } from '@/components/common/Icon';
 import { IconTile } from '@/components/common/IconTile';
 import type { ListRowContent } from '@/components/common/ListRow';
 import { RowText } from '@/components/common/RowText';
 import { spacing } from '@/theme/tokens';
 
-type ContactCardProps = Required<ListRowContent> & { children?: ReactNode };
+type SupportCardProps = ListRowContent & { icon: IconName; children?: ReactNode };
 
-export function ContactCard({
+export function SupportCard({
   title,
   caption,
   icon,
   pastel,
   children,
-}: ContactCardProps): ReactElement {
+}: SupportCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
