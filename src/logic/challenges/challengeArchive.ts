@@ -1,4 +1,4 @@
-import { addLocalDays, getEpochDay, type LocalDate } from '@/logic/dates';
+import { getEpochDay, type LocalDate } from '@/logic/dates';
 import type { RecordOf } from '@/logic/records';
 
 /** Returns the dates whose challenge is complete. A challenge award's sourceId is its date. */
@@ -7,16 +7,16 @@ export function listCompletedDates(awards: readonly RecordOf<'xpAward'>[]): Loca
 }
 
 /**
- * Returns every date from `today` back to `joinDate`, newest first. A time zone change can put a
- * completed date outside that range, so the range is widened to include all of `completedDates`.
+ * Returns each day from `today` back to `joinDate` as an offset from `today`: 0, -1, -2 and so on.
+ * A time zone change can put a completed date outside that range, which then widens to include it.
  */
-export function listArchiveDates(
+export function listArchiveDayOffsets(
   joinDate: LocalDate,
   today: LocalDate,
   completedDates: readonly LocalDate[],
-): LocalDate[] {
-  const firstDate = [joinDate, ...completedDates].reduce((a, b) => (a < b ? a : b), today);
-  const lastDate = completedDates.reduce((a, b) => (a > b ? a : b), today);
-  const dayCount = getEpochDay(lastDate) - getEpochDay(firstDate) + 1;
-  return Array.from({ length: dayCount }, (_, dayIndex) => addLocalDays(lastDate, -dayIndex));
+): number[] {
+  const epochDays = [joinDate, today, ...completedDates].map(getEpochDay);
+  const maxOffset = Math.max(...epochDays) - getEpochDay(today);
+  const minOffset = Math.min(...epochDays) - getEpochDay(today);
+  return Array.from({ length: maxOffset - minOffset + 1 }, (_, index) => maxOffset - index);
 }

@@ -1,0 +1,1 @@
+export { TopicTipsPage as default } from '@/pages/challenges/TopicTipsPage';

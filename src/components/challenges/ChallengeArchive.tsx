@@ -1,0 +1,79 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { FlatList } from 'react-native';
+
+import { SummaryCard } from '@/components/common/SummaryCard';
+import { useIsCompleted } from '@/hooks/useCompletion';
+import { useProfile } from '@/hooks/useProfile';
+import { useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+import { listArchiveDayOffsets, listCompletedDates } from '@/logic/challenges/challengeArchive';
+import { getDailyContent } from '@/logic/challenges/dailyContent';
+import { addLocalDays, formatDayLabel, getLocalDate, type LocalDate } from '@/logic/dates';
+import { formatCount } from '@/logic/text';
+import { screenContentStyle } from '@/theme/tokens';
+
+import { ContentRow } from './ContentRow';
+import { ContentSheet } from './ContentSheet';
+
+function ArchiveRow({ date, today }: { date: LocalDate; today: LocalDate }): ReactElement {
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isCompleted = useIsCompleted('challenge', date);
+  const { challenge } = getDailyContent(date);
+  const dayLabel = formatDayLabel(date, today);
+
+  return (
+    <>
+      <ContentRow
+        title={challenge.title}
+        caption={isCompleted ? `${dayLabel} · Done` : dayLabel}
+        isCompleted={isCompleted}
+        onPress={() => setIsSheetVisible(true)}
+      />
+      <ContentSheet
+        title={challenge.title}
+        text={challenge.description}
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+}
+
+export function ChallengeArchive(): ReactElement {
+  const { createdAt, timezone } = useProfile();
+  const today = useToday();
+  const awards = useRecords('xpAward');
+  const completedDates = useMemo(() => listCompletedDates(awards), [awards]);
+  const dayOffsets = listArchiveDayOffsets(
+    getLocalDate(createdAt, timezone),
+    today,
+    completedDates,
+  );
+  const hasCompletions = completedDates.length > 0;
+
+  return (
+    <FlatList
+      data={dayOffsets}
+      keyExtractor={(dayOffset) => addLocalDays(today, dayOffset)}
+      renderItem={({ item: dayOffset }) => (
+        <ArchiveRow date={addLocalDays(today, dayOffset)} today={today} />
+      )}
+      ListHeaderComponent={
+        <SummaryCard
+          illustration="calendar"
+          title={
+            hasCompletions
+              ? `${formatCount(completedDates.length, 'challenge')} done`
+              : 'Your challenges will gather here'
+          }
+          message={
+            hasCompletions
+              ? 'Each one counts, and there’s nothing to catch up on.'
+              : 'There’s a new one each day. Try the ones that suit you.'
+          }
+        />
+      }
+      contentContainerStyle={screenContentStyle}
+    />
+  );
+}
