@@ -43,7 +43,7 @@ class RowCountThrottle(BaseThrottle, ABC):
         return True
 
     def enforce_limit(self, user: User) -> None:
-        """Raise a 429 ApiError if `user` is at the limit. The caller must hold `lock_user`."""
+        """Raise a 429 ApiError if `user` is at the limit. Exact only under `lock_user`."""
         window_start = timezone.now() - self.window
         recent_rows = self.get_queryset(user).filter(created_at__gt=window_start)
         usage = recent_rows.aggregate(row_count=Count("*"), oldest_created_at=Min("created_at"))

@@ -1,6 +1,10 @@
 from django.urls import include, path
 
 urlpatterns = [
+    path("", include("accounts.urls")),
+    path("", include("profiles.urls")),
+    path("", include("sync.urls")),
+    path("", include("uploads.urls")),
     path("", include("rooms.urls")),
     path("", include("community.urls")),
 ]

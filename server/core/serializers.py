@@ -1,11 +1,14 @@
 """Serializer bases: fields are snake_case in Python and camelCase in JSON."""
 
+from functools import cache
 from typing import Any
 
 from django.db import models
 from rest_framework import serializers
 
 from core.fields import TextField, TimestampField
+
+SerializerClass = type[serializers.Serializer[Any]]
 
 
 def convert_to_camel_case(name: str) -> str:
@@ -52,9 +55,18 @@ class ApiErrorSerializer(CamelCaseSerializer):
         }
 
 
-def validate_data(
-    serializer_class: type[serializers.Serializer[Any]], data: object
-) -> dict[str, Any]:
+@cache
+def _get_shared_serializer(serializer_class: SerializerClass) -> serializers.Serializer[Any]:
+    # Building a serializer's fields costs more than using them, and neither caller stores state.
+    return serializer_class()
+
+
+def validate_data(serializer_class: SerializerClass, data: object) -> dict[str, Any]:
     """Return the validated, snake_case form of `data`, or raise ValidationError."""
-    validated_data: dict[str, Any] = serializer_class().run_validation(data)
+    validated_data: dict[str, Any] = _get_shared_serializer(serializer_class).run_validation(data)
     return validated_data
+
+
+def serialize_instance(serializer_class: SerializerClass, instance: object) -> dict[str, Any]:
+    """Return the JSON form of `instance`, which may be an object or a mapping."""
+    return _get_shared_serializer(serializer_class).to_representation(instance)

@@ -10,6 +10,11 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 
+class PublicView(APIView):
+    authentication_classes = []
+    permission_classes = []
+
+
 class AtomicWriteView(APIView):
     """Runs a write's throttles and handler in one transaction, which any error rolls back.
 

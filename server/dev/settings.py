@@ -12,6 +12,8 @@ os.environ.setdefault("DEFAULT_FROM_EMAIL", "Sunpatch <hello@sunpatch.test>")
 
 from config.settings.base import *
 
+INSTALLED_APPS = [*INSTALLED_APPS, "dev"]
+ROOT_URLCONF = "dev.urls"
 ROOM_ANALYSER = env.str("ROOM_ANALYSER", default=ROOM_ANALYSER)
 REST_FRAMEWORK["DEFAULT_THROTTLE_RATES"]["login_code"] = None
 

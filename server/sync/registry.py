@@ -2,7 +2,6 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from functools import cached_property
 from typing import Any
 
 from django.db.models import QuerySet
@@ -25,11 +24,6 @@ class RecordType:
     def model(self) -> type[SyncRecord]:
         model: type[SyncRecord] = self.serializer_class.Meta.model
         return model
-
-    @cached_property
-    def serializer(self) -> RecordSerializer:
-        """One stateless instance, because building fields costs more than validating a record."""
-        return self.serializer_class()
 
 
 RECORD_TYPES: dict[str, RecordType] = {}

@@ -97,6 +97,10 @@ CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
+    "delete-orphaned-attempts": {
+        "task": "rooms.tasks.delete_orphaned_attempts",
+        "schedule": timedelta(hours=1),
+    },
     "notify-moderators": {
         "task": "community.tasks.notify_moderators",
         "schedule": timedelta(minutes=10),

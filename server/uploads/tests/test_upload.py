@@ -1,0 +1,110 @@
+import io
+from functools import partial
+
+import pytest
+from PIL import ExifTags, Image
+
+from tests.concurrency import run_concurrently
+from tests.factories import create_client, create_image_file
+from uploads.models import Media
+from uploads.throttles import UploadThrottle
+
+
+def upload_file(client, file=None, **fields):
+    return client.post(
+        "/media", {"file": file or create_image_file(), **fields}, format="multipart"
+    )
+
+
+def upload_and_download(client, file):
+    url = upload_file(client, file).json()["url"]
+    return Image.open(io.BytesIO(client.get(url).content))
+
+
+def encode_png(image):
+    file = io.BytesIO()
+    image.save(file, "PNG")
+    file.seek(0)
+    return file
+
+
+def test_upload_returns_the_media_id_url_and_size(member_client):
+    response = upload_file(member_client)
+
+    media_id = str(Media.objects.get().id)
+    assert response.status_code == 201
+    assert response.json() == {
+        "mediaId": media_id,
+        "url": f"/media/{media_id}",
+        "width": 64,
+        "height": 48,
+        "blurredFaceCount": 0,
+    }
+
+
+def test_regression_case_14_rotated_photo_is_stored_upright_without_metadata(member_client):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.IFD.GPSInfo] = {ExifTags.GPS.GPSLatitude: (51.0, 30.0, 0.0)}
+    file = create_image_file((4032, 3024), exif=exif, comment=b"home", xmp=b"<home/>")
+
+    image = upload_and_download(member_client, file)
+
+    assert image.size == (1536, 2048)
+    # The source is dark at the top, which orientation 6 puts on the right.
+    assert image.getpixel((1535, 1024)) < image.getpixel((0, 1024))
+    assert [marker for marker, _ in image.applist] == ["APP0"]
+
+
+def test_photo_with_malformed_exif_is_accepted(member_client):
+    file = create_image_file(exif=b"Exif\x00\x00not a TIFF header")
+
+    assert upload_file(member_client, file).status_code == 201
+
+
+@pytest.mark.parametrize(
+    ("mode", "colour", "expected_level"),
+    [("RGBA", (0, 0, 0, 0), 255), ("I;16", 32768, 128), ("L", 64, 64)],
+)
+def test_pixel_formats_keep_their_appearance(member_client, mode, colour, expected_level):
+    image = upload_and_download(member_client, encode_png(Image.new(mode, (8, 8), colour)))
+
+    assert image.getpixel((0, 0)) == (expected_level,) * 3
+
+
+@pytest.mark.parametrize(
+    ("create_file", "expected_error"),
+    [
+        (lambda: io.BytesIO(b"<html></html>"), (400, "unsupported_image")),
+        (lambda: create_image_file(image_format="TIFF"), (400, "unsupported_image")),
+        (lambda: io.BytesIO(create_image_file((800, 600)).read(4000)), (400, "corrupt_image")),
+        (lambda: encode_png(Image.new("1", (9000, 9000))), (400, "image_dimensions_too_large")),
+        (lambda: io.BytesIO(bytes(5 * 1024 * 1024 + 1)), (413, "payload_too_large")),
+    ],
+    ids=["not an image", "TIFF", "truncated", "81 megapixels", "over 5 MB"],
+)
+def test_refused_upload_names_the_cause(member_client, create_file, expected_error):
+    response = upload_file(member_client, create_file())
+
+    assert (response.status_code, response.json()["code"]) == expected_error
+
+
+def test_upload_limit_counts_only_stored_photos_of_the_same_member(
+    member_client, other_client, monkeypatch
+):
+    monkeypatch.setattr(UploadThrottle, "limit", 1)
+    upload_file(other_client)
+    upload_file(member_client, io.BytesIO(b"not an image"))
+
+    responses = [upload_file(member_client), upload_file(member_client)]
+
+    assert [response.status_code for response in responses] == [201, 429]
+
+
+@pytest.mark.django_db(transaction=True)
+def test_upload_limit_holds_under_concurrent_requests(member, monkeypatch):
+    monkeypatch.setattr(UploadThrottle, "limit", 3)
+
+    run_concurrently([partial(upload_file, create_client(member)) for _ in range(6)])
+
+    assert Media.objects.count() == 3
