@@ -1,0 +1,59 @@
+import pytest
+
+from community.held_terms import contains_held_term
+from community.tests.helpers import (
+    HELD_TEXT,
+    get_post,
+    get_result_ids,
+    get_results,
+    send_action,
+    send_post,
+    send_reply,
+)
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "GO DIE",
+        "go\n  die!",
+        "You’re disgusting",
+        "youre disgusting",
+        "ｋｙｓ",
+        "k\u200bys",
+        "gó dié",
+    ],
+)
+def test_term_matches_whatever_its_case_spacing_or_accents(text):
+    assert contains_held_term(text)
+
+
+@pytest.mark.parametrize(
+    "text", ["I feel disgusting today", "Fire retardant curtains", "I may go diesel", "My skys"]
+)
+def test_self_description_and_longer_words_do_not_match(text):
+    assert not contains_held_term(text)
+
+
+def test_setting_replaces_default_terms(settings):
+    settings.COMMUNITY_HELD_TERMS = [" Buy Now ", ""]
+
+    assert contains_held_term("buy now")
+    assert not contains_held_term(HELD_TEXT)
+
+
+def test_held_post_is_queued_instead_of_published(member_client, moderator_client):
+    post = send_post(member_client, text=HELD_TEXT).json()
+
+    [case] = get_results(moderator_client, "/moderation/cases")
+    assert (post["isUnderReview"], case["hasHeldTerm"]) == (True, True)
+    assert get_result_ids(moderator_client) == []
+
+
+def test_held_reply_is_counted_only_after_dismissal(other_client, moderator_client, post):
+    reply = send_reply(other_client, post, text=HELD_TEXT).json()
+    assert get_post(other_client, post)["replyCount"] == 0
+
+    send_action(moderator_client, reply, "dismiss")
+
+    assert get_post(other_client, post)["replyCount"] == 1

@@ -1,0 +1,84 @@
+from community.tests.helpers import (
+    add_reports,
+    get_case_id,
+    get_post,
+    get_replies,
+    get_result_ids,
+    get_results,
+    send_action,
+    send_report,
+)
+
+
+def test_acceptance_check_10_three_reporters_move_post_from_feed_to_queue(
+    other_client, moderator_client, post
+):
+    add_reports(post, 3)
+
+    [case] = get_results(moderator_client, "/moderation/cases")
+    assert get_result_ids(other_client) == []
+    assert case["targetId"] == post["id"]
+
+
+def test_repeated_reports_by_two_members_do_not_hide_post(other_client, post):
+    for client in add_reports(post, 2):
+        send_report(client, post, "spam")
+
+    assert get_result_ids(other_client) == [post["id"]]
+
+
+def test_three_reporters_hide_reply(member_client, post, reply):
+    add_reports(reply, 3)
+
+    assert get_replies(member_client, post) == []
+    assert get_post(member_client, post)["replyCount"] == 0
+
+
+def test_same_reporters_cannot_hide_post_after_dismissal(moderator_client, post):
+    clients = add_reports(post, 3)
+    send_action(moderator_client, post, "dismiss")
+
+    for client in clients:
+        send_report(client, post)
+
+    assert get_result_ids(moderator_client) == [post["id"]]
+    assert get_results(moderator_client, "/moderation/cases") == []
+
+
+def test_new_reporters_can_hide_post_after_dismissal(moderator_client, post):
+    add_reports(post, 3)
+    send_action(moderator_client, post, "dismiss")
+
+    add_reports(post, 3)
+
+    assert get_result_ids(moderator_client) == []
+
+
+def test_author_gets_no_notice_while_reported_post_is_visible(member_client, post):
+    add_reports(post, 2)
+
+    assert get_results(member_client, "/notices") == []
+
+
+def test_only_author_gets_notice_when_post_is_hidden(member_client, other_client, post):
+    add_reports(post, 3)
+
+    [notice] = get_results(member_client, "/notices")
+    assert (notice["targetId"], notice["contentState"]) == (post["id"], "under_review")
+    assert get_results(other_client, "/notices") == []
+
+
+def test_dismissed_notice_is_not_listed(member_client, post):
+    add_reports(post, 3)
+
+    member_client.delete(f"/notices/{get_case_id(post)}")
+
+    assert get_results(member_client, "/notices") == []
+
+
+def test_deleting_reported_post_removes_it_from_queue(member_client, moderator_client, post):
+    add_reports(post)
+
+    member_client.delete(f"/posts/{post['id']}")
+
+    assert get_results(moderator_client, "/moderation/cases") == []
