@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { useTheme } from '@/theme/ThemeProvider';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { radii } from '@/theme/tokens';
 
-import { CARD_PADDING } from './Card';
 import { ListRow, type ListRowContent } from './ListRow';
+import { Touchable } from './Touchable';
 
 type SwitchRowProps = ListRowContent & {
   value: boolean;
@@ -12,40 +14,44 @@ type SwitchRowProps = ListRowContent & {
   disabled?: boolean;
 };
 
+const THUMB_TRAVEL = 20;
+
+/** The whole row is the switch, because the platform's control is below the minimum target size. */
 export function SwitchRow({
   value,
   onValueChange,
   disabled,
   ...content
 }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
+  const styles = useStyles();
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
+  }));
+
   return (
-    <View style={styles.row}>
-      {/* The label extends the touch target; screen readers operate the switch itself. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        disabled={disabled}
-        onPress={() => onValueChange(!value)}
-        style={styles.label}
-      >
-        <ListRow {...content} />
-      </Pressable>
-      <Switch
-        aria-label={content.title}
-        accessibilityLabel={content.title}
-        value={value}
-        onValueChange={onValueChange}
-        disabled={disabled}
-        thumbColor={colors.thumb}
-        trackColor={{ false: colors.outlineStrong, true: colors.primary }}
-        ios_backgroundColor={colors.outlineStrong}
+    <Touchable
+      role="switch"
+      aria-label={content.title}
+      aria-checked={value}
+      accessibilityHint={content.caption}
+      disabled={disabled}
+      onPress={() => onValueChange(!value)}
+    >
+      <ListRow
+        {...content}
+        trailing={
+          <View style={[styles.track, value && styles.checkedTrack]}>
+            <Animated.View style={[styles.thumb, value && styles.checkedThumb, thumbStyle]} />
+          </View>
+        }
       />
-    </View>
+    </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: CARD_PADDING },
-  label: { flex: 1 },
-});
+const useStyles = createStyleHook(({ colors }) => ({
+  track: { width: 52, padding: 4, borderRadius: radii.pill, backgroundColor: colors.outlineStrong },
+  checkedTrack: { backgroundColor: colors.primary },
+  thumb: { width: 24, height: 24, borderRadius: radii.pill, backgroundColor: colors.thumb },
+  checkedThumb: { backgroundColor: colors.onPrimary },
+}));

@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card, CARD_PADDING } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { useHasLargeText } from '@/components/common/useHasLargeText';
 import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
 import { calculateLevel, getPetStage, XP_PER_LEVEL } from '@/logic/levels';
 import type { RecordOf } from '@/logic/records';
@@ -20,11 +21,10 @@ type PetSceneProps = {
 };
 
 const PET_SIZES = { centered: 190, besideBubble: 138, besideNarrowBubble: 104 };
-const MAX_ROW_FONT_SCALE = 1.3;
 
 export function PetScene({ pet, totalXp, children }: PetSceneProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
-  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
+  const isStacked = useHasLargeText();
   const sizeBesideBubble = isNarrow ? PET_SIZES.besideNarrowBubble : PET_SIZES.besideBubble;
   const level = calculateLevel(totalXp);
   const xpInLevel = totalXp % XP_PER_LEVEL;

@@ -32,7 +32,7 @@ function DogEars({ stage }: Pick<SpeciesArtProps, 'stage'>): ReactElement {
 
 function DogHead({ stage, expression }: SpeciesArtProps): ReactElement {
   const isBaby = stage === 'baby';
-  const isTongueVisible = expression === 'happy' || (expression === 'awake' && !isBaby);
+  const isTongueVisible = expression === 'happy' || !isBaby;
   return (
     <>
       <Path

@@ -11,8 +11,14 @@ import { Eyes } from './Eyes';
 const FOLIAGE: Record<SpeciesArtProps['stage'], ReactElement> = {
   egg: (
     <>
-      <Path d="M100 76c17 9 24 22 21 38H79c-3-16 4-29 21-38z" fill={artColors.brown} />
-      <Stroke d="M101 86l-5 9 7 6" color={artColors.mint} />
+      <Stroke d="M103 84q0-8 4-11" color={artColors.stem} width={3.5} />
+      <Leaf x={106} y={74} rotation={56} scale={0.3} color={artColors.leafLight} />
+      <Ellipse cx={100} cy={104} rx={20} ry={23} fill={artColors.wood} />
+      <Stroke
+        d="M101 85q-3 12-1 24M93 87q-8 9-6 22M108 88q6 9 5 21"
+        color={artColors.cream}
+        width={2.5}
+      />
     </>
   ),
   baby: <Sprout x={100} y={112} />,

@@ -1,0 +1,63 @@
+import { test } from '@playwright/test';
+
+import { getToday } from '@/services/profile';
+
+import { createAccount, seedAccount, signInAccount } from '../../tests/support/accounts';
+import { seedXp } from '../../tests/support/stores';
+import { clickButton, openApp } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+
+async function completeGoalAtXp(page, totalXp, pet) {
+  const account = await createAccount({ pet });
+  const goal = {
+    id: 'goal',
+    title: 'Open one letter',
+    roomId: null,
+    scheduleId: null,
+    planStepId: null,
+  };
+  await seedAccount(account, (store) => {
+    seedXp(store, totalXp);
+    store.saveRecord('goal', {
+      ...goal,
+      date: getToday(store),
+      createdAt: new Date().toISOString(),
+    });
+  });
+  await openApp(page, '/', account);
+  await page.getByRole('checkbox', { name: goal.title }).click();
+}
+
+test('rewards of a new member', async ({ page }) => {
+  await openApp(page, '/rewards', await createAccount({ pet: { name: 'Fern', species: 'plant' } }));
+  await page.getByText('First step').waitFor();
+  await captureScreen(page, 'rewards/badges-empty');
+
+  await page.getByRole('radio', { name: 'Wardrobe' }).click();
+  await captureScreen(page, 'rewards/wardrobe-empty');
+});
+
+test('rewards of a member with history', async ({ page }) => {
+  await openApp(page, '/rewards', await signInAccount('member@sunpatch.test'));
+  await page.getByText('First step').waitFor();
+  await captureScreen(page, 'rewards/badges');
+
+  await page.getByRole('radio', { name: 'Wardrobe' }).click();
+  await captureScreen(page, 'rewards/wardrobe');
+});
+
+test('level, accessory and badge celebrations', async ({ page }) => {
+  await completeGoalAtXp(page, 395, { name: 'Miso', species: 'cat' });
+  await captureScreen(page, 'rewards/level-up');
+
+  await clickButton(page, 'Lovely');
+  await captureScreen(page, 'rewards/new-accessory');
+
+  await clickButton(page, 'Put it on');
+  await captureScreen(page, 'rewards/new-badge');
+});
+
+test('hatching with the longest name', async ({ page }) => {
+  await completeGoalAtXp(page, 195, { name: 'Sir Bartholomew Wigglesworth I', species: 'dog' });
+  await captureScreen(page, 'rewards/hatching');
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { useHasLargeText } from '@/components/common/useHasLargeText';
+import { PetScene } from '@/components/pet/PetScene';
+import { ACCESSORIES } from '@/data/accessories';
+import { usePet } from '@/hooks/useProfile';
+import { useProgress } from '@/hooks/useProgress';
+import { spacing } from '@/theme/tokens';
+
+import { AccessoryTile } from './AccessoryTile';
+
+export function Wardrobe(): ReactElement {
+  const pet = usePet();
+  const { totalXp } = useProgress();
+  const hasLargeText = useHasLargeText();
+  return (
+    <>
+      <PetScene pet={pet} totalXp={totalXp} />
+      <View style={styles.grid}>
+        {ACCESSORIES.map((accessory) => (
+          <View key={accessory.id} style={[styles.cell, hasLargeText && styles.wideCell]}>
+            <AccessoryTile accessory={accessory} />
+          </View>
+        ))}
+      </View>
+      <AppText variant="caption" color="onSurfaceVariant" align="center">
+        Something new to wear unlocks every five levels.
+      </AppText>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: '33.3%', padding: spacing.xs },
+  wideCell: { width: '50%' },
+});
