@@ -1,4 +1,5 @@
-import 'react-native-gesture-handler/jestSetup';
+// Registers the mocks of Reanimated, Worklets and Gesture Handler.
+import 'expo-router/testing-library';
 
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
