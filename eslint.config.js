@@ -18,7 +18,7 @@ const layerZones = layers.slice(1).map((target, layerIndex) => ({
 }));
 
 module.exports = defineConfig([
-  globalIgnores(['build', 'server', '**/.expo', '**/expo-env.d.ts', '**/*.generated.ts']),
+  globalIgnores(['**/build', 'server', '**/.expo', '**/expo-env.d.ts', '**/*.generated.ts']),
   expoConfig,
   {
     rules: {

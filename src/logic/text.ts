@@ -41,3 +41,8 @@ export function createTextSchema({
       `Please keep this to ${maxLength.toLocaleString('en-GB')} characters or fewer.`,
     );
 }
+
+/** Returns `count` with its noun, for example "1 day" or "1,200 days". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+}

@@ -10,6 +10,11 @@ const DEFAULT_PREFERENCES: Preferences = {
   supportCountry: null,
 };
 
+/** Returns true once the Profile and the Pet are on this device. */
+export function hasProfile(store: RecordStore): boolean {
+  return Boolean(store.getRecord('profile', PROFILE_ID) && store.getRecord('pet', PET_ID));
+}
+
 export function getProfile(store: RecordStore): RecordOf<'profile'> {
   const profile = store.getRecord('profile', PROFILE_ID);
   if (!profile) throw new Error('store has no profile record; onboarding is incomplete');

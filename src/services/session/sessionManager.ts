@@ -48,17 +48,30 @@ export class SessionManager {
   }
 
   async requestLoginCode(body: Schemas['LoginCodeRequest']): Promise<void> {
-    await createApiClient(this.services).post('/auth/request', body);
+    try {
+      await createApiClient(this.services).post('/auth/request', body);
+    } catch (error) {
+      // resend_too_soon means that a valid code is already in the member's inbox.
+      if (getErrorCode(error) !== 'resend_too_soon') throw error;
+    }
   }
 
   async verifyLoginCode(body: Schemas['VerifyRequest']): Promise<void> {
     const api = createApiClient(this.services);
-    const { data } = await api.post<Schemas['VerifyResponse']>('/auth/verify', body);
+    const { data } = await api.post<Schemas['Session']>('/auth/verify', body);
     const session = { userId: data.userId, email: body.email, isNew: data.isNew };
     // The session is written first, so a token is never paired with another member's userId.
     await writeSession(this.services.storage, session);
     await this.services.tokenStore.setToken(data.token);
     await this.loadSession();
+  }
+
+  /** Revokes this device's token and wipes the session. */
+  async signOut(member: MemberSession): Promise<void> {
+    // Sign-out must work offline. An unrevoked token is unusable once its only copy is removed.
+    const revocation = Promise.allSettled([member.api.post('/auth/logout', {})]);
+    await this.wipeSession(member, 'requested');
+    await revocation;
   }
 
   /** Signs out and removes all of the member's data from this device. */

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { PROFILE_ID, type Schemas } from '@/logic/records';
+import type { Schemas } from '@/logic/records';
 import type { ApiClient } from '@/services/api/client';
 import { getProgress } from '@/services/xpAwards';
 import type { RecordStore } from '@/storage/recordStore';
@@ -17,6 +17,7 @@ import {
 import { listChanges, selectPushBatch, serializeBatch, type Change } from './pushBatch';
 import {
   accountStatusValue,
+  isAccountRestored,
   lastSyncedAtValue,
   syncPositionValue,
   type SyncPosition,
@@ -135,8 +136,7 @@ export class SyncClient {
   }
 
   private getUnsentSnapshot(): Snapshot | null {
-    const isRestored = this.store.getLocalValue(lastSyncedAtValue) !== null;
-    if (!isRestored || !this.store.getRecord('profile', PROFILE_ID)) return null;
+    if (!isAccountRestored(this.store)) return null;
     const { totalXp, currentStreak, longestStreak, lastActiveDate, level, stage } = getProgress(
       this.store,
     );

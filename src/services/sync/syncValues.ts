@@ -1,5 +1,7 @@
 import type { Schemas } from '@/logic/records';
+import { hasProfile } from '@/services/profile';
 import { defineLocalValue } from '@/storage/localValues';
+import type { RecordStore } from '@/storage/recordStore';
 
 export type SyncPosition = Pick<Schemas['SyncRequest'], 'cursor' | 'syncEpoch'>;
 
@@ -16,3 +18,8 @@ export const accountStatusValue = defineLocalValue<Schemas['AccountStatus']>('ac
   suspended: false,
   authoredReplyCount: 0,
 });
+
+/** Returns true once this device has pulled all records of an onboarded account. */
+export function isAccountRestored(store: RecordStore): boolean {
+  return store.getLocalValue(lastSyncedAtValue) !== null && hasProfile(store);
+}

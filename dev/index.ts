@@ -1,0 +1,40 @@
+import '@expo/metro-runtime';
+
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { registerApp } from '@/registerApp';
+import type { AppServices } from '@/services/device/appServices';
+import { createDeviceServices } from '@/services/device/expo/deviceServices';
+
+import { createBrowserCamera } from './standIns/browserCamera';
+import { createBrowserPhotoFiles } from './standIns/browserPhotoFiles';
+import { createIndexedDbStorage } from './standIns/keyValueStorage';
+import { createNotifierStandIn } from './standIns/notifier';
+import { createSpeechStandIn } from './standIns/speech';
+import { createTokenStoreStandIn } from './standIns/tokenStore';
+
+const API_PORT = 8000;
+
+/** A phone reaches the API on the computer that serves its bundle. */
+function createPhoneServices(): AppServices {
+  const hostname = Constants.expoConfig?.hostUri?.split(':')[0];
+  return createDeviceServices(`http://${hostname}:${API_PORT}`);
+}
+
+/** Browser tests select their own server through the `apiUrl` item of localStorage. */
+function createBrowserServices(): AppServices {
+  const apiUrl = localStorage.getItem('apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
+  const storage = createIndexedDbStorage();
+  return {
+    ...createDeviceServices(apiUrl),
+    storage,
+    tokenStore: createTokenStoreStandIn(storage),
+    notifier: createNotifierStandIn(),
+    speech: createSpeechStandIn(),
+    camera: createBrowserCamera(),
+    photoFiles: createBrowserPhotoFiles(),
+  };
+}
+
+registerApp(Platform.OS === 'web' ? createBrowserServices() : createPhoneServices());

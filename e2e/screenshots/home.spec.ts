@@ -1,0 +1,63 @@
+import { test } from '@playwright/test';
+
+import { addLocalDays } from '@/logic/dates';
+import { getToday } from '@/services/profile';
+
+import { createAccount, seedAccount, signInAccount } from '../../tests/support/accounts';
+import { seedActiveDates, seedXp } from '../../tests/support/stores';
+import { clickButton, openApp } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+
+test('new member', async ({ page }) => {
+  await openApp(page, '/', await createAccount());
+  await page.getByText('Add one small step for today').waitFor();
+  await captureScreen(page, 'home/empty');
+
+  await clickButton(page, 'Menu');
+  await captureScreen(page, 'home/menu');
+
+  await clickButton(page, 'Goals');
+  await page.getByRole('radio', { name: 'History' }).click();
+  await captureScreen(page, 'goals/history-empty');
+});
+
+test('member with history', async ({ page }) => {
+  await openApp(page, '/', await signInAccount('member@sunpatch.test'));
+  await page.getByText('Today’s goals').waitFor();
+  await captureScreen(page, 'home/filled');
+
+  await clickButton(page, 'Add goal');
+  await page.getByRole('switch', { name: 'Repeat' }).click();
+  await captureScreen(page, 'goals/editor');
+
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Menu');
+  await clickButton(page, 'Goals');
+  await page.getByRole('radio', { name: 'History' }).click();
+  await captureScreen(page, 'goals/history');
+});
+
+test('returning member with the longest names', async ({ page }) => {
+  const account = await createAccount({
+    pet: { name: 'Sir Bartholomew Wigglesworth I', species: 'dog' },
+  });
+  await seedAccount(account, (store) => {
+    const today = getToday(store);
+    const createdAt = new Date().toISOString();
+    const title =
+      'Sort the letters, catalogues and birthday cards on the little table by the door.';
+    const goal = { title, roomId: null, scheduleId: null, planStepId: null, createdAt };
+    seedXp(store, 1200);
+    seedActiveDates(store, [addLocalDays(today, -9), addLocalDays(today, -8)]);
+    store.saveRecord('goal', { ...goal, id: 'today', date: today });
+    store.saveRecord('goal', { ...goal, id: 'earlier', date: addLocalDays(today, -2) });
+  });
+  await openApp(page, '/', account);
+  await page.getByText('Welcome back').waitFor();
+  await captureScreen(page, 'home/welcome-back');
+
+  await clickButton(page, 'Menu');
+  await clickButton(page, 'Goals');
+  await page.getByText('From earlier days').waitFor();
+  await captureScreen(page, 'goals/today');
+});

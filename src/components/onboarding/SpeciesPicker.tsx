@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { OptionCard } from '@/components/common/OptionCard';
+import { PetFigure } from '@/components/pet/PetFigure';
+import type { RecordOf } from '@/logic/records';
+import { spacing } from '@/theme/tokens';
+
+type Species = RecordOf<'pet'>['species'];
+
+const SPECIES_OPTIONS: readonly { species: Species; title: string; caption: string }[] = [
+  { species: 'cat', title: 'Cat', caption: 'Always finds the sunny spot' },
+  { species: 'dog', title: 'Dog', caption: 'Glad to see you, every time' },
+  { species: 'plant', title: 'Plant', caption: 'Grows quietly, a leaf at a time' },
+];
+
+interface SpeciesPickerProps {
+  value: Species;
+  onChange: (species: Species) => void;
+}
+
+export function SpeciesPicker({ value, onChange }: SpeciesPickerProps): ReactElement {
+  return (
+    <View role="radiogroup" aria-label="Your companion" style={styles.options}>
+      {SPECIES_OPTIONS.map(({ species, title, caption }) => (
+        <OptionCard
+          key={species}
+          title={title}
+          caption={caption}
+          leading={<PetFigure species={species} stage="young" size={88} />}
+          selected={species === value}
+          onPress={() => onChange(species)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { gap: spacing.md },
+});

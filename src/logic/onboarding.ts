@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+import { displayNameSchema, petNameSchema } from './profile';
+
+export const onboardingFormSchema = z.object({
+  displayName: displayNameSchema,
+  species: z.enum(['cat', 'dog', 'plant']),
+  petName: petNameSchema,
+  timezone: z.string(),
+  reminderTime: z.string(),
+});
+
+export type OnboardingFormValues = z.infer<typeof onboardingFormSchema>;

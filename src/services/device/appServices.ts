@@ -1,0 +1,32 @@
+import type { AxiosRequestConfig } from 'axios';
+
+import type { KeyValueStorage } from '@/storage/keyValueStorage';
+
+import type { AudioService } from './audio';
+import type { Camera } from './camera';
+import type { Haptics } from './haptics';
+import type { ImageProcessor } from './imageProcessor';
+import type { NetworkMonitor } from './network';
+import type { Notifier } from './notifier';
+import type { PhotoFiles } from './photoFiles';
+import type { PhotoPicker } from './photoPicker';
+import type { Speech } from './speech';
+import type { TokenStore } from './tokenStore';
+
+/** Everything that the app needs from its device. The entry point passes it to `registerApp`. */
+export interface AppServices {
+  /** Origin of the server, without a trailing slash. */
+  apiUrl: string;
+  httpAdapter: AxiosRequestConfig['adapter'];
+  storage: KeyValueStorage;
+  tokenStore: TokenStore;
+  network: NetworkMonitor;
+  haptics: Haptics;
+  speech: Speech;
+  notifier: Notifier;
+  audio: AudioService;
+  camera: Camera;
+  photoPicker: PhotoPicker;
+  imageProcessor: ImageProcessor;
+  photoFiles: PhotoFiles;
+}

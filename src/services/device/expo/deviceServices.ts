@@ -1,0 +1,31 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { AppServices } from '../appServices';
+import { createExpoAudioService } from './audio';
+import { createExpoCamera } from './camera';
+import { createExpoHaptics } from './haptics';
+import { createExpoImageProcessor } from './imageProcessor';
+import { createExpoNetworkMonitor } from './network';
+import { createExpoNotifier } from './notifier';
+import { createExpoPhotoFiles } from './photoFiles';
+import { createExpoPhotoPicker } from './photoPicker';
+import { createExpoSpeech } from './speech';
+import { createExpoTokenStore } from './tokenStore';
+
+export function createDeviceServices(apiUrl: string): AppServices {
+  return {
+    apiUrl: apiUrl.replace(/\/+$/, ''),
+    httpAdapter: 'xhr',
+    storage: AsyncStorage,
+    tokenStore: createExpoTokenStore(),
+    network: createExpoNetworkMonitor(),
+    haptics: createExpoHaptics(),
+    speech: createExpoSpeech(),
+    notifier: createExpoNotifier(),
+    audio: createExpoAudioService(),
+    camera: createExpoCamera(),
+    photoPicker: createExpoPhotoPicker(),
+    imageProcessor: createExpoImageProcessor(),
+    photoFiles: createExpoPhotoFiles(),
+  };
+}

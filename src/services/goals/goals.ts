@@ -1,0 +1,33 @@
+import { truncateGoalTitle, type Goal } from '@/logic/goals/goals';
+import { createId } from '@/services/ids';
+import { getToday } from '@/services/profile';
+import { grantXp, revokeXp } from '@/services/xpAwards';
+import type { RecordStore } from '@/storage/recordStore';
+
+type NewGoal = Pick<Goal, 'title'> & Partial<Pick<Goal, 'roomId' | 'planStepId'>>;
+
+/** Adds a one-off goal for today. A `title` over the limit is shortened. */
+export function addGoal(
+  store: RecordStore,
+  { title, roomId = null, planStepId = null }: NewGoal,
+): Goal {
+  return store.saveRecord('goal', {
+    id: createId(),
+    title: truncateGoalTitle(title),
+    date: getToday(store),
+    roomId,
+    scheduleId: null,
+    planStepId,
+    createdAt: new Date().toISOString(),
+  });
+}
+
+export function setGoalCompleted(store: RecordStore, goal: Goal, isComplete: boolean): void {
+  if (!store.getRecord('goal', goal.id)) store.saveRecord('goal', goal);
+  if (isComplete) grantXp(store, 'goal', goal.id);
+  else revokeXp(store, 'goal', goal.id);
+}
+
+export function moveGoalToToday(store: RecordStore, goalId: string): void {
+  store.updateRecord('goal', goalId, { date: getToday(store) });
+}

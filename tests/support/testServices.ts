@@ -1,0 +1,42 @@
+import { AxiosError, getAdapter } from 'axios';
+
+import { createFakeAudioService } from '../../dev/standIns/audio';
+import { createMemoryStorage } from '../../dev/standIns/keyValueStorage';
+import { createNetworkStandIn } from '../../dev/standIns/network';
+import { createNotifierStandIn } from '../../dev/standIns/notifier';
+import { createFakePhotoServices } from '../../dev/standIns/photoServices';
+import { createSpeechStandIn } from '../../dev/standIns/speech';
+import { createTokenStoreStandIn } from '../../dev/standIns/tokenStore';
+import { getSharedServer } from './testServer';
+
+export const sendRequest = getAdapter('http');
+
+export function createNetworkError(config) {
+  return new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+}
+
+export function createHttpError(config, status, code = 'error') {
+  const response = { status, statusText: '', headers: {}, config, data: { code, message: code } };
+  return new AxiosError(`HTTP ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+}
+
+/** Creates the services of one test phone. Assign `handleRequest` to inject a network fault. */
+export function createTestServices() {
+  const services = {
+    apiUrl: getSharedServer().apiUrl,
+    handleRequest: sendRequest,
+    httpAdapter: async (config) => {
+      if (!services.network.isOnline()) throw createNetworkError(config);
+      return services.handleRequest(config);
+    },
+    storage: createMemoryStorage(),
+    tokenStore: createTokenStoreStandIn(createMemoryStorage()),
+    network: createNetworkStandIn(),
+    haptics: { playSuccess: jest.fn(), playTap: jest.fn() },
+    speech: createSpeechStandIn(),
+    notifier: createNotifierStandIn(),
+    audio: createFakeAudioService(),
+    ...createFakePhotoServices(),
+  };
+  return services;
+}
