@@ -55,8 +55,13 @@ function createOpeningQuestions(wordings: KeyedWording[]): TextQuestion[] {
   );
 }
 
-function createRating(answerKey: string, scale: RatingScale, wording: Wording): RatingQuestion {
-  return { kind: 'rating', answerKey, scale, ...wording };
+function createRating(
+  answerKey: string,
+  scale: RatingScale,
+  wording: Wording,
+  baselineKey?: string,
+): RatingQuestion {
+  return { kind: 'rating', answerKey, scale, baselineKey, ...wording };
 }
 
 export function defineThoughtRecord(fields: ThoughtRecordFields): ExerciseDefinition {
@@ -72,7 +77,12 @@ export function defineThoughtRecord(fields: ThoughtRecordFields): ExerciseDefini
       createOptionalQuestion({ answerKey: 'evidence_for', ...questions.evidenceFor }),
       createOptionalQuestion({ answerKey: 'evidence_against', ...questions.evidenceAgainst }),
       createRequiredQuestion({ answerKey: 'balanced_thought', ...questions.balancedThought }),
-      createRating(ratingKeys.feelingAfter, ratingScales.feeling, questions.feelingAfter),
+      createRating(
+        ratingKeys.feelingAfter,
+        ratingScales.feeling,
+        questions.feelingAfter,
+        ratingKeys.feelingBefore,
+      ),
     ],
   };
 }
@@ -110,7 +120,12 @@ export function defineHandsOnReflection(fields: HandsOnReflectionFields): Exerci
       ...createOpeningQuestions(questionsBefore),
       createRating(ratingKeys.distressBefore, ratingScales.distress, distressBefore),
       { kind: 'task', ...task },
-      createRating(ratingKeys.distressAfter, ratingScales.distress, distressAfter),
+      createRating(
+        ratingKeys.distressAfter,
+        ratingScales.distress,
+        distressAfter,
+        ratingKeys.distressBefore,
+      ),
       ...questionsAfter.map(createOptionalQuestion),
     ],
   };

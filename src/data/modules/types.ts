@@ -28,6 +28,8 @@ export interface RatingScale {
 export interface RatingQuestion extends BaseQuestion {
   kind: 'rating';
   scale: RatingScale;
+  /** For a repeated rating, the `answerKey` of the rating that it is compared with. */
+  baselineKey?: string;
 }
 
 /** Instructions for the hands-on part of an exercise. It has no answer. */

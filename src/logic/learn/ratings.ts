@@ -1,4 +1,4 @@
-import { ratingKeys } from '@/data/modules';
+import { ratingKeys, type RatingQuestion } from '@/data/modules';
 
 export type Answers = Record<string, string>;
 
@@ -17,6 +17,22 @@ export function parseRating(answer: string | undefined): number | null {
   }
   const rating = Number(answer);
   return rating <= MAX_RATING ? rating : null;
+}
+
+export function getBaselineRating(question: RatingQuestion, answers: Answers): number | null {
+  if (!question.baselineKey) {
+    return null;
+  }
+  return parseRating(answers[question.baselineKey]) ?? DEFAULT_RATING;
+}
+
+/** An unanswered repeated rating equals its baseline, so that it never records a false change. */
+export function getRating(question: RatingQuestion, answers: Answers): number {
+  return (
+    parseRating(answers[question.answerKey]) ??
+    getBaselineRating(question, answers) ??
+    DEFAULT_RATING
+  );
 }
 
 function getChange(answers: Answers, beforeKey: string, afterKey: string): RatingChange | null {

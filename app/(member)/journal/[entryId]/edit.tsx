@@ -1,0 +1,1 @@
+export { EditJournalEntryPage as default } from '@/pages/journal/EditJournalEntryPage';

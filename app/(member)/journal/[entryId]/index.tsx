@@ -1,0 +1,1 @@
+export { JournalEntryPage as default } from '@/pages/journal/JournalEntryPage';

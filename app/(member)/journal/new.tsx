@@ -1,0 +1,1 @@
+export { NewJournalEntryPage as default } from '@/pages/journal/NewJournalEntryPage';

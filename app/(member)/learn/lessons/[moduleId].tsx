@@ -1,0 +1,1 @@
+export { LessonPage as default } from '@/pages/learn/LessonPage';

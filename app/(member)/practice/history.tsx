@@ -1,0 +1,1 @@
+export { PracticeHistoryPage as default } from '@/pages/practice/PracticeHistoryPage';

@@ -1,0 +1,1 @@
+export { AcquiringPausePage as default } from '@/pages/practice/AcquiringPausePage';

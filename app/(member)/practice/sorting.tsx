@@ -1,0 +1,1 @@
+export { SortingPracticePage as default } from '@/pages/practice/SortingPracticePage';

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
+
+import { QuestionPage } from '@/components/common/QuestionPage';
+import { AnswerField } from '@/components/journal/AnswerField';
+import { EntryTextField } from '@/components/journal/EntryTextField';
+import { MoodField } from '@/components/journal/MoodField';
+import type { Exercise, Prompt } from '@/data/modules';
+import { useExerciseForm } from '@/hooks/learn/useExerciseForm';
+import { getExerciseDraftKey, type ExerciseResult } from '@/services/learn/programme';
+
+import { BeliefHistory } from './BeliefHistory';
+import { LeaveDraftButton } from './LeaveDraftButton';
+import { QuestionHelp } from './QuestionHelp';
+import { TaskInstructions } from './TaskInstructions';
+
+function getStepText(prompt: Prompt | undefined): {
+  title: string;
+  description: string;
+  nextLabel?: string;
+} {
+  if (!prompt) {
+    return {
+      title: 'How are you feeling now?',
+      description: 'Choose the face that comes closest.',
+      nextLabel: 'Save to my journal',
+    };
+  }
+  if (prompt.kind === 'task') {
+    return {
+      title: prompt.title,
+      description: 'You can put your phone down. We’ll keep your place.',
+      nextLabel: 'I’ve had a go',
+    };
+  }
+  return { title: prompt.question, description: prompt.hint };
+}
+
+function StepContent({
+  exercise,
+  prompt,
+}: {
+  exercise: Exercise;
+  prompt: Prompt | undefined;
+}): ReactElement {
+  if (!prompt) {
+    return (
+      <>
+        <MoodField />
+        <EntryTextField isFreeEntry={false} />
+      </>
+    );
+  }
+  if (prompt.kind === 'task') {
+    return <TaskInstructions task={prompt} />;
+  }
+  return (
+    <>
+      <AnswerField question={prompt} hideLabel />
+      <QuestionHelp
+        narrationText={`${prompt.question} ${prompt.hint}`}
+        exampleAuthor={exercise.exampleAuthor}
+        questions={[prompt]}
+      />
+      {prompt.kind === 'rating' && exercise.beliefId !== null && (
+        <BeliefHistory beliefId={exercise.beliefId} title="Your earlier ratings" />
+      )}
+    </>
+  );
+}
+
+interface ExerciseFormProps {
+  exercise: Exercise;
+  /** Called for the back action on the first step. */
+  onShowIntro: () => void;
+  onSaved: (result: ExerciseResult) => void;
+}
+
+export function ExerciseForm({ exercise, onShowIntro, onSaved }: ExerciseFormProps): ReactElement {
+  const { form, stepIndex, prompt, goToPreviousStep, submitStep } = useExerciseForm(
+    exercise,
+    onSaved,
+  );
+  return (
+    <FormProvider {...form}>
+      <QuestionPage
+        {...getStepText(prompt)}
+        stepIndex={stepIndex}
+        stepCount={exercise.prompts.length + 1}
+        onBack={stepIndex === 0 ? onShowIntro : goToPreviousStep}
+        onNext={submitStep}
+        nextLoading={form.formState.isSubmitting}
+        headerAction={<LeaveDraftButton draftKey={getExerciseDraftKey(exercise.id)} />}
+      >
+        <StepContent key={stepIndex} exercise={exercise} prompt={prompt} />
+      </QuestionPage>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+
+import { IconButton } from '@/components/common/IconButton';
+import { navigateBack } from '@/components/common/navigateBack';
+import { OptionSheet } from '@/components/common/OptionSheet';
+import { useHasDraft } from '@/hooks/learn/useHasDraft';
+import { useRecordStore } from '@/hooks/useRecords';
+import { removeDraft } from '@/storage/drafts';
+
+/** Leaves a multi-step form. If the form has a draft, it first asks whether to keep it. */
+export function LeaveDraftButton({ draftKey }: { draftKey: string }): ReactElement {
+  const store = useRecordStore();
+  const hasDraft = useHasDraft(draftKey);
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  function discardAndLeave(): void {
+    removeDraft(store, draftKey);
+    navigateBack();
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="close"
+        label="Stop for now"
+        onPress={hasDraft ? () => setIsSheetVisible(true) : navigateBack}
+      />
+      <OptionSheet
+        title="Stop for now?"
+        visible={isSheetVisible}
+        onClose={() => setIsSheetVisible(false)}
+        options={[
+          {
+            label: 'Keep it for later',
+            caption: 'You’ll come back to this same place.',
+            icon: 'bookmark',
+            pastel: 'mint',
+            onPress: navigateBack,
+          },
+          {
+            label: 'Clear it and leave',
+            caption: 'Next time you’ll start afresh.',
+            icon: 'trash',
+            destructive: true,
+            onPress: discardAndLeave,
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Pill } from '@/components/common/Pill';
+import { NarrationButton } from '@/components/narration/NarrationButton';
+import type { PracticeTask } from '@/data/modules';
+import { spacing } from '@/theme/tokens';
+
+import { SupportNotice } from './SupportNotice';
+
+export function TaskInstructions({ task }: { task: PracticeTask }): ReactElement {
+  const { instructions, safetyNote = '' } = task;
+  return (
+    <>
+      {safetyNote ? <SupportNotice message={safetyNote} /> : null}
+      <Card style={styles.card}>
+        {instructions.map((instruction, index) => (
+          <View key={instruction} style={styles.row}>
+            <Pill label={String(index + 1)} tone="primary" />
+            <AppText style={styles.instruction}>{instruction}</AppText>
+          </View>
+        ))}
+      </Card>
+      <NarrationButton text={[safetyNote, ...instructions].join(' ')} variant="outlined" />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  instruction: { flex: 1, marginTop: 2 },
+});

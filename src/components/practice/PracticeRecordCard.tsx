@@ -1,0 +1,88 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
+import { IconTile } from '@/components/common/IconTile';
+import type { ListRowContent } from '@/components/common/ListRow';
+import { RowText } from '@/components/common/RowText';
+import { QuestionAndAnswer } from '@/components/learn/QuestionAndAnswer';
+import { pauseQuestions } from '@/data/practice';
+import { useDeleteWithUndo } from '@/hooks/journal/useDeleteWithUndo';
+import { formatSessionSummary } from '@/logic/practice/sorting';
+import type { RecordOf } from '@/logic/records';
+import { spacing } from '@/theme/tokens';
+
+import { choiceAppearance } from './choiceAppearance';
+import { ChoiceCounts } from './ChoiceCounts';
+
+type RecordCardProps = Required<ListRowContent> & { onDelete: () => void; children: ReactNode };
+
+function RecordCard({
+  title,
+  caption,
+  icon,
+  pastel,
+  onDelete,
+  children,
+}: RecordCardProps): ReactElement {
+  return (
+    <Card>
+      <View style={styles.header}>
+        <IconTile icon={icon} pastel={pastel} />
+        <RowText title={title} caption={caption} />
+        <IconButton
+          icon="trash-outline"
+          label={`Delete ${title}`}
+          variant="plain"
+          color="onSurfaceVariant"
+          onPress={onDelete}
+        />
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+export function SortingSessionCard({
+  session,
+}: {
+  session: RecordOf<'sortingSession'>;
+}): ReactElement {
+  const deleteWithUndo = useDeleteWithUndo('sortingSession', 'Practice deleted');
+  return (
+    <RecordCard
+      title={formatSessionSummary(session)}
+      caption={`Unease ${session.distressBefore} before, ${session.distressAfter} after`}
+      icon="file-tray-full"
+      pastel="peach"
+      onDelete={() => deleteWithUndo(session)}
+    >
+      <ChoiceCounts counts={session} />
+    </RecordCard>
+  );
+}
+
+export function AcquiringPauseCard({ pause }: { pause: RecordOf<'acquiringPause'> }): ReactElement {
+  const deleteWithUndo = useDeleteWithUndo('acquiringPause', 'Pause deleted');
+  const choiceLabel = pause.choice === 'left' ? 'Left it' : 'Took it home';
+  return (
+    <RecordCard
+      title={pause.itemName}
+      caption={`${choiceLabel} · urge ${pause.urgeBefore}, then ${pause.urgeAfter}`}
+      {...choiceAppearance[pause.choice]}
+      onDelete={() => deleteWithUndo(pause)}
+    >
+      {pauseQuestions.map(({ answerKey, question }) => {
+        const answer = pause.answers[answerKey];
+        return answer ? (
+          <QuestionAndAnswer key={answerKey} question={question} answer={answer} />
+        ) : null;
+      })}
+    </RecordCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginRight: -spacing.sm },
+});

@@ -1,0 +1,118 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { Screen } from '@/components/common/Screen';
+import { useAndroidBack } from '@/components/common/useAndroidBack';
+import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
+import { MemberPet } from '@/components/learn/MemberPet';
+import { sortingChoiceLabels, type SortingChoice } from '@/data/practice';
+import { useServices } from '@/hooks/useServices';
+import { countChoices, formatItemCount, type SortingDraft } from '@/logic/practice/sorting';
+import { spacing } from '@/theme/tokens';
+
+import { ChoiceButton } from './ChoiceButton';
+import { SortingHelpButton } from './SortingHelpButton';
+import { SortingTimer } from './SortingTimer';
+
+const CHOICE_ROWS: SortingChoice[][] = [
+  ['keep', 'giveAway'],
+  ['recycle', 'discard'],
+  ['undecided'],
+];
+
+interface SortingBoardProps {
+  draft: SortingDraft;
+  headerAction: ReactNode;
+  onChoose: (choice: SortingChoice) => void;
+  onUndo: () => void;
+  onBack: () => void;
+  onFinish: () => void;
+}
+
+/** The controls are at the bottom of the screen, within reach of one thumb. */
+export function SortingBoard({
+  draft,
+  headerAction,
+  onChoose,
+  onUndo,
+  onBack,
+  onFinish,
+}: SortingBoardProps): ReactElement {
+  const { haptics } = useServices();
+  const isNarrow = useIsNarrowLayout();
+  const counts = countChoices(draft.decisions);
+  const lastDecision = draft.decisions.at(-1);
+  useAndroidBack(onBack);
+  // Android rejects the deactivation if the activity has already been destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  function selectChoice(choice: SortingChoice): void {
+    haptics.playTap();
+    onChoose(choice);
+  }
+
+  return (
+    <Screen
+      title="Sorting practice"
+      onBack={onBack}
+      actions={headerAction}
+      contentStyle={styles.content}
+      footer={<Button label="Finish" onPress={onFinish} />}
+    >
+      <Card style={styles.status}>
+        <View style={styles.total}>
+          {!isNarrow && <MemberPet size={96} />}
+          <AppText variant={isNarrow ? 'heading' : 'title'} align="center">
+            {lastDecision
+              ? `${formatItemCount(draft.decisions.length)} so far`
+              : 'Pick up one thing'}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant" align="center">
+            {lastDecision
+              ? `Last one: ${sortingChoiceLabels[lastDecision.choice]}`
+              : 'Then tap what you decide.'}
+          </AppText>
+        </View>
+        {draft.timerMinutes > 0 && (
+          <SortingTimer startedAtMs={draft.startedAtMs} timerMinutes={draft.timerMinutes} />
+        )}
+      </Card>
+      {CHOICE_ROWS.map((choices) => (
+        <View key={choices.join()} style={[styles.row, choices.length > 1 && styles.tallRow]}>
+          {choices.map((choice) => (
+            <ChoiceButton
+              key={choice}
+              choice={choice}
+              count={counts[`${choice}Count`]}
+              onPress={() => selectChoice(choice)}
+            />
+          ))}
+        </View>
+      ))}
+      <View style={styles.row}>
+        <Button
+          label="Undo"
+          icon="arrow-undo-outline"
+          variant="outlined"
+          disabled={!lastDecision}
+          onPress={onUndo}
+          style={styles.undo}
+        />
+        <SortingHelpButton />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingBottom: 0 },
+  status: { flexGrow: 1, justifyContent: 'center' },
+  total: { alignItems: 'center' },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  tallRow: { flexGrow: 1 },
+  undo: { flex: 1 },
+});

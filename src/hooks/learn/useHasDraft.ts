@@ -1,0 +1,7 @@
+import { useStoreSelector } from '@/hooks/useRecords';
+import { hasDraft } from '@/services/journal/entries';
+
+/** Re-renders when the draft is created or removed, and not on each change to it. */
+export function useHasDraft(draftKey: string): boolean {
+  return useStoreSelector((store) => hasDraft(store, draftKey));
+}

@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react';
+
+const POLL_INTERVAL_MS = 250;
+
+function subscribeToTicks(listener: () => void): () => void {
+  const interval = setInterval(listener, POLL_INTERVAL_MS);
+  return () => clearInterval(interval);
+}
+
+/** Reads the clock on each tick, so the result stays correct after JS timers were suspended. */
+export function useRemainingSeconds(endsAtMs: number): number {
+  return useSyncExternalStore(subscribeToTicks, () =>
+    Math.max(0, Math.ceil((endsAtMs - Date.now()) / 1000)),
+  );
+}

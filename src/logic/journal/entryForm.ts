@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+import type { Exercise, Question } from '@/data/modules';
+import { listQuestions } from '@/logic/learn/exercises';
+import { getRating, type Answers } from '@/logic/learn/ratings';
+import { createTextSchema } from '@/logic/text';
+
+export const MAX_ENTRY_TEXT_LENGTH = 20_000;
+export const MAX_ANSWER_LENGTH = 2_000;
+export const UNSELECTED_MOOD = 0;
+
+export type EntryValues = { mood: number; answers: Answers; text: string };
+export type ExerciseValues = EntryValues & { stepIndex: number };
+
+type EntrySchema = z.ZodObject<{
+  mood: z.ZodNumber;
+  answers: z.ZodType<Answers, Answers>;
+  text: z.ZodString;
+}>;
+
+const moodSchema = z.number().int().min(1, 'Please choose a face first.').max(5);
+
+function createAnswerSchema(question: Question): z.ZodString {
+  return createTextSchema({
+    minLength: question.kind === 'text' && question.isRequired ? 1 : 0,
+    maxLength: MAX_ANSWER_LENGTH,
+    tooShortMessage: 'This one needs an answer. A few words are enough.',
+  });
+}
+
+export function createEntrySchema(exercise?: Exercise): EntrySchema {
+  const answerSchemas = Object.fromEntries(
+    listQuestions(exercise).map((question) => [question.answerKey, createAnswerSchema(question)]),
+  );
+  return z.object({
+    mood: moodSchema,
+    // catchall keeps the answers to questions that this version of the app does not have.
+    answers: z.object(answerSchemas).catchall(z.string()),
+    text: createTextSchema({ maxLength: MAX_ENTRY_TEXT_LENGTH }),
+  });
+}
+
+export function createExerciseSchema(
+  exercise: Exercise,
+): z.ZodType<ExerciseValues, ExerciseValues> {
+  return createEntrySchema(exercise).extend({ stepIndex: z.number() });
+}
+
+/** Returns UNSELECTED_MOOD unless `parameter` is an integer from 1 to 5. */
+export function parseMoodParameter(parameter: string | undefined): number {
+  return moodSchema.catch(UNSELECTED_MOOD).parse(Number(parameter));
+}
+
+export function createEmptyAnswers(questions: readonly { answerKey: string }[]): Answers {
+  return Object.fromEntries(questions.map(({ answerKey }) => [answerKey, '']));
+}
+
+export function omitEmptyAnswers(answers: Answers): Answers {
+  return Object.fromEntries(Object.entries(answers).filter(([, answer]) => answer !== ''));
+}
+
+/** Returns `answers` with each unchanged rating set to the value that its slider displayed. */
+export function applyDefaultRatings(exercise: Exercise, answers: Answers): Answers {
+  const ratings = listQuestions(exercise)
+    .filter((question) => question.kind === 'rating')
+    .map((question) => [question.answerKey, String(getRating(question, answers))]);
+  return { ...answers, ...Object.fromEntries(ratings) };
+}

@@ -1,0 +1,25 @@
+import { findExercise, ratingKeys } from '@/data/modules';
+import type { LocalDate } from '@/logic/dates';
+import { sortNewestFirst, type JournalEntry } from '@/logic/journal/entries';
+
+import { parseRating } from './ratings';
+
+export interface BeliefRating {
+  entryId: string;
+  entryDate: LocalDate;
+  rating: number;
+}
+
+/** Returns the ratings of `beliefId` from every exercise that rates it, newest first. */
+export function listBeliefRatings(
+  entries: readonly JournalEntry[],
+  beliefId: string,
+): BeliefRating[] {
+  const beliefEntries = entries.filter(
+    (entry) => findExercise(entry.exerciseId)?.beliefId === beliefId,
+  );
+  return sortNewestFirst(beliefEntries).flatMap(({ id, entryDate, answers }) => {
+    const rating = parseRating(answers[ratingKeys.belief]);
+    return rating === null ? [] : [{ entryId: id, entryDate, rating }];
+  });
+}

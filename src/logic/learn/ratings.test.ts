@@ -1,0 +1,26 @@
+import { getDistressChange, getRating, parseRating } from './ratings';
+
+const repeatedRating = { answerKey: 'feeling_after', baselineKey: 'feeling_before' };
+
+it.each([undefined, '', 'high', '101', '-5', '4.5'])('parses %p as no rating', (answer) => {
+  expect(parseRating(answer)).toBeNull();
+});
+
+it('defaults a repeated rating to its baseline', () => {
+  expect(getRating(repeatedRating, { feeling_before: '80' })).toBe(80);
+});
+
+it('keeps a repeated rating of 0', () => {
+  expect(getRating(repeatedRating, { feeling_before: '80', feeling_after: '0' })).toBe(0);
+});
+
+it('reads the distress change of a hands-on exercise', () => {
+  expect(getDistressChange({ distress_before: '60', distress_after: '0' })).toEqual({
+    before: 60,
+    after: 0,
+  });
+});
+
+it('reads no distress change from a thought record', () => {
+  expect(getDistressChange({ feeling_before: '60', feeling_after: '30' })).toBeNull();
+});

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+import {
+  OWN_PAUSE_QUESTIONS_EXERCISE_ID,
+  pauseQuestions,
+  type PauseQuestion,
+} from '@/data/practice';
+import { findLatestEntry, listEntryAnswers, type JournalEntry } from '@/logic/journal/entries';
+import { createEmptyAnswers, MAX_ANSWER_LENGTH } from '@/logic/journal/entryForm';
+import { DEFAULT_RATING } from '@/logic/learn/ratings';
+import type { RecordOf } from '@/logic/records';
+import { createTextSchema } from '@/logic/text';
+
+export const MAX_ITEM_NAME_LENGTH = 80;
+export const PAUSE_WAIT_MS = 60_000;
+
+export type PauseChoice = RecordOf<'acquiringPause'>['choice'];
+
+export type PauseStep =
+  | { kind: 'itemName' | 'urgeBefore' | 'wait' | 'urgeAfter' | 'choice' }
+  | ({ kind: 'question' } & PauseQuestion);
+
+export const PAUSE_STEPS: [PauseStep, ...PauseStep[]] = [
+  { kind: 'itemName' },
+  { kind: 'urgeBefore' },
+  ...pauseQuestions.map((question) => ({ kind: 'question' as const, ...question })),
+  { kind: 'wait' },
+  { kind: 'urgeAfter' },
+  { kind: 'choice' },
+];
+
+export const pauseSchema = z.object({
+  stepIndex: z.number(),
+  itemName: createTextSchema({
+    minLength: 1,
+    maxLength: MAX_ITEM_NAME_LENGTH,
+    tooShortMessage: 'Give it a name. One word will do.',
+  }),
+  urgeBefore: z.number(),
+  answers: z.record(z.string(), createTextSchema({ maxLength: MAX_ANSWER_LENGTH })),
+  /** Null until the member changes it from `urgeBefore`. */
+  urgeAfter: z.number().nullable(),
+  choice: z.enum(['left', 'acquired']).nullable(),
+});
+
+export type PauseValues = z.infer<typeof pauseSchema>;
+
+export const INITIAL_PAUSE_VALUES: PauseValues = {
+  stepIndex: 0,
+  itemName: '',
+  urgeBefore: DEFAULT_RATING,
+  answers: createEmptyAnswers(pauseQuestions),
+  urgeAfter: null,
+  choice: null,
+};
+
+/** Returns the pause questions that the member wrote most recently in the programme. */
+export function listOwnPauseQuestions(entries: readonly JournalEntry[]): string[] {
+  const entry = findLatestEntry(entries, OWN_PAUSE_QUESTIONS_EXERCISE_ID);
+  return entry ? listEntryAnswers(entry).map(({ answer }) => answer) : [];
+}

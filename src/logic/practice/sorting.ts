@@ -1,0 +1,86 @@
+import { SORTING_CHOICES, type SortingChoice } from '@/data/practice';
+import { DEFAULT_RATING } from '@/logic/learn/ratings';
+
+export type SortingCounts = Record<`${SortingChoice}Count`, number>;
+
+export interface SortingDecision {
+  choice: SortingChoice;
+  decidedAtMs: number;
+}
+
+export const SORTING_STEPS = ['setup', 'distressBefore', 'sorting', 'distressAfter'] as const;
+
+/** A SortingSession that has not been saved. */
+export interface SortingDraft {
+  step: (typeof SORTING_STEPS)[number];
+  planStepId: string | null;
+  /** 0 means no timer. */
+  timerMinutes: number;
+  distressBefore: number;
+  /** Null until the member changes it from `distressBefore`. */
+  distressAfter: number | null;
+  decisions: SortingDecision[];
+  startedAtMs: number;
+  finishedAtMs: number;
+}
+
+export const INITIAL_SORTING_DRAFT: SortingDraft = {
+  step: 'setup',
+  planStepId: null,
+  timerMinutes: 0,
+  distressBefore: DEFAULT_RATING,
+  distressAfter: null,
+  decisions: [],
+  startedAtMs: 0,
+  finishedAtMs: 0,
+};
+
+const MAX_ACTIVE_INTERVAL_MS = 15 * 60_000;
+
+export function countChoices(decisions: SortingDecision[]): SortingCounts {
+  const counts = {
+    keepCount: 0,
+    giveAwayCount: 0,
+    recycleCount: 0,
+    discardCount: 0,
+    undecidedCount: 0,
+  };
+  for (const { choice } of decisions) {
+    counts[`${choice}Count`] += 1;
+  }
+  return counts;
+}
+
+export function countSortedItems(counts: SortingCounts): number {
+  return SORTING_CHOICES.reduce((total, choice) => total + counts[`${choice}Count`], 0);
+}
+
+export function formatItemCount(itemCount: number): string {
+  return itemCount === 1 ? '1 thing' : `${itemCount} things`;
+}
+
+/** Sums the intervals between actions. An interval over 15 minutes is a break and is excluded. */
+export function calculateDurationSeconds(draft: SortingDraft): number {
+  const actionTimesMs = [
+    ...draft.decisions.map(({ decidedAtMs }) => decidedAtMs),
+    draft.finishedAtMs,
+  ];
+  let previousTimeMs = draft.startedAtMs;
+  let durationMs = 0;
+  for (const timeMs of actionTimesMs) {
+    const intervalMs = timeMs - previousTimeMs;
+    if (intervalMs > 0 && intervalMs <= MAX_ACTIVE_INTERVAL_MS) {
+      durationMs += intervalMs;
+    }
+    previousTimeMs = timeMs;
+  }
+  return Math.round(durationMs / 1000);
+}
+
+export function formatSessionSummary(session: SortingCounts & { durationSeconds: number }): string {
+  const minuteCount = Math.max(1, Math.round(session.durationSeconds / 60));
+  const itemCount = countSortedItems(session);
+  return itemCount === 0
+    ? `${minuteCount} min of practice`
+    : `${formatItemCount(itemCount)} in ${minuteCount} min`;
+}

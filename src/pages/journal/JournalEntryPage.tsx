@@ -1,0 +1,58 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { IconButton } from '@/components/common/IconButton';
+import { navigateBack } from '@/components/common/navigateBack';
+import { Screen } from '@/components/common/Screen';
+import { EntryDetails } from '@/components/journal/EntryDetails';
+import { EntryNotFound } from '@/components/journal/EntryNotFound';
+import { useDeleteWithUndo } from '@/hooks/journal/useDeleteWithUndo';
+import { useRecord, useRecordStore } from '@/hooks/useRecords';
+import type { JournalEntry } from '@/logic/journal/entries';
+import { getEntryDraftKey } from '@/services/journal/entries';
+import { removeDraft } from '@/storage/drafts';
+
+export function JournalEntryPage(): ReactElement {
+  const { entryId } = useLocalSearchParams<{ entryId: string }>();
+  const store = useRecordStore();
+  const deleteWithUndo = useDeleteWithUndo('journalEntry', 'Entry deleted');
+  // Keeps the deleted entry on screen during the back transition.
+  const [deletedEntry, setDeletedEntry] = useState<JournalEntry>();
+  const entry = useRecord('journalEntry', entryId) ?? deletedEntry;
+
+  if (!entry) {
+    return <EntryNotFound />;
+  }
+
+  const deleteEntry = (): void => {
+    setDeletedEntry(entry);
+    deleteWithUndo(entry);
+    removeDraft(store, getEntryDraftKey(entry.id));
+    navigateBack();
+  };
+
+  return (
+    <Screen
+      title="Journal entry"
+      actions={
+        <IconButton
+          icon="trash-outline"
+          label="Delete entry"
+          disabled={deletedEntry !== undefined}
+          onPress={deleteEntry}
+        />
+      }
+      footer={
+        <Button
+          label="Edit entry"
+          icon="create-outline"
+          variant="secondary"
+          onPress={() => router.push(`/journal/${entry.id}/edit`)}
+        />
+      }
+    >
+      <EntryDetails entry={entry} />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState, type ReactElement } from 'react';
+
+import { RatingChangeCard } from '@/components/learn/RatingChangeCard';
+import { RelatedGoalCard } from '@/components/learn/RelatedGoalCard';
+import { PauseForm } from '@/components/practice/PauseForm';
+import { PracticeSummary } from '@/components/practice/PracticeSummary';
+import type { PauseChoice } from '@/logic/practice/pause';
+import type { RecordOf } from '@/logic/records';
+
+const SUMMARY_TEXTS: Record<PauseChoice, { title: string; message: string }> = {
+  left: {
+    title: 'You left it there',
+    message:
+      'You may think of it for a little while, and that’s all right. The space it would have taken is still yours.',
+  },
+  acquired: {
+    title: 'You chose it with care',
+    message: 'You stopped, asked yourself some questions and then decided. We hope you enjoy it.',
+  },
+};
+
+export function AcquiringPausePage(): ReactElement {
+  const [pause, setPause] = useState<RecordOf<'acquiringPause'>>();
+
+  if (!pause) {
+    return <PauseForm onSaved={setPause} />;
+  }
+  return (
+    <PracticeSummary {...SUMMARY_TEXTS[pause.choice]}>
+      <RatingChangeCard
+        subject="urge"
+        change={{ before: pause.urgeBefore, after: pause.urgeAfter }}
+      />
+      {pause.choice === 'acquired' && (
+        <RelatedGoalCard title="Unpack my new find and give it a home" />
+      )}
+    </PracticeSummary>
+  );
+}

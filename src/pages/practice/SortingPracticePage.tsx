@@ -1,0 +1,40 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { RatingChangeCard } from '@/components/learn/RatingChangeCard';
+import { ChoiceCounts } from '@/components/practice/ChoiceCounts';
+import { PracticeSummary } from '@/components/practice/PracticeSummary';
+import { SortingForm } from '@/components/practice/SortingForm';
+import { countSortedItems, formatSessionSummary } from '@/logic/practice/sorting';
+import type { RecordOf } from '@/logic/records';
+
+export function SortingPracticePage(): ReactElement {
+  const { planStepId } = useLocalSearchParams<{ planStepId?: string }>();
+  const [session, setSession] = useState<RecordOf<'sortingSession'>>();
+
+  if (!session) {
+    return <SortingForm planStepId={planStepId} onSaved={setSession} />;
+  }
+  const hasDecidedItems = countSortedItems(session) > session.undecidedCount;
+  return (
+    <PracticeSummary
+      title={hasDecidedItems ? 'You practised deciding' : 'You made a start'}
+      message={
+        hasDecidedItems
+          ? 'Whichever way they went, those decisions were yours. Have a rest now.'
+          : 'Some days, looking is as far as it goes. That’s practice too.'
+      }
+    >
+      <Card>
+        <AppText variant="bodyStrong">{formatSessionSummary(session)}</AppText>
+        <ChoiceCounts counts={session} />
+      </Card>
+      <RatingChangeCard
+        subject="unease"
+        change={{ before: session.distressBefore, after: session.distressAfter }}
+      />
+    </PracticeSummary>
+  );
+}
