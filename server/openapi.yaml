@@ -3,6 +3,58 @@ info:
   title: Sunpatch API
   version: 1.0.0
 paths:
+  /account:
+    delete:
+      operationId: accountDestroy
+      description: Delete the account. Each of its tokens then fails with `account_deleted`.
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /account/export:
+    get:
+      operationId: accountExportRetrieve
+      description: Stream a ZIP of the member's data as JSON, an HTML journal and
+        every photo.
+      tags:
+      - account
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/zip:
+              schema:
+                type: string
+                format: binary
+          description: ''
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /auth/logout:
     post:
       operationId: authLogoutCreate
@@ -175,6 +227,31 @@ paths:
       responses:
         '204':
           description: No response body
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+  /health:
+    get:
+      operationId: healthRetrieve
+      description: Answer 200 when PostgreSQL and Redis both respond, and 503 otherwise.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
         4XX:
           description: Client error
           content:
@@ -1485,6 +1562,15 @@ components:
       - acceptedAt
       - id
       - updatedAt
+    Health:
+      type: object
+      properties:
+        status:
+          enum:
+          - ok
+          type: string
+      required:
+      - status
     HiddenContentNotice:
       type: object
       description: Tells an author that a post or reply of theirs is hidden.

@@ -18,7 +18,7 @@ def create_token(user: User) -> str:
 
 def find_user_by_token(token: str) -> User | None:
     try:
-        return User.objects.get(auth_tokens__digest=hash_token(token))
+        return User.objects.get(auth_tokens__digest=hash_token(token), is_deleted=False)
     except User.DoesNotExist:
         return None
 

@@ -1,5 +1,7 @@
 from django.urls import include, path
 
+from core.health import HealthView
+
 urlpatterns = [
     path("", include("accounts.urls")),
     path("", include("profiles.urls")),
@@ -7,6 +9,8 @@ urlpatterns = [
     path("", include("uploads.urls")),
     path("", include("rooms.urls")),
     path("", include("community.urls")),
+    path("", include("privacy.urls")),
+    path("health", HealthView.as_view()),
 ]
 
 handler400 = "core.error_handlers.handle_bad_request"

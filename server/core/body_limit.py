@@ -23,7 +23,7 @@ class _BodyTooLargeError(Exception):
 class BodySizeLimitMiddleware:
     """Answers 413 as soon as Content-Length or the received bytes exceed the path's limit."""
 
-    def __init__(self, application: Callable[[Scope, Receive, Send], Awaitable[None]]) -> None:
+    def __init__(self, application: Callable[..., Awaitable[None]]) -> None:
         self.application = application
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:

@@ -17,6 +17,7 @@ from core.validation import describe_validation_error, flatten_errors
 logger = logging.getLogger(__name__)
 
 NOT_FOUND_MESSAGE = "We couldn't find that."
+THROTTLED_MESSAGE = "That's a lot of tries. Please try again later."
 CONNECTION_ERRORS = (
     db.OperationalError,
     db.InterfaceError,
@@ -52,7 +53,7 @@ def _build_error_body(exception: exceptions.APIException) -> dict[str, object]:
             "fields": flatten_errors(exception.detail),
         }
     if isinstance(exception, exceptions.Throttled):
-        return {"code": "throttled", "message": "That's a lot of tries. Please try again later."}
+        return {"code": "throttled", "message": THROTTLED_MESSAGE}
     return {"code": exception.get_codes(), "message": str(exception.detail)}
 
 

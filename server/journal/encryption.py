@@ -18,7 +18,7 @@ def get_cipher() -> MultiFernet:
     return _build_cipher(tuple(settings.FIELD_ENCRYPTION_KEYS))
 
 
-class EncryptedJSONField(models.Field):  # type: ignore[type-arg]
+class EncryptedJSONField(models.Field):
     """Any JSON value, stored as a Fernet token. The database cannot filter or sort by it."""
 
     def get_internal_type(self) -> str:

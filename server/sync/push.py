@@ -3,8 +3,10 @@
 from collections import defaultdict
 from dataclasses import replace
 from datetime import datetime, timedelta
+from typing import Any
 
 from django.db import transaction
+from django.db.models import QuerySet
 
 from accounts.locking import lock_user
 from accounts.models import User
@@ -118,7 +120,7 @@ def _write_records(user: User, changes: list[Change]) -> None:
 
 
 def _delete_records(user: User, record_type: RecordType, record_ids: list[str]) -> None:
-    all_rows = record_type.model.objects.filter(user=user)
+    all_rows: QuerySet[Any] = record_type.model.objects.filter(user=user)
     deleted_rows = all_rows.filter(record_id__in=record_ids)
     if record_type.before_delete:
         record_type.before_delete(user, deleted_rows)

@@ -6,7 +6,7 @@ from rest_framework import serializers
 
 from core.fields import TextField
 from core.serializers import CamelCaseModelSerializer
-from sync.models import MAX_RECORD_ID_LENGTH, validate_record_id
+from sync.models import MAX_RECORD_ID_LENGTH, SyncRecord, validate_record_id
 
 
 class RecordIdField(TextField):
@@ -20,6 +20,7 @@ class RecordSerializer(CamelCaseModelSerializer):
     id: serializers.Field[Any, Any, Any, Any] = RecordIdField(source="record_id")
 
     class Meta:
+        model: type[SyncRecord]
         exclude = ["user", "record_id"]
         # A push is an upsert, so uniqueness is not a validation rule.
         validators: list[Any] = []

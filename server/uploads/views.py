@@ -64,10 +64,16 @@ class MediaView(APIView):
         if media.owner_id != user.id and not can_read_media(user=user, media_id=media.id):
             raise Http404
         stored_file = media.thumbnail if variant == "thumbnail" else media.file
-        with stored_file.open("rb") as file:
-            return HttpResponse(
-                file.read(), content_type="image/jpeg", headers={"Cache-Control": "no-store"}
-            )
+        release_connection()
+        try:
+            with stored_file.open("rb") as file:
+                content = file.read()
+        except FileNotFoundError as error:
+            # After a restore, a row can outlive its file.
+            raise Http404 from error
+        return HttpResponse(
+            content, content_type="image/jpeg", headers={"Cache-Control": "no-store"}
+        )
 
 
 def _blur_faces_or_fail(image: Image.Image) -> tuple[Image.Image, int]:

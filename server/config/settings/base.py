@@ -96,20 +96,22 @@ CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_REJECT_ON_WORKER_LOST = True
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
-CELERY_BEAT_SCHEDULE: dict[str, dict[str, Any]] = {
-    "delete-orphaned-attempts": {
-        "task": "rooms.tasks.delete_orphaned_attempts",
-        "schedule": timedelta(hours=1),
-    },
-    "notify-moderators": {
-        "task": "community.tasks.notify_moderators",
-        "schedule": timedelta(minutes=10),
-    },
+CELERY_BEAT_SCHEDULE = {
+    task: {"task": task, "schedule": interval}
+    for task, interval in [
+        ("accounts.tasks.delete_expired_login_codes", timedelta(hours=1)),
+        ("community.tasks.notify_moderators", timedelta(minutes=10)),
+        ("privacy.tasks.purge_deleted_accounts", timedelta(minutes=10)),
+        ("rooms.tasks.delete_orphaned_attempts", timedelta(hours=1)),
+        ("uploads.tasks.delete_unattached_media", timedelta(hours=1)),
+    ]
 }
 
 # Mail
 
-vars().update(env.email_url("EMAIL_URL", default="smtp://localhost:25"))
+EMAIL_URL: str = env.str("EMAIL_URL", default="")
+if EMAIL_URL:
+    vars().update(env.email_url_config(EMAIL_URL))
 EMAIL_TIMEOUT = 10
 DEFAULT_FROM_EMAIL: str = env.str("DEFAULT_FROM_EMAIL", default="")
 
@@ -174,6 +176,9 @@ LOGGING: dict[str, Any] = {
     "formatters": {"default": {"format": "%(asctime)s %(levelname)s %(name)s %(message)s"}},
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    # Replaces Django's default handlers, which mail request details to ADMINS.
-    "loggers": {"django": {"handlers": [], "level": "WARNING"}},
+    "loggers": {
+        # Replaces Django's default handlers, which mail request details to ADMINS.
+        "django": {"handlers": [], "level": "WARNING"},
+        "privacy": {"level": "INFO"},
+    },
 }

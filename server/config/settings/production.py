@@ -1,5 +1,6 @@
 """Settings of a deployed server, behind a proxy that terminates TLS."""
 
+from cryptography.fernet import Fernet, MultiFernet
 from django.core.exceptions import ImproperlyConfigured
 
 from config.settings.base import *
@@ -17,6 +18,11 @@ REQUIRED_VARIABLES = [
 if missing_variables := [name for name in REQUIRED_VARIABLES if not env.str(name, default="")]:
     raise ImproperlyConfigured(f"Set the environment variables {', '.join(missing_variables)}")
 
+try:
+    MultiFernet(map(Fernet, FIELD_ENCRYPTION_KEYS))
+except ValueError as error:
+    raise ImproperlyConfigured(f"FIELD_ENCRYPTION_KEYS holds an invalid key: {error}") from error
+
 SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_SSL_REDIRECT = True
 SECURE_REDIRECT_EXEMPT = [r"^health$"]
@@ -24,3 +30,8 @@ SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
 SECURE_HSTS_INCLUDE_SUBDOMAINS = True
 SECURE_HSTS_PRELOAD = True
 CSRF_COOKIE_SECURE = True
+
+LOGGING["formatters"]["default"]["class"] = "core.log_formatters.ContentFreeFormatter"
+# Uvicorn's own handler would print exception messages.
+LOGGING["loggers"]["uvicorn"] = {"handlers": [], "level": "INFO", "propagate": True}
+LOGGING["loggers"]["uvicorn.access"] = {"handlers": [], "propagate": False}

@@ -7,13 +7,8 @@ from PIL import ExifTags, Image
 from tests.concurrency import run_concurrently
 from tests.factories import create_client, create_image_file
 from uploads.models import Media
+from uploads.tests.requests import upload_file
 from uploads.throttles import UploadThrottle
-
-
-def upload_file(client, file=None, **fields):
-    return client.post(
-        "/media", {"file": file or create_image_file(), **fields}, format="multipart"
-    )
 
 
 def upload_and_download(client, file):

@@ -1,0 +1,23 @@
+from django.core.cache import cache
+from django.db import connection
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from core.serializers import CamelCaseSerializer
+from core.views import PublicView
+
+
+class HealthSerializer(CamelCaseSerializer):
+    status = serializers.ChoiceField(["ok"])
+
+
+class HealthView(PublicView):
+    @extend_schema(responses=HealthSerializer)
+    def get(self, request: Request) -> Response:
+        """Answer 200 when PostgreSQL and Redis both respond, and 503 otherwise."""
+        with connection.cursor() as cursor:
+            cursor.execute("SELECT 1")
+        cache.get("health")
+        return Response({"status": "ok"})

@@ -1,0 +1,80 @@
+from unittest.mock import Mock
+
+import pytest
+import redis
+from django import db
+
+from tests.records import post_sync
+
+
+@pytest.mark.parametrize(
+    ("body", "expected_cause"),
+    [
+        (b"{", "not valid UTF-8 JSON"),
+        (b'{"cursor": NaN}', "not valid UTF-8 JSON"),
+        (b'"\xff"', "not valid UTF-8 JSON"),
+        (b"1" * 100_000, "not valid UTF-8 JSON"),
+        (b"[" * 17 + b"]" * 17, "nesting"),
+        (b"[" * 100_000, "nesting"),
+    ],
+    ids=["truncated", "NaN", "not UTF-8", "long integer", "17 levels", "100,000 levels"],
+)
+def test_unparsable_body_returns_400_with_the_cause(member_client, body, expected_cause):
+    response = member_client.post("/sync", body, content_type="application/json")
+
+    assert response.status_code == 400
+    assert expected_cause in response.json()["message"]
+
+
+@pytest.mark.parametrize("body", ["null", "[]", '"text"', "1"])
+def test_body_that_is_not_an_object_is_a_validation_error(member_client, body):
+    response = member_client.post("/sync", body, content_type="application/json")
+
+    assert (response.json()["code"], list(response.json()["fields"])) == (
+        "validation_error",
+        ["body"],
+    )
+
+
+@pytest.mark.parametrize(
+    ("path", "expected_error"),
+    [
+        ("/missing", (404, "not_found")),
+        ("/auth/verify", (405, "method_not_allowed")),
+        ("/sync", (401, "not_authenticated")),
+    ],
+)
+def test_framework_errors_have_the_shared_body(anonymous_client, path, expected_error):
+    response = anonymous_client.get(path)
+
+    assert (response.status_code, response.json()["code"]) == expected_error
+
+
+def test_unexpected_exception_has_the_shared_body(member_client, monkeypatch):
+    monkeypatch.setattr("sync.views.sync_records", Mock(side_effect=RuntimeError))
+    member_client.raise_request_exception = False
+
+    response = post_sync(member_client)
+
+    assert (response.status_code, response.json()["code"]) == (500, "server_error")
+
+
+def test_health_returns_200_without_a_token(anonymous_client):
+    assert anonymous_client.get("/health").json() == {"status": "ok"}
+
+
+@pytest.mark.parametrize(
+    ("name", "unreachable_service"),
+    [
+        ("connection", Mock(cursor=Mock(side_effect=db.OperationalError))),
+        ("cache", Mock(get=Mock(side_effect=redis.ConnectionError))),
+    ],
+)
+def test_health_returns_503_when_a_service_is_unreachable(
+    anonymous_client, monkeypatch, name, unreachable_service
+):
+    monkeypatch.setattr(f"core.health.{name}", unreachable_service)
+
+    response = anonymous_client.get("/health")
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")

@@ -1,0 +1,81 @@
+"""The JSON and HTML documents of an export, generated in fragments so that memory stays flat."""
+
+import json
+from collections.abc import Iterable, Iterator
+
+from django.template.loader import get_template, render_to_string
+from django.utils.text import capfirst
+
+from accounts.models import User
+from community.export import export_community_data
+from core.serializers import serialize_instance
+from core.timestamps import format_timestamp
+from journal.models import JournalEntry
+from privacy.export.photos import ExportedPhoto
+from sync.registry import RECORD_TYPES, RecordType
+from sync.serializers import AccountStatusSerializer
+
+ROW_BATCH_SIZE = 200
+
+
+def list_documents(user: User, photos: list[ExportedPhoto]) -> dict[str, Iterable[str]]:
+    """Map each document's archive path to its text fragments."""
+    photo_index = ({"mediaId": str(photo.media.id), "path": photo.archive_path} for photo in photos)
+    return {
+        "README.txt": [render_to_string("privacy/export/README.txt")],
+        "journal.html": _render_journal(user),
+        "data/account.json": [_encode_json(_describe_account(user))],
+        "data/community.json": [_encode_json(export_community_data(user))],
+        "data/photos.json": _encode_json_array(photo_index),
+        **{
+            f"data/{name}.json": _encode_json_array(_iterate_records(user, record_type))
+            for name, record_type in RECORD_TYPES.items()
+        },
+    }
+
+
+def _describe_account(user: User) -> dict[str, object]:
+    return {
+        "id": str(user.id),
+        "email": user.email,
+        "createdAt": format_timestamp(user.created_at),
+        **serialize_instance(AccountStatusSerializer, user),
+        "progress": user.progress_snapshot,
+        "devices": [
+            {"signedInAt": format_timestamp(token.created_at)} for token in user.auth_tokens.all()
+        ],
+    }
+
+
+def _iterate_records(user: User, record_type: RecordType) -> Iterator[object]:
+    rows = record_type.model.objects.filter(user=user).order_by("pk").values()
+    for row in rows.iterator(ROW_BATCH_SIZE):
+        yield serialize_instance(record_type.serializer_class, row)
+
+
+def _encode_json(value: object) -> str:
+    return json.dumps(value, ensure_ascii=False, indent=2)
+
+
+def _encode_json_array(items: Iterable[object]) -> Iterator[str]:
+    """Encode `items` with one item per line."""
+    yield "["
+    for index, item in enumerate(items):
+        yield ("\n" if index == 0 else ",\n") + json.dumps(item, ensure_ascii=False)
+    yield "\n]\n"
+
+
+def _render_journal(user: User) -> Iterator[str]:
+    entries = JournalEntry.objects.filter(user=user).order_by("-entry_date", "-created_at")
+    yield render_to_string("privacy/export/journal_start.html", {"entry_count": entries.count()})
+    entry_template = get_template("privacy/export/journal_entry.html")
+    for entry in entries.iterator(ROW_BATCH_SIZE):
+        answers = [(_format_label(key), answer) for key, answer in entry.answers.items() if answer]
+        title = _format_label(entry.exercise_id or "")
+        yield entry_template.render({"entry": entry, "title": title, "answers": answers})
+    yield "</main>\n</body>\n</html>\n"
+
+
+def _format_label(identifier: str) -> str:
+    """Convert `evidence_for` or `kept-just-in-case` to words."""
+    return capfirst(identifier.replace("_", " ").replace("-", " "))
