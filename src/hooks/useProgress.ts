@@ -1,12 +1,10 @@
-import { useMemo } from 'react';
+import type { Progress } from '@/logic/progress';
+import { getProgress } from '@/services/xpAwards';
 
-import { calculateProgress, type Progress } from '@/logic/progress';
-
-import { useRecords } from './useRecords';
+import { useStoreSelector } from './useRecords';
 import { useToday } from './useToday';
 
 export function useProgress(): Progress {
-  const awards = useRecords('xpAward');
   const today = useToday();
-  return useMemo(() => calculateProgress(awards, today), [awards, today]);
+  return useStoreSelector((store) => getProgress(store, today));
 }

@@ -1,3 +1,4 @@
+import type { LocalDate } from '@/logic/dates';
 import { calculateProgress, type Progress } from '@/logic/progress';
 import { getAwardId, XP_AMOUNTS, type XpSourceType } from '@/logic/xp';
 import type { RecordStore } from '@/storage/recordStore';
@@ -33,6 +34,14 @@ export function revokeXp(store: RecordStore, sourceType: XpSourceType, sourceId:
   }
 }
 
-export function getProgress(store: RecordStore): Progress {
-  return calculateProgress(store.listRecords('xpAward'), getToday(store));
+const progressCache = new WeakMap<object, { today: LocalDate; progress: Progress }>();
+
+/** Returns the same object until an XpAward or `today` changes. */
+export function getProgress(store: RecordStore, today = getToday(store)): Progress {
+  const awards = store.listRecords('xpAward');
+  const cacheEntry = progressCache.get(awards);
+  if (cacheEntry?.today === today) return cacheEntry.progress;
+  const progress = calculateProgress(awards, today);
+  progressCache.set(awards, { today, progress });
+  return progress;
 }

@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { MemberProvider } from '@/components/app/MemberProvider';
 import { WriteFailureDialog } from '@/components/app/WriteFailureDialog';
 import { RelaxProvider } from '@/components/relax/RelaxProvider';
+import { CelebrationHost } from '@/components/rewards/CelebrationHost';
 import { useDailyReminder } from '@/hooks/reminders/useDailyReminder';
 import { useMember } from '@/hooks/useMember';
 import { useStoreSelector } from '@/hooks/useRecords';
@@ -36,6 +37,7 @@ function MemberNavigator(): ReactElement {
   return (
     <RelaxProvider>
       <Stack screenOptions={stackOptions} />
+      <CelebrationHost />
       <WriteFailureDialog />
     </RelaxProvider>
   );

@@ -8,10 +8,22 @@ import { useSessionState } from '@/hooks/useSession';
 import { useSessionSelector } from '@/hooks/useSessionSelector';
 import { useStackOptions } from '@/hooks/useStackOptions';
 import { hasProfile } from '@/services/profile';
+import type { SessionState } from '@/services/session/sessionManager';
 import { useTheme } from '@/theme/ThemeProvider';
 import { fontAssets } from '@/theme/typography';
 
 import { StorageErrorPage } from './StorageErrorPage';
+
+/** Exactly one of these routes is accessible at a time. Support is always accessible. */
+const GUARDED_ROUTES = ['(member)', 'onboarding', 'sign-in'] as const;
+
+function getAllowedRoute(
+  session: SessionState,
+  isProfileStored: boolean,
+): (typeof GUARDED_ROUTES)[number] {
+  if (session.status !== 'signed_in') return 'sign-in';
+  return session.member.isNew && !isProfileStored ? 'onboarding' : '(member)';
+}
 
 export function RootLayout(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
@@ -29,21 +41,20 @@ export function RootLayout(): ReactNode {
   if (!isReady) return null;
   if (session.status === 'storage_failed') return <StorageErrorPage />;
 
-  const isSignedIn = session.status === 'signed_in';
-  const needsOnboarding = isSignedIn && session.member.isNew && !isProfileStored;
+  const allowedRoute = getAllowedRoute(session, isProfileStored);
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack screenOptions={stackOptions}>
-        <Stack.Protected guard={isSignedIn && !needsOnboarding}>
-          <Stack.Screen name="(member)" />
-        </Stack.Protected>
-        <Stack.Protected guard={needsOnboarding}>
-          <Stack.Screen name="onboarding" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn}>
-          <Stack.Screen name="sign-in" />
-        </Stack.Protected>
+        {GUARDED_ROUTES.map((name) => (
+          <Stack.Protected
+            key={name}
+            guard={name === allowedRoute}
+            redirectTo={{ name: allowedRoute }}
+          >
+            <Stack.Screen name={name} />
+          </Stack.Protected>
+        ))}
       </Stack>
     </>
   );
