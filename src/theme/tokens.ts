@@ -11,6 +11,7 @@ export const radii = {
 } as const;
 
 export const MIN_TOUCH_TARGET = 48;
+export const MAX_CONTENT_WIDTH = 600;
 export const PRESSED_OPACITY = 0.7;
 export const DISABLED_OPACITY = 0.45;
 

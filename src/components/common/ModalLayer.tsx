@@ -8,43 +8,22 @@ import {
   useId,
   useState,
 } from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-} from 'react-native';
+import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { createStyleHook } from '@/theme/createStyleHook';
-import { radii, spacing } from '@/theme/tokens';
-
+import { ModalPanel, type ModalPanelProps } from './ModalPanel';
 import {
   createModalQueue,
   enqueueModal,
   getPresentedModalId,
-  MODAL_EXIT_DURATION_MS,
+  ModalsSuspendedContext,
 } from './modalQueue';
 
-type ModalLayerProps = {
-  visible: boolean;
-  onClose: () => void;
+type ModalLayerProps = ModalPanelProps & {
   /** The accessible name. */
   label: string;
-  placement: 'bottom' | 'center';
-  children: ReactNode;
 };
-
-const ENTER_DURATION_MS = 260;
 
 const ModalQueueContext = createContext(createModalQueue());
 
@@ -56,7 +35,7 @@ const RetainedContent = memo(
   (_previousProps, nextProps) => !nextProps.visible,
 );
 
-/** The native modal, backdrop, keyboard avoidance and transition of sheets and dialogs. */
+/** Presents a sheet or dialog in a native modal once its earlier siblings are dismissed. */
 export function ModalLayer({
   visible,
   onClose,
@@ -64,33 +43,20 @@ export function ModalLayer({
   placement,
   children,
 }: ModalLayerProps): ReactElement | null {
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
   const modalId = useId();
   const queue = use(ModalQueueContext);
+  const isSuspended = use(ModalsSuspendedContext);
   const [nestedQueue] = useState(createModalQueue);
   const isPresented = useStore(queue, (state) => getPresentedModalId(state) === modalId);
-  const isOpen = visible && isPresented;
-  const isSheet = placement === 'bottom';
-  const progress = useSharedValue(0);
 
   useEffect(() => (visible ? enqueueModal(queue, modalId) : undefined), [visible, queue, modalId]);
 
-  useEffect(() => {
-    if (isPresented) {
-      const duration = isOpen ? ENTER_DURATION_MS : MODAL_EXIT_DURATION_MS;
-      progress.set(withTiming(isOpen ? 1 : 0, { duration, easing: Easing.out(Easing.cubic) }));
-    }
-  }, [isPresented, isOpen, progress]);
+  function handleClose(): void {
+    // The Android back action still arrives during the exit animation.
+    if (visible) onClose();
+  }
 
-  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
-  const panelStyle = useAnimatedStyle(() => ({
-    opacity: isSheet ? 1 : progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * (isSheet ? windowHeight : spacing.xl) }],
-  }));
-
-  if (!isPresented) {
+  if (!isPresented || isSuspended) {
     return null;
   }
   return (
@@ -99,66 +65,16 @@ export function ModalLayer({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      onRequestClose={() => onClose()}
+      onRequestClose={handleClose}
     >
       {/* An Android modal is a separate window, so it needs its own gesture root. */}
-      <GestureHandlerRootView style={styles.fill}>
-        <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          aria-hidden={!visible}
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.container,
-            isSheet && styles.sheetContainer,
-            !visible && styles.closing,
-            { paddingTop: insets.top + spacing.lg },
-          ]}
-        >
-          <Pressable
-            accessible={false}
-            tabIndex={-1}
-            onPress={() => onClose()}
-            style={StyleSheet.absoluteFill}
-          />
-          <Animated.View
-            style={[
-              styles.panel,
-              isSheet
-                ? [styles.sheet, { paddingBottom: insets.bottom }]
-                : [styles.dialog, { marginBottom: insets.bottom + spacing.lg }],
-              panelStyle,
-            ]}
-          >
-            <ModalQueueContext value={nestedQueue}>
-              <RetainedContent visible={visible}>{children}</RetainedContent>
-            </ModalQueueContext>
-          </Animated.View>
-        </KeyboardAvoidingView>
+      <GestureHandlerRootView>
+        <ModalPanel visible={visible} onClose={handleClose} placement={placement}>
+          <ModalQueueContext value={nestedQueue}>
+            <RetainedContent visible={visible}>{children}</RetainedContent>
+          </ModalQueueContext>
+        </ModalPanel>
       </GestureHandlerRootView>
     </Modal>
   );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  fill: { flex: 1 },
-  backdrop: { backgroundColor: colors.scrim },
-  container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  sheetContainer: { justifyContent: 'flex-end' },
-  closing: { pointerEvents: 'none' },
-  panel: { flexShrink: 1, overflow: 'hidden', backgroundColor: colors.background },
-  sheet: {
-    width: '100%',
-    maxWidth: 600,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-  },
-  dialog: {
-    width: '88%',
-    maxWidth: 380,
-    borderRadius: radii.sheet,
-    borderWidth: 1,
-    borderColor: colors.outline,
-  },
-}));

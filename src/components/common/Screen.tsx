@@ -10,7 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyleHook } from '@/theme/createStyleHook';
-import { screenContentStyle, spacing } from '@/theme/tokens';
+import { MAX_CONTENT_WIDTH, screenContentStyle, spacing } from '@/theme/tokens';
 
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
@@ -79,7 +79,7 @@ export function Screen({
 
 const useStyles = createStyleHook(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  column: { flex: 1, width: '100%', maxWidth: 600, alignSelf: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   header: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
   body: { flex: 1 },
   footer: {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '@/theme/createStyleHook';
-import { radii, spacing } from '@/theme/tokens';
+import { MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -78,7 +78,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingHorizontal: spacing.xs,
     backgroundColor: colors.tabBar,
   },
-  tabList: { width: '100%', maxWidth: 600, flexDirection: 'row' },
+  tabList: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexDirection: 'row' },
   tab: { flexGrow: 1, alignItems: 'center', gap: 3 },
   indicator: {
     width: 54,

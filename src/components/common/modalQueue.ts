@@ -1,9 +1,13 @@
+import { createContext } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
 export const MODAL_EXIT_DURATION_MS = 160;
 
 /** The exit animation plus the time that iOS needs to release the presented view controller. */
 export const MODAL_DISMISSAL_DURATION_MS = MODAL_EXIT_DURATION_MS + 90;
+
+/** True hides every modal at once, because no view can cover a native modal. */
+export const ModalsSuspendedContext = createContext(false);
 
 type ModalRequest = { modalId: string };
 
