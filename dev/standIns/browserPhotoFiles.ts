@@ -1,9 +1,11 @@
-import { clear, createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 
 import type { PhotoFiles } from '@/services/device/photoFiles';
 
-async function readBlob(uri: string): Promise<Blob> {
-  return (await fetch(uri)).blob();
+async function readBlob(uri: string, headers?: Record<string, string>): Promise<Blob> {
+  const response = await fetch(uri, { headers });
+  if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);
+  return response.blob();
 }
 
 /** Keeps photos in IndexedDB, so that they survive a reload. */
@@ -13,6 +15,12 @@ export function createBrowserPhotoFiles(): PhotoFiles {
 
   return {
     savePhoto: async (photoId, sourceUri) => set(photoId, await readBlob(sourceUri), blobStore),
+
+    async downloadPhoto(photoId, url, headers) {
+      const blob = await readBlob(url, headers);
+      await set(photoId, blob, blobStore);
+      return URL.createObjectURL(blob);
+    },
 
     async getPhotoUri(photoId) {
       const blob = await get<Blob>(photoId, blobStore);
@@ -26,7 +34,12 @@ export function createBrowserPhotoFiles(): PhotoFiles {
 
     listPhotoIds: () => keys<string>(blobStore),
     deletePhoto: (photoId) => del(photoId, blobStore),
-    deleteAllPhotos: () => clear(blobStore),
+
+    async clearCaches() {
+      objectUrls.forEach((objectUrl) => URL.revokeObjectURL(objectUrl));
+      objectUrls.clear();
+    },
+
     deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
     getByteCount: async (uri) => (await readBlob(uri)).size,
 

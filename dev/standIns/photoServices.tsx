@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import axios from 'axios';
 import NodeFormData from 'form-data';
 import { useEffect, useImperativeHandle } from 'react';
 
@@ -63,6 +64,15 @@ export function createFakePhotoServices(): FakePhotoServices {
       async savePhoto(photoId, sourceUri) {
         files.set(PHOTO_URI_PREFIX + photoId, readFile(sourceUri));
       },
+      async downloadPhoto(photoId, url, headers) {
+        const response = await axios.get<Buffer>(url, {
+          adapter: 'http',
+          headers,
+          responseType: 'arraybuffer',
+        });
+        files.set(PHOTO_URI_PREFIX + photoId, response.data);
+        return PHOTO_URI_PREFIX + photoId;
+      },
       getPhotoUri: async (photoId) =>
         files.has(PHOTO_URI_PREFIX + photoId) ? PHOTO_URI_PREFIX + photoId : null,
       listPhotoIds: async () =>
@@ -72,7 +82,11 @@ export function createFakePhotoServices(): FakePhotoServices {
       async deletePhoto(photoId) {
         files.delete(PHOTO_URI_PREFIX + photoId);
       },
-      deleteAllPhotos: async () => files.clear(),
+      async clearCaches() {
+        for (const uri of files.keys()) {
+          if (!uri.startsWith(PHOTO_URI_PREFIX)) files.delete(uri);
+        }
+      },
       async deleteTemporaryFile(uri) {
         files.delete(uri);
       },

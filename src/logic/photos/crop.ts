@@ -1,15 +1,10 @@
-import type { Region } from './geometry';
+import { clampValue, type Region } from './geometry';
 
 export type CropCorner = 'topLeft' | 'topRight' | 'bottomLeft' | 'bottomRight';
 
 export const MIN_CROP_EXTENT = 0.3;
 
 // Gesture handlers call these functions on the UI thread, hence the worklet directives.
-
-function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
 
 /** Translates `region`, stopping at the image's edges. */
 export function moveRegion(region: Region, deltaX: number, deltaY: number): Region {

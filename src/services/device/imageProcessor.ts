@@ -5,7 +5,7 @@ export interface LocalImage extends Size {
 }
 
 export interface JpegOptions {
-  /** Upper bound for the long edge, in pixels. A smaller image is not enlarged. */
+  /** Upper bound for the long edge, in pixels, before cropping. A smaller image is not enlarged. */
   maxEdge: number;
   /** From 0 to 1. */
   quality: number;

@@ -1,49 +1,30 @@
-import {
-  ImageManipulator,
-  type ImageManipulatorContext,
-  type ImageRef,
-  SaveFormat,
-} from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
-import { convertRegionToPixels, fitSize, FULL_REGION } from '@/logic/photos/geometry';
+import { convertRegionToPixels } from '@/logic/photos/geometry';
 
 import type { ImageProcessor, JpegOptions, LocalImage } from '../imageProcessor';
 
-// Bounds the decoded bitmap to about 50 MB; a 200-megapixel original would need 800 MB.
-const MAX_DECODED_EDGE = 4096;
-
-async function renderAndRelease(context: ImageManipulatorContext): Promise<ImageRef> {
-  try {
-    return await context.renderAsync();
-  } finally {
-    context.release();
-  }
-}
-
 async function encodeJpeg(
   sourceUri: string,
-  { maxEdge, quality, cropRegion = FULL_REGION }: JpegOptions,
+  { maxEdge, quality, cropRegion }: JpegOptions,
 ): Promise<LocalImage> {
-  const requiredEdge = Math.ceil(maxEdge / Math.min(cropRegion.width, cropRegion.height));
-  const decodedEdge = Math.min(requiredEdge, MAX_DECODED_EDGE);
-  const source = await renderAndRelease(
-    ImageManipulator.manipulate(sourceUri, { maxWidth: decodedEdge, maxHeight: decodedEdge }),
-  );
-  let output: ImageRef | undefined;
+  // Loading applies the EXIF orientation and downsamples, so the full bitmap is never in memory.
+  const context = ImageManipulator.manipulate(sourceUri, { maxWidth: maxEdge, maxHeight: maxEdge });
+  let uncroppedImage: ImageRef | undefined;
+  let outputImage: ImageRef | undefined;
   try {
-    const { x, y, ...cropSize } = convertRegionToPixels(cropRegion, source);
-    const context = ImageManipulator.manipulate(source);
-    context.crop({ originX: x, originY: y, ...cropSize });
-    if (Math.max(cropSize.width, cropSize.height) > maxEdge) {
-      const { width, height } = fitSize(cropSize, { width: maxEdge, height: maxEdge });
-      context.resize({ width: Math.round(width), height: Math.round(height) });
+    if (cropRegion) {
+      uncroppedImage = await context.renderAsync();
+      const { x, y, ...cropSize } = convertRegionToPixels(cropRegion, uncroppedImage);
+      context.crop({ originX: x, originY: y, ...cropSize });
     }
-    output = await renderAndRelease(context);
-    const saved = await output.saveAsync({ format: SaveFormat.JPEG, compress: quality });
-    return { uri: saved.uri, width: saved.width, height: saved.height };
+    outputImage = await context.renderAsync();
+    const file = await outputImage.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    return { uri: file.uri, width: file.width, height: file.height };
   } finally {
-    output?.release();
-    source.release();
+    outputImage?.release();
+    uncroppedImage?.release();
+    context.release();
   }
 }
 

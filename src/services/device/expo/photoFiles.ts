@@ -4,8 +4,14 @@ import { Image } from 'expo-image';
 import type { PhotoFiles } from '../photoFiles';
 
 const PHOTO_EXTENSION = '.jpg';
-// Cache subdirectories of expo-camera, expo-image-picker and expo-image-manipulator.
-const TEMPORARY_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'ImageManipulator'];
+const DOWNLOAD_DIRECTORY_NAME = 'PhotoDownloads';
+// expo-camera, expo-image-picker and expo-image-manipulator choose the first three names.
+const TEMPORARY_DIRECTORY_NAMES = [
+  'Camera',
+  'ImagePicker',
+  'ImageManipulator',
+  DOWNLOAD_DIRECTORY_NAME,
+];
 
 function getPhotoDirectory(): Directory {
   return new Directory(Paths.document, 'photos');
@@ -28,6 +34,17 @@ export function createExpoPhotoFiles(): PhotoFiles {
       await new File(sourceUri).copy(getPhotoFile(photoId), { overwrite: true });
     },
 
+    async downloadPhoto(photoId, url, headers) {
+      // Android leaves a partial file after a failure, so the download goes to the cache first.
+      const downloadDirectory = new Directory(Paths.cache, DOWNLOAD_DIRECTORY_NAME);
+      downloadDirectory.create({ idempotent: true });
+      const file = new File(downloadDirectory, photoId + PHOTO_EXTENSION);
+      await File.downloadFileAsync(url, file, { headers, idempotent: true });
+      getPhotoDirectory().create({ idempotent: true });
+      await file.move(getPhotoFile(photoId), { overwrite: true });
+      return getPhotoFile(photoId).uri;
+    },
+
     async getPhotoUri(photoId) {
       const file = getPhotoFile(photoId);
       return file.exists ? file.uri : null;
@@ -41,8 +58,7 @@ export function createExpoPhotoFiles(): PhotoFiles {
 
     deletePhoto: async (photoId) => deleteIfExists(getPhotoFile(photoId)),
 
-    async deleteAllPhotos() {
-      deleteIfExists(getPhotoDirectory());
+    async clearCaches() {
       for (const directoryName of TEMPORARY_DIRECTORY_NAMES) {
         deleteIfExists(new Directory(Paths.cache, directoryName));
       }

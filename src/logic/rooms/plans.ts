@@ -1,0 +1,80 @@
+import { z } from 'zod';
+
+import { groupBy, memoizeByReference, sortBy } from '@/logic/collections';
+import type { RecordOf, Schemas } from '@/logic/records';
+import { createTextSchema, formatCount } from '@/logic/text';
+
+export type Plan = RecordOf<'plan'>;
+export type PlanStep = RecordOf<'planStep'>;
+export type SuggestedStep = Schemas['SuggestedStep'];
+
+export interface PlanProgress {
+  plan: Plan;
+  /** In order, skipped steps included. */
+  steps: readonly PlanStep[];
+  /** The steps that are neither done nor skipped, in order. */
+  remainingSteps: readonly PlanStep[];
+  doneCount: number;
+  /** The number of steps that are done or remaining. */
+  totalCount: number;
+  isFinished: boolean;
+}
+
+export const STEP_TEXT_MAX_LENGTH = 80;
+
+export const stepFormSchema = z.object({
+  text: createTextSchema({ minLength: 1, maxLength: STEP_TEXT_MAX_LENGTH }),
+  estMinutes: z.number(),
+});
+
+export type StepFormValues = z.infer<typeof stepFormSchema>;
+
+export const groupPlansByRoomId = memoizeByReference((plans: readonly Plan[]) =>
+  groupBy(plans, (plan) => plan.roomId),
+);
+
+export const groupStepsByPlanId = memoizeByReference((steps: readonly PlanStep[]) =>
+  groupBy(steps, (step) => step.planId),
+);
+
+/**
+ * Returns the newest active plan of a room, or else its last plan if that was completed.
+ * Two offline phones can each create an active plan.
+ */
+export function findCurrentPlan(roomPlans: readonly Plan[]): Plan | undefined {
+  const plans = sortBy(roomPlans, (plan) => plan.createdAt + plan.id, 'descending');
+  const plan = plans.find(({ status }) => status === 'active') ?? plans[0];
+  return plan?.status === 'abandoned' ? undefined : plan;
+}
+
+export function calculatePlanProgress(
+  plan: Plan,
+  unorderedSteps: readonly PlanStep[],
+  isDone: (step: PlanStep) => boolean,
+): PlanProgress {
+  const steps = sortBy(unorderedSteps, (step) => step.order);
+  const remainingSteps = steps.filter((step) => !step.isSkipped && !isDone(step));
+  const doneCount = steps.filter(isDone).length;
+  const totalCount = doneCount + remainingSteps.length;
+  const isFinished = doneCount > 0 && remainingSteps.length === 0;
+  return { plan, steps, remainingSteps, doneCount, totalCount, isFinished };
+}
+
+/** Returns true if the member has not completed, skipped, edited or added a step. */
+export function isPlanUnmodified({ steps, remainingSteps }: PlanProgress): boolean {
+  return remainingSteps.length === steps.length && steps.every((step) => !step.isEdited);
+}
+
+export function describeStep({ estMinutes, area }: SuggestedStep): string {
+  return area ? `${estMinutes} min · ${area}` : `${estMinutes} min`;
+}
+
+export function describeSteps(steps: readonly SuggestedStep[]): string {
+  const totalMinutes = steps.reduce((total, step) => total + step.estMinutes, 0);
+  return `${formatCount(steps.length, 'step')} · about ${formatCount(totalMinutes, 'minute')}, on any days you like`;
+}
+
+export function describePlanProgress({ doneCount, totalCount }: PlanProgress): string {
+  if (totalCount === 0) return 'Every step is skipped';
+  return `${doneCount} of ${formatCount(totalCount, 'step')} done`;
+}

@@ -1,0 +1,34 @@
+export const SEVERITY_LEVELS = [
+  { severity: 1, word: 'Clear', description: 'The floor and surfaces are free to use.' },
+  { severity: 2, word: 'Mild', description: 'Things are scattered, but the furniture is usable.' },
+  { severity: 3, word: 'Moderate', description: 'Piles cover much of the floor or furniture.' },
+  { severity: 4, word: 'Heavy', description: 'Paths are narrow, with piles to table height.' },
+  { severity: 5, word: 'Severe', description: 'Piles are higher, and it’s hard to get in.' },
+] as const;
+
+export const MIN_SEVERITY = 1;
+export const MAX_SEVERITY = 5;
+
+export function isValidSeverity(value: number): boolean {
+  return SEVERITY_LEVELS.some(({ severity }) => severity === value);
+}
+
+export function getSeverityWord(severity: number): string {
+  const level = SEVERITY_LEVELS[severity - MIN_SEVERITY];
+  if (!level) throw new RangeError(`severity must be between 1 and 5, got ${severity}`);
+  return level.word;
+}
+
+/** Returns the number and its word, for example "2 · Mild". */
+export function formatSeverity(severity: number): string {
+  return `${severity} · ${getSeverityWord(severity)}`;
+}
+
+export function describeSeverityChange(earlierSeverity: number, laterSeverity: number): string {
+  const change = `From ${earlierSeverity} to ${laterSeverity}.`;
+  if (laterSeverity < earlierSeverity) return `${change} You’ve made real room here.`;
+  if (laterSeverity > earlierSeverity) {
+    return `${change} Rooms ebb and flow, and one small step starts things again.`;
+  }
+  return `Steady at ${laterSeverity}. Small steps count long before a rating moves.`;
+}
