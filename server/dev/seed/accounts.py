@@ -16,7 +16,7 @@ ACCOUNT_AGE_DAYS = 60
 def seed_member() -> User:
     user, is_created = User.objects.get_or_create(email="member@sunpatch.test")
     if is_created:
-        history = _create_onboarded_history(user, "Margaret", pet_name="Biscuit", species="cat")
+        history = create_onboarded_history(user, "Margaret", pet_name="Biscuit", species="cat")
         add_goals(history)
         add_rewards(history)
         add_journal(history)
@@ -40,11 +40,11 @@ def seed_moderator() -> User:
         email="moderator@sunpatch.test", defaults={"is_moderator": True}
     )
     if is_created:
-        _create_onboarded_history(user, "Robin", pet_name="Fern", species="plant").save_records()
+        create_onboarded_history(user, "Robin", pet_name="Fern", species="plant").save_records()
     return user
 
 
-def _create_onboarded_history(user: User, name: str, *, pet_name: str, species: str) -> History:
+def create_onboarded_history(user: User, name: str, *, pet_name: str, species: str) -> History:
     history = History(user)
     days_ago = ACCOUNT_AGE_DAYS
     history.add_record(

@@ -2,6 +2,7 @@ from typing import Any
 
 from django.core.management import BaseCommand
 
+from dev.community_seed import seed_community
 from dev.seed.accounts import seed_member, seed_moderator
 from dev.test_logins import TEST_CODE
 
@@ -11,4 +12,5 @@ class Command(BaseCommand):
 
     def handle(self, *args: Any, **options: Any) -> None:
         member, moderator = seed_member(), seed_moderator()
+        seed_community(member=member, moderator=moderator)
         self.stdout.write(f"Sign in as {member.email} or {moderator.email} with code {TEST_CODE}.")
