@@ -8,7 +8,7 @@ import { useIncreaseAnimation } from '@/components/common/useIncreaseAnimation';
 import { ParticleBurst } from '@/components/illustrations/ParticleBurst';
 
 import { PET_VIEW_BOX, PetShadow } from './art/PetArt';
-import type { PetAppearance } from './petAppearance';
+import { getStageName, type PetAppearance } from './petAppearance';
 import { PetFigure } from './PetFigure';
 
 type AnimatedPetProps = PetAppearance & {
@@ -63,7 +63,7 @@ export function AnimatedPet({
               <PetFigure {...figureProps} hasShadow={false} expression="asleep" />
             </Animated.View>
           )}
-          <Animated.View testID="pet-celebration" style={[StyleSheet.absoluteFill, happyStyle]}>
+          <Animated.View style={[StyleSheet.absoluteFill, happyStyle]}>
             <PetFigure {...figureProps} hasShadow={false} expression="happy" />
           </Animated.View>
         </Animated.View>
@@ -78,7 +78,7 @@ export function AnimatedPet({
   return (
     <Pressable
       role="button"
-      aria-label={`Say hello to ${name}`}
+      aria-label={`Say hello to ${name}, your ${getStageName(figureProps)}`}
       onPress={() => setTapCount(tapCount + 1)}
       style={{ width: size }}
     >

@@ -11,3 +11,13 @@ export type PetAppearance = {
 };
 
 export type SpeciesArtProps = { stage: PetStage; expression: PetExpression };
+
+const STAGE_NAMES: Record<PetAppearance['species'], Record<PetStage, string>> = {
+  cat: { egg: 'egg', baby: 'kitten', young: 'young cat', adult: 'grown cat' },
+  dog: { egg: 'egg', baby: 'puppy', young: 'young dog', adult: 'grown dog' },
+  plant: { egg: 'seed', baby: 'sprout', young: 'young plant', adult: 'flowering plant' },
+};
+
+export function getStageName({ species, stage }: PetAppearance): string {
+  return STAGE_NAMES[species][stage];
+}
