@@ -62,6 +62,7 @@ export function Screen({
           {scrollable ? (
             <KeyboardAwareScrollView
               ref={scrollRef}
+              tabIndex={0}
               contentContainerStyle={[screenContentStyle, contentStyle]}
             >
               {children}
