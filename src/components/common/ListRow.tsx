@@ -59,8 +59,8 @@ export function ListRow({
   }
   return (
     <Touchable
-      aria-label={value ? `${title}, ${value}` : title}
-      accessibilityHint={caption}
+      aria-label={[title, caption, value].filter(Boolean).join(', ')}
+
       disabled={disabled}
       onPress={onPress}
       style={styles.row}
