@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { Easing, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Bar } from 'react-native-progress';
-import { useReducedMotion } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
 
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -17,6 +17,9 @@ type ProgressBarProps = {
 
 const BAR_HEIGHT = 9;
 
+/** The defaults of `withTiming`, so that the fill and its end cap move together. */
+const FILL_ANIMATION = { duration: 300, easing: Easing.inOut(Easing.quad) };
+
 export function ProgressBar({
   progress,
   label,
@@ -25,6 +28,8 @@ export function ProgressBar({
 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const endCapStyle = useAnimatedStyle(() => ({ left: withTiming(`${progress * 100}%` as const) }));
+
   return (
     <View
       accessible
@@ -38,13 +43,30 @@ export function ProgressBar({
       <Bar
         progress={progress}
         animated={!isMotionReduced}
+        animationType="timing"
+        animationConfig={FILL_ANIMATION}
         width={null}
         height={BAR_HEIGHT}
         borderWidth={0}
         borderRadius={BAR_HEIGHT / 2}
         color={colors[color]}
         unfilledColor={colors.surfaceVariant}
-      />
+      >
+        {/* Bar scales a rectangle, so its fill has no rounded end. */}
+        {progress > 0 && (
+          <Animated.View style={[styles.endCap, { backgroundColor: colors[color] }, endCapStyle]} />
+        )}
+      </Bar>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  endCap: {
+    position: 'absolute',
+    width: BAR_HEIGHT,
+    height: BAR_HEIGHT,
+    marginLeft: -BAR_HEIGHT / 2,
+    borderRadius: BAR_HEIGHT / 2,
+  },
+});
