@@ -9,8 +9,10 @@ import { createDeviceServices } from '@/services/device/expo/deviceServices';
 
 import { createBrowserCamera } from './standIns/browserCamera';
 import { createBrowserPhotoFiles } from './standIns/browserPhotoFiles';
+import { createFileSharingStandIn, saveFileInBrowser } from './standIns/fileSharing';
 import { createIndexedDbStorage } from './standIns/keyValueStorage';
 import { createNotifierStandIn } from './standIns/notifier';
+import { createScreenLockStandIn } from './standIns/screenLock';
 import { createSpeechStandIn } from './standIns/speech';
 import { createTokenStoreStandIn } from './standIns/tokenStore';
 
@@ -34,6 +36,8 @@ function createBrowserServices(): AppServices {
     speech: createSpeechStandIn(),
     camera: createBrowserCamera(),
     photoFiles: createBrowserPhotoFiles(),
+    fileSharing: createFileSharingStandIn(saveFileInBrowser),
+    screenLock: createScreenLockStandIn((promptMessage) => confirm(promptMessage)),
   };
 }
 

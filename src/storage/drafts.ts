@@ -7,6 +7,10 @@ export function defineDraft<Draft>(draftKey: string): LocalValue<Draft | undefin
   return defineLocalValue<Draft | undefined>(DRAFT_KEY_PREFIX + draftKey, undefined);
 }
 
+export function hasDraft(store: RecordStore, draftKey: string): boolean {
+  return store.getLocalValue(defineDraft(draftKey)) !== undefined;
+}
+
 export function removeDraft(store: RecordStore, draftKey: string): void {
   store.removeLocalValue(defineDraft(draftKey));
 }

@@ -41,7 +41,7 @@ export async function createAccount(
 }
 
 export async function syncOrThrow({ sync }: MemberSession): Promise<void> {
-  if (!(await sync.syncRecords())) throw sync.status.getState().error;
+  await sync.syncRecordsOrThrow();
 }
 
 /** Opens a synced store and sync client for `account`, as another phone without a UI. */

@@ -1,10 +1,12 @@
 import { AxiosError, getAdapter } from 'axios';
 
 import { createFakeAudioService } from '../../dev/standIns/audio';
+import { createFileSharingStandIn } from '../../dev/standIns/fileSharing';
 import { createMemoryStorage } from '../../dev/standIns/keyValueStorage';
 import { createNetworkStandIn } from '../../dev/standIns/network';
 import { createNotifierStandIn } from '../../dev/standIns/notifier';
 import { createFakePhotoServices } from '../../dev/standIns/photoServices';
+import { createScreenLockStandIn } from '../../dev/standIns/screenLock';
 import { createSpeechStandIn } from '../../dev/standIns/speech';
 import { createTokenStoreStandIn } from '../../dev/standIns/tokenStore';
 import { getSharedServer } from './testServer';
@@ -36,6 +38,9 @@ export function createTestServices() {
     speech: createSpeechStandIn(),
     notifier: createNotifierStandIn(),
     audio: createFakeAudioService(),
+    sharedFiles: [],
+    fileSharing: createFileSharingStandIn((file) => services.sharedFiles.push(file)),
+    screenLock: createScreenLockStandIn(() => true),
     ...createFakePhotoServices(),
   };
   return services;

@@ -7,7 +7,7 @@ import { SessionContext } from '@/hooks/useSession';
 import { useSessionSelector } from '@/hooks/useSessionSelector';
 import type { AppServices } from '@/services/device/appServices';
 import type { SessionManager } from '@/services/session/sessionManager';
-import { themePreferenceValue } from '@/services/themePreference';
+import { themePreferenceValue } from '@/services/settings/themePreference';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 import { QueryProvider } from './QueryProvider';

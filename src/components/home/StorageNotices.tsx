@@ -4,16 +4,15 @@ import { useStore } from 'zustand';
 
 import { WRITE_FAILURE_MESSAGE, WRITE_FAILURE_TITLE } from '@/components/app/WriteFailureDialog';
 import { Notice } from '@/components/common/Notice';
+import { useChangeCount } from '@/hooks/settings/useChangeCount';
 import { useMember } from '@/hooks/useMember';
-import { useStoreSelector } from '@/hooks/useRecords';
 import { formatCount } from '@/logic/text';
-import { listChanges } from '@/services/sync/pushBatch';
 
 /** Reports changes that the device could not write or that the server rejected. */
 export function StorageNotices(): ReactElement {
   const { persister } = useMember();
   const hasWriteFailed = useStore(persister.status, (status) => status.hasWriteFailed);
-  const rejectedCount = useStoreSelector((store) => listChanges(store, 'rejected').length);
+  const rejectedCount = useChangeCount('rejected');
   return (
     <>
       {hasWriteFailed && (

@@ -6,6 +6,7 @@ import { WriteFailureDialog } from '@/components/app/WriteFailureDialog';
 import { RelaxProvider } from '@/components/relax/RelaxProvider';
 import { CelebrationHost } from '@/components/rewards/CelebrationHost';
 import { useDailyReminder } from '@/hooks/reminders/useDailyReminder';
+import { usePhotoQueue } from '@/hooks/rooms/usePhotoQueue';
 import { useMember } from '@/hooks/useMember';
 import { useStoreSelector } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
@@ -34,6 +35,7 @@ function RestoreGuard(): ReactElement {
 function MemberNavigator(): ReactElement {
   const stackOptions = useStackOptions();
   useDailyReminder();
+  usePhotoQueue();
   return (
     <RelaxProvider>
       <Stack screenOptions={stackOptions} />

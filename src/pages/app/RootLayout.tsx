@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 
+import { AppLockGuard } from '@/components/appLock/AppLockGuard';
 import { useSessionState } from '@/hooks/useSession';
 import { useSessionSelector } from '@/hooks/useSessionSelector';
 import { useStackOptions } from '@/hooks/useStackOptions';
@@ -43,7 +44,7 @@ export function RootLayout(): ReactNode {
 
   const allowedRoute = getAllowedRoute(session, isProfileStored);
   return (
-    <>
+    <AppLockGuard>
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack screenOptions={stackOptions}>
         {GUARDED_ROUTES.map((name) => (
@@ -56,6 +57,6 @@ export function RootLayout(): ReactNode {
           </Stack.Protected>
         ))}
       </Stack>
-    </>
+    </AppLockGuard>
   );
 }

@@ -6,6 +6,10 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = AxiosInstance;
 
+export function getAuthorizationHeaders(token: string): Record<string, string> {
+  return { Authorization: `Bearer ${token}` };
+}
+
 export function createApiClient(
   { apiUrl, httpAdapter }: Pick<AppServices, 'apiUrl' | 'httpAdapter'>,
   token?: string,
@@ -14,6 +18,6 @@ export function createApiClient(
     baseURL: apiUrl,
     adapter: httpAdapter,
     timeout: REQUEST_TIMEOUT_MS,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: token ? getAuthorizationHeaders(token) : {},
   });
 }

@@ -4,12 +4,14 @@ import type { KeyValueStorage } from '@/storage/keyValueStorage';
 
 import type { AudioService } from './audio';
 import type { Camera } from './camera';
+import type { FileSharing } from './fileSharing';
 import type { Haptics } from './haptics';
 import type { ImageProcessor } from './imageProcessor';
 import type { NetworkMonitor } from './network';
 import type { Notifier } from './notifier';
 import type { PhotoFiles } from './photoFiles';
 import type { PhotoPicker } from './photoPicker';
+import type { ScreenLock } from './screenLock';
 import type { Speech } from './speech';
 import type { TokenStore } from './tokenStore';
 
@@ -18,6 +20,7 @@ export interface AppServices {
   /** Origin of the server, without a trailing slash. */
   apiUrl: string;
   httpAdapter: AxiosRequestConfig['adapter'];
+  openSocket: (url: string) => WebSocket;
   storage: KeyValueStorage;
   tokenStore: TokenStore;
   network: NetworkMonitor;
@@ -29,4 +32,6 @@ export interface AppServices {
   photoPicker: PhotoPicker;
   imageProcessor: ImageProcessor;
   photoFiles: PhotoFiles;
+  fileSharing: FileSharing;
+  screenLock: ScreenLock;
 }

@@ -1,6 +1,7 @@
 import { truncateGoalTitle, type Goal } from '@/logic/goals/goals';
 import { createId } from '@/services/ids';
 import { getToday } from '@/services/profile';
+import { setPlanStepDone } from '@/services/rooms/planSteps';
 import { grantXp, revokeXp } from '@/services/xpAwards';
 import type { RecordStore } from '@/storage/recordStore';
 
@@ -22,10 +23,12 @@ export function addGoal(
   });
 }
 
+/** Also ticks or unticks the PlanStep that `goal` was made from. */
 export function setGoalCompleted(store: RecordStore, goal: Goal, isComplete: boolean): void {
   if (!store.getRecord('goal', goal.id)) store.saveRecord('goal', goal);
   if (isComplete) grantXp(store, 'goal', goal.id);
   else revokeXp(store, 'goal', goal.id);
+  if (goal.planStepId) setPlanStepDone(store, goal.planStepId, isComplete);
 }
 
 export function moveGoalToToday(store: RecordStore, goalId: string): void {

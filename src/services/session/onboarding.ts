@@ -8,5 +8,5 @@ export async function completeOnboarding(
   body: Schemas['OnboardingRequest'],
 ): Promise<void> {
   await api.post('/profile', body);
-  if (!(await sync.syncRecords())) throw sync.status.getState().error;
+  await sync.syncRecordsOrThrow();
 }

@@ -4,6 +4,7 @@ import type { Schemas } from '@/logic/records';
 import { createApiClient } from '@/services/api/client';
 import { getErrorCode, getHttpStatus } from '@/services/api/errors';
 import type { AppServices } from '@/services/device/appServices';
+import { deleteMemberPhotos } from '@/services/photos/deleteMemberPhotos';
 import {
   readSession,
   removeSession,
@@ -74,16 +75,23 @@ export class SessionManager {
     await revocation;
   }
 
+  async deleteAccount(member: MemberSession): Promise<void> {
+    await member.api.delete('/account');
+    await this.wipeSession(member, 'account_deleted');
+  }
+
   /** Signs out and removes all of the member's data from this device. */
-  async wipeSession(member: MemberSession, reason: SignOutReason): Promise<void> {
-    const { storage, tokenStore, notifier } = this.services;
+  private async wipeSession(member: MemberSession, reason: SignOutReason): Promise<void> {
+    const { storage, tokenStore, notifier, fileSharing, photoFiles } = this.services;
     this.setState({ status: 'signed_out', reason });
     await member.persister.close();
     await Promise.all([
       tokenStore.removeToken(),
       removeSession(storage),
       removeMemberData(storage, member.userId),
+      deleteMemberPhotos(photoFiles, member.store),
       notifier.cancel(),
+      fileSharing.deleteDownloads(),
     ]);
   }
 

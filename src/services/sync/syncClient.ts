@@ -60,6 +60,10 @@ export class SyncClient {
     return this.queuedAttempt;
   }
 
+  async syncRecordsOrThrow(): Promise<void> {
+    if (!(await this.syncRecords())) throw this.status.getState().error;
+  }
+
   retryRejectedRecords(): Promise<boolean> {
     requeueChanges(this.store, listChanges(this.store, 'rejected'));
     return this.syncRecords();

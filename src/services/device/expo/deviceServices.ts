@@ -3,12 +3,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AppServices } from '../appServices';
 import { createExpoAudioService } from './audio';
 import { createExpoCamera } from './camera';
+import { createExpoFileSharing } from './fileSharing';
 import { createExpoHaptics } from './haptics';
 import { createExpoImageProcessor } from './imageProcessor';
 import { createExpoNetworkMonitor } from './network';
 import { createExpoNotifier } from './notifier';
 import { createExpoPhotoFiles } from './photoFiles';
 import { createExpoPhotoPicker } from './photoPicker';
+import { createExpoScreenLock } from './screenLock';
 import { createExpoSpeech } from './speech';
 import { createExpoTokenStore } from './tokenStore';
 
@@ -16,6 +18,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
   return {
     apiUrl: apiUrl.replace(/\/+$/, ''),
     httpAdapter: 'xhr',
+    openSocket: (url) => new WebSocket(url),
     storage: AsyncStorage,
     tokenStore: createExpoTokenStore(),
     network: createExpoNetworkMonitor(),
@@ -27,5 +30,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     photoPicker: createExpoPhotoPicker(),
     imageProcessor: createExpoImageProcessor(),
     photoFiles: createExpoPhotoFiles(),
+    fileSharing: createExpoFileSharing(),
+    screenLock: createExpoScreenLock(),
   };
 }

@@ -1,0 +1,63 @@
+import { test } from '@playwright/test';
+
+import { createAccount } from '../../tests/support/accounts';
+import { clickButton, loadRoute, openApp, setOnline } from '../support/app';
+import { captureScreen } from '../support/captureScreen';
+
+test.beforeEach(async ({ page }) => {
+  const account = await createAccount({ displayName: 'Wilhelmina Featherstonehaugh X' });
+  await openApp(page, '/settings', account);
+  await page.getByText('You and your pet').waitFor();
+});
+
+test('rows and dialogs', async ({ page }) => {
+  await captureScreen(page, 'settings/list');
+  for (const [rowTitle, name, closeLabel] of [
+    ['Display name', 'name', 'Close'],
+    ['Theme', 'theme', 'Close'],
+    ['Who can see what', 'privacy', 'Back'],
+    ['Backup and sync', 'sync', 'Back'],
+    ['Sign out', 'sign-out', 'Back'],
+    ['Sign out of all other phones', 'sign-out-others', 'Cancel'],
+    ['Delete account', 'delete', 'Keep my account'],
+  ]) {
+    await clickButton(page, rowTitle);
+    await captureScreen(page, `settings/${name}`);
+    await clickButton(page, closeLabel);
+  }
+});
+
+test('offline with an unsynced change', async ({ page }) => {
+  await setOnline(page, false);
+  await page.getByRole('switch', { name: /Blur/ }).click();
+
+  await clickButton(page, 'Backup and sync');
+  await clickButton(page, 'Sync now');
+  await captureScreen(page, 'settings/sync-offline');
+
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Sign out');
+  await captureScreen(page, 'settings/sign-out-warning');
+
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Export my data');
+  await clickButton(page, 'Make my copy');
+  await captureScreen(page, 'settings/export-offline');
+});
+
+test('export in progress', async ({ page }) => {
+  await page.route('**/account/export', () => {});
+  await clickButton(page, 'Export my data');
+  await clickButton(page, 'Make my copy');
+  await captureScreen(page, 'settings/export-loading');
+});
+
+test('app lock', async ({ page }) => {
+  page.once('dialog', (prompt) => prompt.accept());
+  await page.getByRole('switch', { name: 'App lock' }).click();
+  await page.getByRole('switch', { name: 'App lock', checked: true }).waitFor();
+  await captureScreen(page, 'settings/privacy-rows');
+  await loadRoute(page, '/');
+  await page.getByText('Sunpatch is locked').waitFor();
+  await captureScreen(page, 'settings/locked');
+});

@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { ListRow } from '@/components/common/ListRow';
+import { useToast } from '@/components/common/ToastProvider';
+import { PhotoImage } from '@/components/photos/PhotoImage';
+import type { DeviceOnlyPhoto } from '@/hooks/settings/useDeviceOnlyData';
+import { useProfile } from '@/hooks/useProfile';
+import { useRecord } from '@/hooks/useRecords';
+import { useServices } from '@/hooks/useServices';
+import { formatLocalDate, getLocalDate } from '@/logic/dates';
+import { getErrorMessage } from '@/services/api/errors';
+import { radii } from '@/theme/tokens';
+
+export function DeviceOnlyPhotoRow({ photo, uri }: DeviceOnlyPhoto): ReactElement {
+  const { fileSharing } = useServices();
+  const { showToast } = useToast();
+  const roomName = useRecord('room', photo.roomId)?.name ?? 'Room';
+  const dateText = formatLocalDate(
+    getLocalDate(photo.takenAt, useProfile().timezone),
+    'd MMM yyyy',
+  );
+  const sharing = useMutation({
+    mutationFn: () => fileSharing.shareFile(uri, 'image/jpeg'),
+    onError: (error) => showToast(getErrorMessage(error)),
+  });
+  return (
+    <ListRow
+      title={roomName}
+      caption={dateText}
+      leading={
+        <View style={styles.thumbnail}>
+          <PhotoImage source={uri} />
+        </View>
+      }
+      trailing={
+        <Button
+          variant="tonal"
+          label="Save"
+          aria-label={`Save photo of ${roomName} from ${dateText}`}
+          onPress={sharing.mutate}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 48, height: 48, borderRadius: radii.sm, overflow: 'hidden' },
+});

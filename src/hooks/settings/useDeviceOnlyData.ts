@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useRecords, useRecordStore, useStoreSelector } from '@/hooks/useRecords';
+import { useServices } from '@/hooks/useServices';
+import { useStoreQuery } from '@/hooks/useStoreQuery';
+import { listLocalOnlyPhotos } from '@/services/photos/localOnlyPhotos';
+import { listUnsyncedChanges, type Change } from '@/services/sync/pushBatch';
+import { countDrafts } from '@/storage/drafts';
+
+export type DeviceOnlyPhoto = Awaited<ReturnType<typeof listLocalOnlyPhotos>>[number];
+
+interface DeviceOnlyData {
+  changes: Change[];
+  draftCount: number;
+  photos: DeviceOnlyPhoto[];
+  /** False while the photo files are still being listed. */
+  isLoaded: boolean;
+  isEmpty: boolean;
+}
+
+/** Returns what the server does not have: unsynced changes, drafts and photos never uploaded. */
+export function useDeviceOnlyData(): DeviceOnlyData {
+  const store = useRecordStore();
+  const { photoFiles } = useServices();
+  const changes = useStoreQuery(listUnsyncedChanges, undefined);
+  const draftCount = useStoreSelector(countDrafts);
+  const photoIds = useRecords('roomPhoto').flatMap((photo) => (photo.mediaId ? [] : [photo.id]));
+  const { data: photos = [], isSuccess } = useQuery({
+    queryKey: ['deviceOnlyPhotos', photoIds],
+    queryFn: () => listLocalOnlyPhotos(photoFiles, store),
+    throwOnError: true,
+  });
+  const isEmpty = changes.length + draftCount + photos.length === 0;
+  return { changes, draftCount, photos, isLoaded: isSuccess, isEmpty };
+}

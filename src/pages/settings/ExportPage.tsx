@@ -1,0 +1,68 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { Screen } from '@/components/common/Screen';
+import { DeviceOnlyData } from '@/components/settings/DeviceOnlyData';
+import { PageIntroduction } from '@/components/settings/PageIntroduction';
+import { useMember } from '@/hooks/useMember';
+import { useServices } from '@/hooks/useServices';
+import { getErrorMessage, isConnectionError } from '@/services/api/errors';
+import { downloadExport } from '@/services/settings/dataExport';
+
+const DOWNLOAD_FAILURE_MESSAGE =
+  'Your copy didn’t finish downloading. Please check your connection and your phone’s free space, then try again in a little while.';
+
+export function ExportPage(): ReactElement {
+  const services = useServices();
+  const member = useMember();
+  const [progress, setProgress] = useState(0);
+  const abortController = useRef<AbortController>(null);
+  const {
+    mutate: exportData,
+    isPending,
+    error,
+  } = useMutation({
+    mutationFn: async () => {
+      setProgress(0);
+      abortController.current = new AbortController();
+      const { signal } = abortController.current;
+      const uri = await downloadExport(services, member, { onProgress: setProgress, signal });
+      await services.fileSharing.shareFile(uri, 'application/zip');
+    },
+  });
+  useEffect(() => () => abortController.current?.abort(), []);
+
+  const footer = (
+    <>
+      {isPending && (
+        <>
+          <AppText variant="caption" color="onSurfaceVariant" align="center">
+            {`Gathering your things… ${Math.round(progress * 100)}%`}
+          </AppText>
+          <ProgressBar label="Export progress" progress={progress} />
+        </>
+      )}
+      <Button icon="download" label="Make my copy" loading={isPending} onPress={exportData} />
+    </>
+  );
+  return (
+    <Screen title="Export my data" footer={footer}>
+      {error && (
+        <Notice
+          tone="error"
+          message={isConnectionError(error) ? getErrorMessage(error) : DOWNLOAD_FAILURE_MESSAGE}
+        />
+      )}
+      <PageIntroduction
+        illustration="export"
+        title="A copy to keep"
+        message="One ZIP file with your journal as a readable page, your photos, and everything else in your account. Anyone with the file can read it, so save it somewhere private."
+      />
+      <DeviceOnlyData message="Waiting changes are synced first. Drafts, and photos that were never sent, won’t be in the file." />
+    </Screen>
+  );
+}

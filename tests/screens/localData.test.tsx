@@ -1,0 +1,113 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { addGoal } from '@/services/goals/goals';
+import { getProgress } from '@/services/xpAwards';
+
+import { createAccount, openHeadlessSession } from '../support/accounts';
+import { fillField, pressButton, pressControl } from '../support/interactions';
+import { launchApp, renderApp, storeSession } from '../support/renderApp';
+import { signInThroughScreens } from '../support/signInSteps';
+import { createTestServices } from '../support/testServices';
+
+async function addGoalThroughScreen(title) {
+  await pressButton('Add goal');
+  await fillField('One small step', title);
+  await pressButton('Save goal');
+}
+
+it('regression case 6: offline goals survive a restart and sync once', async () => {
+  const offlineApp = await renderApp({ isOnline: false });
+  await addGoalThroughScreen('First');
+  await addGoalThroughScreen('Second');
+  await pressControl('checkbox', 'First');
+
+  const app = await offlineApp.restart();
+  await app.setOnline(true);
+  await app.syncRecords();
+  await app.syncRecords();
+
+  const secondPhone = await openHeadlessSession(offlineApp.account);
+  for (const { store } of [app, secondPhone]) {
+    expect(store.listRecords('goal')).toHaveLength(2);
+    expect(getProgress(store).totalXp).toBe(10);
+  }
+});
+
+it('regression case 8: a failed read offers a retry and overwrites nothing', async () => {
+  const services = createTestServices();
+  await storeSession(services, await createAccount(), (store) => {
+    const entry = { exerciseId: null, mood: 3, answers: {}, entryDate: '2027-01-01' };
+    for (const id of ['a', 'b', 'c']) {
+      store.saveRecord('journalEntry', {
+        ...entry,
+        id,
+        text: id,
+        createdAt: new Date().toISOString(),
+      });
+    }
+  });
+  jest.spyOn(services.storage, 'multiGet').mockRejectedValueOnce(new Error('read failed'));
+  const multiSet = jest.spyOn(services.storage, 'multiSet');
+  const multiRemove = jest.spyOn(services.storage, 'multiRemove');
+
+  const app = await launchApp(services);
+  expect([...multiSet.mock.calls, ...multiRemove.mock.calls]).toEqual([]);
+  await pressButton('Try again');
+  await screen.findByText('Today’s goals');
+
+  expect(app.store.listRecords('journalEntry')).toHaveLength(3);
+});
+
+it('reports a full disk and saves the goal once there is space', async () => {
+  const app = await renderApp({ isOnline: false });
+  const multiSet = jest
+    .spyOn(app.services.storage, 'multiSet')
+    .mockRejectedValue(new Error('disk full'));
+  await addGoalThroughScreen('Typed on a full disk');
+  await screen.findByRole('button', { name: 'Try again' });
+
+  multiSet.mockRestore();
+  await pressButton('Try again');
+  await waitFor(() => expect(screen.queryAllByText(/storage may be full/)).toHaveLength(0));
+  await app.restart();
+
+  expect(screen.getByRole('checkbox', { name: 'Typed on a full disk' })).toBeOnTheScreen();
+});
+
+it('drops a token that outlived a reinstall', async () => {
+  const services = createTestServices();
+  await services.tokenStore.setToken('left-in-keychain');
+
+  await launchApp(services);
+
+  expect(await services.tokenStore.getToken()).toBeNull();
+});
+
+describe('after a 401', () => {
+  async function revokeTokenWithUnsyncedGoal() {
+    const app = await renderApp({
+      isOnline: false,
+      seed: (store) => addGoal(store, { title: 'Unsynced' }),
+    });
+    await app.account.api.post('/auth/logout', {});
+    await app.setOnline(true);
+    await screen.findByText(/Please sign in again/);
+    return app;
+  }
+
+  it('gives the same member their unsynced records back', async () => {
+    const app = await revokeTokenWithUnsyncedGoal();
+
+    await signInThroughScreens(app.account.email);
+
+    expect(await screen.findByRole('checkbox', { name: 'Unsynced' })).toBeOnTheScreen();
+  });
+
+  it('shows another member none of them', async () => {
+    await revokeTokenWithUnsyncedGoal();
+
+    await signInThroughScreens((await createAccount()).email);
+
+    expect(await screen.findByText('Add one small step for today')).toBeOnTheScreen();
+  });
+});
