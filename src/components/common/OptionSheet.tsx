@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { PastelName } from '@/theme/colors';
 
+import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import type { ButtonAction } from './Button';
 import { ListGroup } from './ListGroup';
@@ -18,12 +19,20 @@ type OptionSheetProps = {
   visible: boolean;
   onClose: () => void;
   title: string;
+  message?: string;
   options: readonly SheetOption[];
 };
 
-export function OptionSheet({ visible, onClose, title, options }: OptionSheetProps): ReactElement {
+export function OptionSheet({
+  visible,
+  onClose,
+  title,
+  message,
+  options,
+}: OptionSheetProps): ReactElement {
   return (
     <BottomSheet visible={visible} onClose={onClose} title={title}>
+      {message ? <AppText>{message}</AppText> : null}
       <ListGroup>
         {options.map(({ label, onPress, ...rowProps }) => (
           <ListRow
