@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { TrendChart } from '@/components/common/TrendChart';
+import { formatLocalDate } from '@/logic/dates';
+import {
+  describeMoodTrend,
+  MAX_TREND_DAY_COUNT,
+  MIN_TREND_DAY_COUNT,
+  type DailyMood,
+} from '@/logic/insights/moods';
+import { formatCount } from '@/logic/text';
+
+import { InsightCard } from './InsightCard';
+
+const HEADER = { title: 'Mood over time', icon: 'happy', pastel: 'rose' } as const;
+
+export function MoodTrendCard({ dailyMoods }: { dailyMoods: readonly DailyMood[] }): ReactElement {
+  const recentMoods = dailyMoods.slice(-MAX_TREND_DAY_COUNT);
+  const missingDayCount = MIN_TREND_DAY_COUNT - recentMoods.length;
+
+  if (missingDayCount > 0) {
+    const missingDays = formatCount(missingDayCount, recentMoods.length === 0 ? 'day' : 'more day');
+    return (
+      <InsightCard
+        {...HEADER}
+        summary={`Record your mood on ${missingDays} and a line will appear here.`}
+        action={{ label: 'Record my mood', onPress: () => router.push('/journal/new') }}
+      />
+    );
+  }
+  return (
+    <InsightCard {...HEADER}>
+      <TrendChart
+        label="Mood by day"
+        points={recentMoods.map(({ date, meanMood }) => ({
+          label: formatLocalDate(date, 'd MMM'),
+          value: meanMood,
+        }))}
+        min={1}
+        max={5}
+        summary={`${describeMoodTrend(recentMoods)} On this chart, 1 is Hard and 5 is Bright.`}
+      />
+    </InsightCard>
+  );
+}
