@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
@@ -7,6 +7,7 @@ import type { TopicId } from '@/data/daily/topics';
 import type { Tip } from '@/data/tips/tips';
 import { useReadTipCount } from '@/hooks/challenges/useReadTipCount';
 import { useRecord, useRecordStore } from '@/hooks/useRecords';
+import { useSheetState } from '@/hooks/useSheetState';
 import { listTopicTips } from '@/logic/challenges/tips';
 
 import { ContentRow } from './ContentRow';
@@ -30,21 +31,14 @@ export function TopicTips({ topicId }: { topicId: TopicId }): ReactElement {
   const store = useRecordStore();
   const tips = listTopicTips(topicId);
   const readCount = useReadTipCount(tips);
-  // selectedTip outlives isSheetVisible, so the sheet keeps its text while it closes.
-  const [selectedTip, setSelectedTip] = useState<Tip>();
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const { target: selectedTip, isVisible, openSheet, closeSheet } = useSheetState<Tip>();
   const nextTip = selectedTip && tips[tips.indexOf(selectedTip) + 1];
 
   function openTip(tip: Tip): void {
-    setSelectedTip(tip);
-    setIsSheetVisible(true);
+    openSheet(tip);
     if (!store.getRecord('tipRead', tip.id)) {
       store.saveRecord('tipRead', { id: tip.id, readAt: new Date().toISOString() });
     }
-  }
-
-  function closeSheet(): void {
-    setIsSheetVisible(false);
   }
 
   return (
@@ -62,7 +56,7 @@ export function TopicTips({ topicId }: { topicId: TopicId }): ReactElement {
         <ContentSheet
           title={selectedTip.title}
           text={selectedTip.text}
-          visible={isSheetVisible}
+          visible={isVisible}
           onClose={closeSheet}
           footer={
             nextTip ? (

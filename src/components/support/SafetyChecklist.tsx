@@ -23,7 +23,7 @@ export function SafetyChecklist(): ReactElement {
     <>
       <SectionHeader
         title="Home safety checklist"
-        caption={`${checkedCount} of ${SAFETY_CHECKLIST.length} in place. Nothing has to leave your home for these.`}
+        caption={`${checkedCount} of ${SAFETY_CHECKLIST.length} in place. Take them one at a time.`}
       />
       <ProgressBar label="Home safety" progress={checkedCount / SAFETY_CHECKLIST.length} />
       {SAFETY_CHECKLIST.map(({ id, text }) => (

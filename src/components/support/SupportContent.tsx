@@ -23,7 +23,7 @@ export function SupportContent({
     <>
       <SummaryCard
         illustration="support"
-        title="You’re not on your own"
+        title="You’re not alone"
         message="If today feels like too much, talk to someone."
       />
       <SupportLines />

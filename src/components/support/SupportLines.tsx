@@ -46,8 +46,8 @@ export function SupportLines(): ReactElement {
         title="In an emergency"
         caption={
           country.emergencyNumbers.length > 0
-            ? 'For a fire, a bad fall or danger to anyone’s life.'
-            : 'For a fire, a bad fall or danger to anyone’s life, call your local emergency number.'
+            ? 'For a fire, a bad fall or danger to life.'
+            : 'For a fire, a bad fall or danger to life, call your local emergency number.'
         }
         icon="medkit"
         pastel="peach"

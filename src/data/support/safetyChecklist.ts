@@ -12,7 +12,7 @@ export const SAFETY_CHECKLIST: readonly SafetyChecklistItem[] = [
   { id: 'stairs', text: 'Stairs and doorways are free to walk through' },
   { id: 'cooker', text: 'The cooker has a metre of space around it' },
   { id: 'heaters', text: 'Nothing that can burn is within a metre of a heater' },
-  { id: 'sockets', text: 'Sockets and leads are uncovered' },
+  { id: 'sockets', text: 'Nothing is resting on sockets or leads' },
   { id: 'bed', text: 'I can sleep in my bed' },
   { id: 'toilet', text: 'I can reach the toilet and somewhere to wash' },
   { id: 'medicines', text: 'I can find my medicines and phone quickly' },

@@ -79,7 +79,7 @@ export const TIPS: readonly Tip[] = [
     id: 'metre-from-heat',
     topicId: 'safety',
     title: 'Keep a metre around heat',
-    text: 'Cookers, heaters and fires need about one big stride of space from anything that can burn. Until you have that, leave them off and ask for help to stay warm and fed. Choose battery lights over candles.',
+    text: 'Cookers, heaters and fires need about one big stride of space from anything that can burn. Make that space before you next switch one on. If you can’t, ask for help today, so that you don’t go cold or hungry. Choose battery lights over candles.',
   },
   {
     id: 'tall-piles',

@@ -19,7 +19,8 @@ export function useDailyReminder(): void {
       time === null ? notifier.cancel() : notifier.scheduleDaily(time),
     // Mutations that share a scope run in order, so the latest time is applied last.
     scope: { id: 'dailyReminder' },
-    onError: () => showToast('We couldn’t update your reminder. Please set it again in Settings.'),
+    onError: () =>
+      showToast('We couldn’t update your reminder. We’ll try again when Sunpatch next starts.'),
   });
 
   const scheduledTime = permission === 'granted' ? reminderTime : null;

@@ -1,6 +1,14 @@
 import { Circle, Ellipse, Path, Rect } from 'react-native-svg';
 
-import { CalmFace, Heart, Sparkle, Sprout, Sun } from '@/components/illustrations/shapes';
+import {
+  CalmFace,
+  Flower,
+  Heart,
+  Sparkle,
+  Sprout,
+  Sun,
+  Transform,
+} from '@/components/illustrations/shapes';
 import { Stroke } from '@/components/illustrations/Stroke';
 import type { TopicId } from '@/data/daily/topics';
 import { artColors } from '@/theme/artColors';
@@ -154,15 +162,22 @@ const envelopeScene: Scene = {
   keyframes: createSlideKeyframes(0, 30),
 };
 
-const pictureScene: Scene = {
+const photoScene: Scene = {
   background: (
     <>
-      <Stroke d="M52 120l-6 18M108 120l6 18" color={artColors.brown} width={7} />
-      <Rect x={28} y={44} width={104} height={82} rx={9} fill={artColors.wood} />
-      <Rect x={37} y={53} width={86} height={64} rx={3} fill={artColors.skyLight} />
-      <Sun x={60} y={74} scale={0.6} />
-      <Path d="M62 117q32-50 61-22v22z" fill={artColors.leafLight} />
-      <Path d="M37 117v-14q28-16 62 14z" fill={artColors.leaf} />
+      <Transform x={54} y={92} rotation={-13}>
+        <Rect x={-32} y={-40} width={64} height={80} rx={5} fill={artColors.cream} />
+        <Rect x={-26} y={-34} width={52} height={54} rx={2} fill={artColors.lilac} />
+        <Flower x={-6} y={-8} scale={0.55} color={artColors.white} />
+      </Transform>
+      <Transform x={98} y={94} rotation={8}>
+        <Rect x={-37} y={-44} width={74} height={88} rx={5} fill={artColors.white} />
+        <Rect x={-30} y={-37} width={60} height={60} fill={artColors.sky} />
+        <Sun x={-11} y={-18} scale={0.55} />
+        <Path d="M-12 23q22-40 42-20v20z" fill={artColors.leafLight} />
+        <Path d="M-30 23V10q22-12 48 13z" fill={artColors.leaf} />
+        <Stroke d="M-16 34h32" color={artColors.shellShade} />
+      </Transform>
     </>
   ),
   subject: (
@@ -200,6 +215,6 @@ export const TOPIC_SCENES: Record<TopicId, Scene> = {
   'letting-go': donationScene,
   acquiring: stallScene,
   paper: envelopeScene,
-  memories: pictureScene,
+  memories: photoScene,
   kindness: teacupScene,
 };
