@@ -47,3 +47,15 @@ export function findComparison(
   const before = findBeforePhoto(timeline.slice(0, timeline.indexOf(after)));
   return before && { before, after };
 }
+
+/** Returns the latest after photo that was taken at or after `earliestTakenAt`. */
+export function findAfterPhoto(
+  timeline: readonly RoomPhoto[],
+  earliestTakenAt: string,
+): RoomPhoto | undefined {
+  return timeline.findLast(({ kind, takenAt }) => kind === 'after' && takenAt >= earliestTakenAt);
+}
+
+export function parsePhotoKind(value: string | undefined): PhotoKind {
+  return value === 'before' || value === 'after' ? value : 'progress';
+}

@@ -8,9 +8,7 @@ import { getReducedEdge, type PhotoServices, preparePhoto } from './preparePhoto
 const UPLOAD_TIMEOUT_MS = 90_000;
 const MIN_PHOTO_EDGE = 480;
 
-interface UploadOptions {
-  purpose: Schemas['UploadRequest']['purpose'];
-  blurFaces?: boolean;
+interface UploadOptions extends Omit<Schemas['UploadRequest'], 'file'> {
   /** Receives the fraction of the request body that has been sent, from 0 to 1. */
   onProgress?: (progress: number) => void;
   signal?: AbortSignal;
@@ -23,7 +21,7 @@ export async function uploadPhoto(
   image: LocalImage,
   options: UploadOptions,
 ): Promise<Schemas['Media']> {
-  const { purpose, blurFaces, onProgress, signal } = options;
+  const { purpose = 'room', blurFaces, onProgress, signal } = options;
   const form = await services.photoFiles.createUploadForm(image.uri);
   form.append('purpose', purpose);
   if (blurFaces !== undefined) form.append('blurFaces', String(blurFaces));

@@ -53,10 +53,21 @@ async function uploadRoomPhoto(context: JobContext, photo: RoomPhoto): Promise<s
   const uri = await services.photoFiles.getPhotoUri(photoId);
   if (uri === null) return null;
   const image = { uri, width, height };
+
+  // Deleting the photo, or rating it instead, withdraws the consent to upload it.
+  const abortController = new AbortController();
+  const abortUpload = (): void => abortController.abort();
+  signal.addEventListener('abort', abortUpload);
+  const unsubscribe = store.state.subscribe(() => {
+    if (!getAwaitingPhoto(store, photo)) abortUpload();
+  });
   const { mediaId } = await uploadPhoto(api, services, image, {
     purpose: 'room',
-    signal,
+    signal: abortController.signal,
     onProgress: (progress) => photoQueueStatus.setState({ upload: { photoId, progress } }),
+  }).finally(() => {
+    signal.removeEventListener('abort', abortUpload);
+    unsubscribe();
   });
   store.updateRecord('roomPhoto', photoId, { mediaId });
   return mediaId;

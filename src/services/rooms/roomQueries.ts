@@ -1,3 +1,4 @@
+import type { Goal } from '@/logic/goals/goals';
 import { groupPhotosByRoomId, type RoomPhoto } from '@/logic/rooms/photos';
 import {
   calculatePlanProgress,
@@ -8,6 +9,7 @@ import {
   type PlanProgress,
   type PlanStep,
 } from '@/logic/rooms/plans';
+import { getToday } from '@/services/profile';
 import { isCompleted } from '@/services/xpAwards';
 import type { RecordStore } from '@/storage/recordStore';
 
@@ -33,4 +35,11 @@ export function getPlanProgress(store: RecordStore, roomId: string): PlanProgres
   return calculatePlanProgress(plan, listPlanSteps(store, plan.id), (step) =>
     isCompleted(store, 'plan_step', step.id),
   );
+}
+
+export function findTodayStepGoal(store: RecordStore, stepId: string): Goal | undefined {
+  const today = getToday(store);
+  return store
+    .listRecords('goal')
+    .find((goal) => goal.planStepId === stepId && goal.date === today);
 }

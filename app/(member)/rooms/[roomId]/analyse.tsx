@@ -1,0 +1,1 @@
+export { AnalysePage as default } from '@/pages/rooms/AnalysePage';

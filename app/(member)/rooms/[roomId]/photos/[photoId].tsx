@@ -1,0 +1,1 @@
+export { RoomPhotoPage as default } from '@/pages/rooms/RoomPhotoPage';

@@ -1,0 +1,1 @@
+export { PlanPage as default } from '@/pages/rooms/PlanPage';

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { AspectFitView } from '@/components/photos/AspectFitView';
+import { RoomPhotoImage } from '@/components/rooms/RoomPhotoImage';
+import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
+import { clampValue } from '@/logic/photos/geometry';
+import type { RoomPhoto } from '@/logic/rooms/photos';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { spacing } from '@/theme/tokens';
+
+import { StartMarker } from './StartMarker';
+
+const MAX_FRAME_ASPECT_RATIO = 2.4;
+const MAX_WINDOW_HEIGHT_FRACTION = 0.38;
+const BACKDROP_BLUR_RADIUS = 24;
+
+/** Shows the whole of `photo` with its start region, over a blurred copy that fills the frame. */
+export function PhotoFrame({ photo }: { photo: RoomPhoto }): ReactElement {
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const hasImage = usePhotoUri(photo.id) !== null || photo.mediaId !== null;
+  const photoAspectRatio = photo.width / photo.height;
+  const minAspectRatio =
+    (window.width - 2 * spacing.lg) / (window.height * MAX_WINDOW_HEIGHT_FRACTION);
+  const aspectRatio = clampValue(photoAspectRatio, minAspectRatio, MAX_FRAME_ASPECT_RATIO);
+
+  if (!hasImage) {
+    return (
+      <View style={[styles.frame, styles.placeholderFrame]}>
+        <RoomPhotoImage photo={photo} />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.frame, { aspectRatio }]}>
+      {aspectRatio !== photoAspectRatio && (
+        <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+          <RoomPhotoImage photo={photo} variant="thumbnail" blurRadius={BACKDROP_BLUR_RADIUS} />
+        </View>
+      )}
+      <AspectFitView contentSize={photo}>
+        {() => (
+          <>
+            <RoomPhotoImage photo={photo} />
+            {photo.startRegion && <StartMarker region={photo.startRegion} />}
+          </>
+        )}
+      </AspectFitView>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  frame: { overflow: 'hidden', backgroundColor: colors.surfaceVariant },
+  placeholderFrame: { height: 200 },
+  backdrop: { opacity: 0.5 },
+}));

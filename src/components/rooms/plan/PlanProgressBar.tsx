@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { ProgressBar } from '@/components/common/ProgressBar';
+import type { PlanProgress } from '@/logic/rooms/plans';
+
+export function PlanProgressBar({ progress }: { progress: PlanProgress }): ReactElement {
+  return (
+    <ProgressBar
+      label="Plan progress"
+      progress={progress.doneCount / Math.max(1, progress.totalCount)}
+    />
+  );
+}

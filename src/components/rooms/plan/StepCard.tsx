@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { TaskCard } from '@/components/common/TaskCard';
+import { useStepCompletion } from '@/hooks/rooms/useStepCompletion';
+import { useIsCompleted } from '@/hooks/useCompletion';
+import { describeStep, type PlanStep } from '@/logic/rooms/plans';
+import { XP_AMOUNTS } from '@/logic/xp';
+
+export function StepCard({
+  step,
+  onMenuPress,
+}: {
+  step: PlanStep;
+  onMenuPress?: () => void;
+}): ReactElement {
+  const isDone = useIsCompleted('plan_step', step.id);
+  const setStepDone = useStepCompletion();
+  const isSkipped = step.isSkipped && !isDone;
+  return (
+    <TaskCard
+      title={step.text}
+      caption={isSkipped ? 'Skipped' : describeStep(step)}
+      checked={isDone}
+      disabled={isSkipped}
+      xpAmount={isSkipped ? undefined : XP_AMOUNTS.plan_step}
+      onToggle={(shouldComplete) => setStepDone(step, shouldComplete)}
+      onMenuPress={onMenuPress}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { useProfile } from '@/hooks/useProfile';
+import { useToday } from '@/hooks/useToday';
+import { formatLocalDate, getEpochDay, getLocalDate } from '@/logic/dates';
+import { PHOTO_KIND_LABELS, type PhotoKind, type RoomPhoto } from '@/logic/rooms/photos';
+
+interface PhotoLabels {
+  /** For example "2 Dec". The year is added to a date more than 300 days ago. */
+  formatPhotoDate: (photo: RoomPhoto) => string;
+  /** For example "Before · 2 Dec". */
+  formatPhotoTitle: (photo: RoomPhoto, kind?: PhotoKind) => string;
+}
+
+const MAX_DAYS_WITHOUT_YEAR = 300;
+
+export function usePhotoLabels(): PhotoLabels {
+  const { timezone } = useProfile();
+  const today = useToday();
+
+  function formatPhotoDate(photo: RoomPhoto): string {
+    const date = getLocalDate(photo.takenAt, timezone);
+    const ageInDays = getEpochDay(today) - getEpochDay(date);
+    return formatLocalDate(date, ageInDays > MAX_DAYS_WITHOUT_YEAR ? 'd MMM yyyy' : 'd MMM');
+  }
+
+  return {
+    formatPhotoDate,
+    formatPhotoTitle: (photo, kind = photo.kind) =>
+      `${PHOTO_KIND_LABELS[kind]} · ${formatPhotoDate(photo)}`,
+  };
+}

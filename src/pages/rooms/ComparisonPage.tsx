@@ -1,0 +1,53 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { Screen } from '@/components/common/Screen';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { ComparisonSlider } from '@/components/rooms/comparison/ComparisonSlider';
+import { SideBySide } from '@/components/rooms/comparison/SideBySide';
+import { MissingRecordScreen } from '@/components/rooms/MissingRecordScreen';
+import { useTimeline } from '@/hooks/rooms/useRoomQueries';
+import { findComparison, isRated } from '@/logic/rooms/photos';
+import { describeSeverityChange } from '@/logic/rooms/severity';
+
+export function ComparisonPage(): ReactElement {
+  const { roomId, afterPhotoId } = useLocalSearchParams<{
+    roomId: string;
+    afterPhotoId?: string;
+  }>();
+  const comparison = findComparison(useTimeline(roomId), afterPhotoId);
+  if (!comparison) return <MissingRecordScreen noun="photo" />;
+
+  const { before, after } = comparison;
+  const params = { beforePhotoId: before.id, afterPhotoId: after.id };
+
+  return (
+    <Screen
+      title="Before and after"
+      footer={
+        <Button
+          variant="secondary"
+          icon="people"
+          label="Share with the community"
+          onPress={() => router.push({ pathname: '/community/compose', params })}
+        />
+      }
+    >
+      <SideBySide comparison={comparison} />
+      {isRated(before) && isRated(after) && (
+        <Notice icon="sunny" message={describeSeverityChange(before.severity, after.severity)} />
+      )}
+      <SectionHeader
+        title="Slide to compare"
+        caption="Drag the handle, or tap anywhere on the photo"
+      />
+      <ComparisonSlider comparison={comparison} minAspectRatio={3 / 4} />
+      <AppText variant="caption" color="onSurfaceVariant" align="center">
+        Sharing posts separate copies, and you can check them first.
+      </AppText>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { Screen } from '@/components/common/Screen';
+import { PhotoActions } from '@/components/rooms/analysis/PhotoActions';
+import { PhotoCard } from '@/components/rooms/analysis/PhotoCard';
+import { PhotoMenu } from '@/components/rooms/analysis/PhotoMenu';
+import { PhotoPlanSection } from '@/components/rooms/analysis/PhotoPlanSection';
+import { RetakeNotice } from '@/components/rooms/analysis/RetakeNotice';
+import { SideBySide } from '@/components/rooms/comparison/SideBySide';
+import { MissingRecordScreen } from '@/components/rooms/MissingRecordScreen';
+import { RoomPhotoViewer } from '@/components/rooms/RoomPhotoViewer';
+import { usePlanProgress, useTimeline } from '@/hooks/rooms/useRoomQueries';
+import { useRecord } from '@/hooks/useRecords';
+import { findComparison } from '@/logic/rooms/photos';
+
+/** One photo with its analysis, and the plan or comparison that follows from it. */
+export function RoomPhotoPage(): ReactElement {
+  const { roomId, photoId } = useLocalSearchParams<{ roomId: string; photoId: string }>();
+  const room = useRecord('room', roomId);
+  const timeline = useTimeline(roomId);
+  const progress = usePlanProgress(roomId);
+  const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  const photo = timeline.find(({ id }) => id === photoId);
+  if (!room || !photo) return <MissingRecordScreen noun="photo" />;
+
+  const comparison = photo.kind === 'after' ? findComparison(timeline, photo.id) : undefined;
+
+  return (
+    <Screen
+      title={room.name}
+      actions={<PhotoMenu photo={photo} />}
+      footer={
+        <PhotoActions photo={photo} progress={progress} hasComparison={comparison !== undefined} />
+      }
+    >
+      <PhotoCard
+        photo={photo}
+        pressLabel="View photo full screen"
+        onPress={() => setViewerIndex(timeline.indexOf(photo))}
+      />
+      <RetakeNotice photo={photo} />
+      {comparison && <SideBySide comparison={comparison} />}
+      {photo.kind !== 'after' && <PhotoPlanSection room={room} photo={photo} progress={progress} />}
+      <RoomPhotoViewer photos={timeline} index={viewerIndex} onIndexChange={setViewerIndex} />
+    </Screen>
+  );
+}

@@ -1,0 +1,135 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { getProgress, isCompleted } from '@/services/xpAwards';
+
+import { fillField, pressButton, pressControl } from '../support/interactions';
+import { renderApp } from '../support/renderApp';
+import { ROOM_ROUTE, seedPhoto, seedRoomWithPlan } from '../support/roomFixtures';
+
+function renderPlan() {
+  return renderApp({ route: `${ROOM_ROUTE}/plan`, seed: seedRoomWithPlan, isOnline: false });
+}
+
+function seedRoomWithAfterPhoto(store) {
+  seedRoomWithPlan(store);
+  seedPhoto(store, {
+    id: 'photo-2',
+    kind: 'after',
+    severity: 3,
+    takenAt: '2026-02-01T10:00:00.000Z',
+  });
+}
+
+describe('rooms', () => {
+  it('opens a new room, whose name is trimmed', async () => {
+    const app = await renderApp({ route: '/rooms', isOnline: false });
+
+    await pressButton('Add room');
+    await fillField('Room name', '  Кухня ');
+    await pressButton('Save room');
+
+    expect(await screen.findByText('Start with a photo')).toBeOnTheScreen();
+    expect(app.store.listRecords('room')).toMatchObject([{ name: 'Кухня' }]);
+  });
+
+  it('rejects a name of 41 characters', async () => {
+    await renderApp({ route: '/rooms' });
+
+    await pressButton('Add room');
+    await fillField('Room name', 'a'.repeat(41));
+    await pressButton('Save room');
+
+    expect(
+      await screen.findByText('Please keep this to 40 characters or fewer.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('renames a room', async () => {
+    await renderApp({ route: ROOM_ROUTE, seed: seedRoomWithPlan });
+
+    await pressButton('Room options');
+    await pressButton('Rename room');
+    await fillField('Room name', 'Lounge');
+    await pressButton('Save room');
+
+    expect(await screen.findByRole('heading', { name: 'Lounge' })).toBeOnTheScreen();
+  });
+
+  it('lists a room with its latest severity', async () => {
+    await renderApp({ route: '/rooms', seed: seedRoomWithAfterPhoto });
+
+    expect(await screen.findByText('3 · Moderate')).toBeOnTheScreen();
+  });
+
+  it('summarises the severity chart in text', async () => {
+    await renderApp({ route: ROOM_ROUTE, seed: seedRoomWithAfterPhoto });
+
+    expect(await screen.findByText(/^From 4 to 3\./)).toBeOnTheScreen();
+  });
+
+  it('shows a placeholder for a photo that is only on another phone', async () => {
+    await renderApp({ route: ROOM_ROUTE, seed: seedRoomWithPlan });
+
+    expect(await screen.findByText('This photo is on your other phone')).toBeOnTheScreen();
+  });
+});
+
+describe('plan, offline', () => {
+  it('awards 5 XP for a step', async () => {
+    const app = await renderPlan();
+
+    await pressControl('checkbox', 'Free one seat');
+
+    expect(getProgress(app.store).totalXp).toBe(5);
+  });
+
+  it('asks for an after photo when every step is done or skipped', async () => {
+    await renderPlan();
+
+    await pressButton('Mark done');
+    await pressButton('Options for Sort one shelf');
+    await pressButton('Skip this step');
+
+    expect(await screen.findByRole('button', { name: 'Take an after photo' })).toBeOnTheScreen();
+  });
+
+  it('adds a step', async () => {
+    await renderPlan();
+
+    await pressButton('Add step');
+    await fillField('One small area', 'The piano');
+    await pressButton('Save step');
+
+    expect(await screen.findByRole('checkbox', { name: 'The piano' })).not.toBeChecked();
+  });
+
+  it('edits a step', async () => {
+    const app = await renderPlan();
+
+    await pressButton('Options for Free one seat');
+    await pressButton('Edit step');
+    await fillField('One small area', 'Free the blue chair');
+    await pressControl('radio', '5 min');
+    await pressButton('Save step');
+
+    await waitFor(() =>
+      expect(app.store.getRecord('planStep', 'step-1')).toMatchObject({
+        text: 'Free the blue chair',
+        estMinutes: 5,
+      }),
+    );
+  });
+
+  it('completes the goal that was made from a step together with the step', async () => {
+    const app = await renderPlan();
+    await pressButton('Options for Free one seat');
+    await pressButton('Make it today’s goal');
+    await screen.findByText('It’s on today’s goals');
+    const [goal] = app.store.listRecords('goal');
+
+    await pressControl('checkbox', 'Free one seat');
+
+    expect(goal).toMatchObject({ title: 'Free one seat', roomId: 'room-1', planStepId: 'step-1' });
+    expect(isCompleted(app.store, 'goal', goal.id)).toBe(true);
+  });
+});
