@@ -14,11 +14,13 @@ export interface NotifierStandIn extends Notifier {
 }
 
 /** Records its calls and delivers nothing. */
-export function createNotifierStandIn(): NotifierStandIn {
+export function createNotifierStandIn(
+  permission: NotificationPermission = 'requestable',
+): NotifierStandIn {
   const notifier: NotifierStandIn = {
     calls: [],
     scheduledTime: null,
-    permission: 'requestable',
+    permission,
     promptResult: 'granted',
 
     async scheduleDaily(time) {

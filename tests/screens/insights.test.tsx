@@ -36,6 +36,14 @@ describe('with little or no data', () => {
       expect(screen.getByRole('button', { name })).toBeOnTheScreen();
     }
   });
+
+  it('opens the Rooms tab from the section without a rated photo', async () => {
+    await openProgress(seedThreeActiveDates);
+
+    await pressButton('Go to Rooms');
+
+    expect(await screen.findByRole('heading', { name: 'Rooms' })).toBeOnTheScreen();
+  });
 });
 
 describe('active days', () => {

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { RecordStore } from '@/storage/recordStore';
 
+import { seedPhoto, seedRoom } from './roomFixtures';
+
 function createEntryFields(entryDate: string) {
   return { id: randomUUID(), entryDate, createdAt: `${entryDate}T00:00:00.000Z` };
 }
@@ -48,32 +50,11 @@ export function seedPause(store: RecordStore, itemName: string, choice: 'left' |
   });
 }
 
-/** Saves a room with one member-rated photo per value of `severities`, oldest first. */
+/** Saves a room with one photo per value of `severities`, oldest first. */
 export function seedRatedRoom(store: RecordStore, name: string, severities: number[]) {
-  const roomId = randomUUID();
-  store.saveRecord('room', {
-    id: roomId,
-    name,
-    planPreferences: {},
-    createdAt: '2026-01-01T00:00:00.000Z',
+  const room = seedRoom(store, { id: randomUUID(), name });
+  severities.forEach((severity, photoIndex) => {
+    const takenAt = new Date(Date.UTC(2026, 0, photoIndex + 1)).toISOString();
+    seedPhoto(store, { id: randomUUID(), roomId: room.id, takenAt, severity });
   });
-  severities.forEach((severity, photoIndex) =>
-    store.saveRecord('roomPhoto', {
-      id: randomUUID(),
-      roomId,
-      kind: 'progress',
-      mediaId: null,
-      width: 800,
-      height: 600,
-      takenAt: new Date(Date.UTC(2026, 0, photoIndex + 1)).toISOString(),
-      severity,
-      severitySource: 'member',
-      summary: null,
-      startRegion: null,
-      suggestedSteps: [],
-      analysisStatus: 'not_requested',
-      analysisAttemptId: null,
-      analysisErrorCode: null,
-    }),
-  );
 }

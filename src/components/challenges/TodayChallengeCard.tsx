@@ -15,17 +15,18 @@ import { CompletionPill } from './CompletionPill';
 export function TodayChallengeCard(): ReactElement {
   const { challenge, isCompleted, completeChallenge } = useTodayChallenge();
   const isNarrow = useIsNarrowLayout();
+  const caption = `Today’s challenge · ${challenge.estMinutes} min`;
 
   return (
     <Card variant="accent" style={!isNarrow && styles.row}>
       <Touchable
-        aria-label={`Today’s challenge: ${challenge.title}`}
+        aria-label={`${caption}, ${challenge.title}`}
         accessibilityHint="Opens the instructions"
         onPress={() => router.push('/challenges')}
         style={[styles.text, !isNarrow && styles.textInRow]}
       >
         <AppText variant="caption" color="onSurfaceVariant">
-          Today’s challenge · {challenge.estMinutes} min
+          {caption}
         </AppText>
         <AppText variant="button">{challenge.title}</AppText>
       </Touchable>

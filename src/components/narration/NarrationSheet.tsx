@@ -14,10 +14,9 @@ import { spacing } from '@/theme/tokens';
 import { NarrationButton } from './NarrationButton';
 
 const RATE_OPTIONS = [
-  { value: 0.7, label: 'Slow' },
-  { value: 0.85, label: 'Gentle' },
+  { value: 0.75, label: 'Slower' },
   { value: 1, label: 'Normal' },
-  { value: 1.15, label: 'Brisk' },
+  { value: 1.15, label: 'Faster' },
 ];
 
 const SAMPLE_TEXT = 'Hello. This is how I’ll sound when I read to you.';

@@ -3,7 +3,7 @@ export const HELP_SOURCES = [
     icon: 'medical',
     pastel: 'mint',
     title: 'Start with your doctor',
-    text: 'You could say: “I find it very hard to part with things, and it’s affecting how I live.” Ask about a therapist who offers CBT for hoarding.',
+    text: 'You could say: “I find it very hard to part with things, and it’s affecting how I live.” Ask about a therapist who offers CBT for this.',
   },
   {
     icon: 'flame',
