@@ -1,6 +1,6 @@
 """Read authorisation of posts, replies and their photos."""
 
-from typing import TypeVar
+from typing import Any, TypeVar
 from uuid import UUID
 
 from django.db.models import Q, QuerySet
@@ -17,19 +17,19 @@ from community.models import (
     get_reference_fields,
 )
 
-ContentType = TypeVar("ContentType", bound=Content)
+ContentQuerySet = TypeVar("ContentQuerySet", bound=QuerySet[Content, Any])
 
 
 def can_moderate(user: User) -> bool:
     return user.is_moderator and not user.suspended
 
 
-def exclude_blocked_authors(queryset: QuerySet[ContentType], viewer: User) -> QuerySet[ContentType]:
-    blocked_ids = Block.objects.filter(blocker=viewer).values("blocked")
-    return queryset.exclude(author__in=blocked_ids)
+def exclude_blocked_authors(queryset: ContentQuerySet, viewer: User) -> ContentQuerySet:
+    blocked_ids = Block.objects.filter(blocker_id=viewer.id).values("blocked_id")
+    return queryset.exclude(author_id__in=blocked_ids)
 
 
-def filter_readable(queryset: QuerySet[ContentType], viewer: User) -> QuerySet[ContentType]:
+def filter_readable(queryset: ContentQuerySet, viewer: User) -> ContentQuerySet:
     """Keep visible content, and the hidden content that `viewer` wrote."""
     is_own = Q(author=viewer) & ~Q(state=ContentState.DELETED)
     return exclude_blocked_authors(queryset, viewer).filter(Q(state=ContentState.VISIBLE) | is_own)

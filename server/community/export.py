@@ -1,11 +1,13 @@
 """The community part of a member's data export."""
 
+from django.db.models import Q
+
 from accounts.models import User
-from community.models import Block, ContentState, Heart, Post, Reply, Report
+from community.models import ContentState, Heart, Report
 from community.representations import (
-    select_block_rows,
+    BLOCK_ROWS,
+    REPLY_ROWS,
     select_post_rows,
-    select_reply_rows,
     serialize_block,
     serialize_post,
     serialize_reply,
@@ -14,15 +16,13 @@ from core.timestamps import format_timestamp
 
 
 def export_community_data(user: User) -> dict[str, list[dict[str, object]]]:
-    posts = Post.objects.filter(author=user).exclude(state=ContentState.DELETED)
-    replies = Reply.objects.filter(author=user).exclude(state=ContentState.DELETED)
-    blocks = Block.objects.filter(blocker=user, blocked__is_deleted=False)
-    post_rows = select_post_rows(posts.order_by("created_at"), user)
-    reply_rows = select_reply_rows(replies.order_by("created_at"))
+    is_own_content = Q(author=user) & ~Q(state=ContentState.DELETED)
+    post_rows = select_post_rows(user).filter(is_own_content).order_by("created_at")
+    reply_rows = REPLY_ROWS.filter(is_own_content).order_by("created_at")
     return {
         "posts": [serialize_post(row, user) for row in post_rows],
         "replies": [serialize_reply(row, user) for row in reply_rows],
-        "blocks": [serialize_block(row) for row in select_block_rows(blocks)],
+        "blocks": [serialize_block(row) for row in BLOCK_ROWS.filter(blocker=user)],
         "hearts": [
             {"postId": str(heart.post_id), "createdAt": format_timestamp(heart.created_at)}
             for heart in Heart.objects.filter(user=user)

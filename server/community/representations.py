@@ -6,7 +6,7 @@ more than its query, so `community.serializers` only describes these responses.
 
 from typing import Any
 
-from django.db.models import Exists, OuterRef, QuerySet
+from django.db.models import OuterRef, QuerySet
 
 from accounts.models import User
 from community.models import Block, ContentState, Heart, Post, Reply
@@ -18,7 +18,7 @@ MEMBER_COLUMNS = [
     "profile__display_name",
     "pet__species",
     "pet__accessories",
-    "progress_snapshot",
+    "progress_snapshot__stage",
 ]
 CONTENT_COLUMNS = [
     "id",
@@ -32,25 +32,21 @@ CONTENT_COLUMNS = [
 
 Row = dict[str, Any]
 
-
-def select_post_rows(posts: QuerySet[Post], viewer: User) -> QuerySet[Post, Row]:
-    return posts.values(
-        *CONTENT_COLUMNS,
-        "category",
-        "reply_count",
-        "heart_count",
-        "has_unread_replies",
-        is_hearted=Exists(Heart.objects.filter(post=OuterRef("pk"), user=viewer)),
-    )
+# Built once, because resolving these columns and joins takes as long as running the query.
+POST_ROWS: QuerySet[Post, Row] = Post.objects.values(
+    *CONTENT_COLUMNS, "category", "reply_count", "heart_count", "has_unread_replies"
+)
+REPLY_ROWS: QuerySet[Reply, Row] = Reply.objects.values(*CONTENT_COLUMNS, "post_id")
+BLOCK_ROWS: QuerySet[Block, Row] = Block.objects.filter(blocked__is_deleted=False).values(
+    "blocked_id", "created_at", *(f"blocked__{column}" for column in MEMBER_COLUMNS)
+)
 
 
-def select_reply_rows(replies: QuerySet[Reply]) -> QuerySet[Reply, Row]:
-    return replies.values(*CONTENT_COLUMNS, "post_id")
-
-
-def select_block_rows(blocks: QuerySet[Block]) -> QuerySet[Block, Row]:
-    member_columns = [f"blocked__{column}" for column in MEMBER_COLUMNS]
-    return blocks.values("blocked_id", "created_at", *member_columns)
+def select_post_rows(viewer: User) -> QuerySet[Post, Row]:
+    # A scalar subquery costs one index lookup per row. For EXISTS, PostgreSQL would instead
+    # hash every heart that the viewer has ever given.
+    hearts = Heart.objects.filter(post_id=OuterRef("pk"), user_id=viewer.id)
+    return POST_ROWS.annotate(heart_id=hearts.values("pk"))
 
 
 def serialize_post(row: Row, viewer: User) -> dict[str, object]:
@@ -60,7 +56,7 @@ def serialize_post(row: Row, viewer: User) -> dict[str, object]:
         "mediaIds": _get_media_ids(row),
         "replyCount": row["reply_count"],
         "heartCount": row["heart_count"],
-        "isHearted": row["is_hearted"],
+        "isHearted": row["heart_id"] is not None,
         "hasUnreadReplies": row["has_unread_replies"]
         and row["reply_count"] > 0
         and row["author_id"] == viewer.id,
@@ -110,10 +106,9 @@ def _serialize_pet(row: Row, *, relation: str) -> dict[str, object] | None:
     species = row[f"{relation}__pet__species"]
     if species is None:
         return None
-    snapshot = row[f"{relation}__progress_snapshot"]
     return {
         "species": species,
-        "stage": snapshot["stage"] if snapshot else "egg",
+        "stage": row[f"{relation}__progress_snapshot__stage"] or "egg",
         "accessories": row[f"{relation}__pet__accessories"],
     }
 

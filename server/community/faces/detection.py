@@ -6,7 +6,6 @@ from collections.abc import Iterator
 from dataclasses import replace
 from functools import cache
 from itertools import product
-from statistics import mean
 from typing import NamedTuple
 
 import cv2
@@ -22,11 +21,10 @@ MODEL_FILE_NAME = "face_detection_full_range.tflite"
 # Each key is a window size as a fraction of the image's long edge.
 ROLL_DEGREES_BY_WINDOW_SCALE = {1.0: (0, 90, 270), 0.44: (0, 90, 270), 0.2: (0,)}
 WINDOW_OVERLAP = 0.21
-MIN_CANDIDATE_SCORE = 0.2
+MIN_CANDIDATE_SCORE = 0.3
 MAX_CANDIDATE_OVERLAP = 0.3
-# Close-up window sizes, as multiples of a candidate's size.
-CONFIRMATION_SCALES = (3, 5)
-MIN_CONFIRMED_SCORE = 0.45
+MIN_FACE_SIZE_PIXELS = 7
+MIN_CONFIRMED_SCORE = 0.52
 # The model's box spans eyebrows to chin. The margin adds the forehead, ears and jaw.
 HEAD_SCALE = 1.6
 
@@ -96,6 +94,7 @@ def _find_candidates(
         detection
         for window in generate_scan_windows(image_size)
         for detection in network.detect_in_window(pyramid, window, min_score=MIN_CANDIDATE_SCORE)
+        if detection.square.size >= MIN_FACE_SIZE_PIXELS
     ]
     kept_indexes = cv2.dnn.NMSBoxes(
         [_get_rectangle(detection.square) for detection in detections],
@@ -107,15 +106,17 @@ def _find_candidates(
 
 
 def _score_candidate(network: FaceNetwork, pyramid: ImagePyramid, candidate: Detection) -> float:
-    """Average the scan's score with those of centred, upright close-ups of `candidate`."""
+    """Average the scan's score with the best score in two close-ups of `candidate`."""
     face = candidate.square
-    scores = [candidate.score]
-    for scale in CONFIRMATION_SCALES:
-        window = replace(face, size=face.size * scale)
-        detections = network.detect_in_window(pyramid, window, min_score=MIN_CANDIDATE_SCORE)
-        matching_scores = [item.score for item in detections if _is_same_face(item.square, face)]
-        scores.append(max(matching_scores, default=0))
-    return mean(scores)
+    # The second close-up ignores the estimated roll, which is unreliable for a partly hidden face.
+    windows = [replace(face, size=face.size * 5), replace(face, size=face.size * 4, roll_degrees=0)]
+    close_up_scores = [
+        detection.score
+        for window in windows
+        for detection in network.detect_in_window(pyramid, window, min_score=MIN_CANDIDATE_SCORE)
+        if _is_same_face(detection.square, face)
+    ]
+    return (candidate.score + max(close_up_scores, default=0)) / 2
 
 
 def _is_same_face(first: Square, second: Square) -> bool:

@@ -10,7 +10,7 @@ from accounts.authentication import get_user
 from accounts.models import User
 from community.models import Block
 from community.pagination import CURSOR_PARAMETER, create_page_response, create_page_serializer
-from community.representations import select_block_rows, serialize_block
+from community.representations import BLOCK_ROWS, serialize_block
 from community.serializers import BlockRequestSerializer, BlockSerializer
 from core.errors import ApiError
 from core.serializers import validate_data
@@ -23,10 +23,9 @@ class BlockListView(APIView):
         responses=create_page_serializer(BlockSerializer),
     )
     def get(self, request: Request) -> Response:
-        blocks = Block.objects.filter(blocker=get_user(request), blocked__is_deleted=False)
         return create_page_response(
             request,
-            select_block_rows(blocks),
+            BLOCK_ROWS.filter(blocker=get_user(request)),
             ordering=("-created_at",),
             serialize_row=serialize_block,
         )
@@ -43,7 +42,7 @@ class BlockListView(APIView):
             raise ApiError("self_block", "You can't block yourself.")
         blocked = get_object_or_404(User, pk=blocked_id, is_deleted=False, profile__isnull=False)
         block, is_created = Block.objects.get_or_create(blocker=blocker, blocked=blocked)
-        row = select_block_rows(Block.objects.all()).get(pk=block.pk)
+        row = BLOCK_ROWS.get(pk=block.pk)
         return Response(serialize_block(row), status=201 if is_created else 200)
 
 

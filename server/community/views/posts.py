@@ -23,8 +23,7 @@ from core.views import AtomicWriteView
 
 
 def read_post(post_id: UUID, viewer: User) -> dict[str, object]:
-    posts = filter_readable(Post.objects.filter(pk=post_id), viewer)
-    row = select_post_rows(posts, viewer).first()
+    row = filter_readable(select_post_rows(viewer), viewer).filter(pk=post_id).first()
     if row is None:
         raise Http404
     return serialize_post(row, viewer)
@@ -42,15 +41,16 @@ class PostListView(AtomicWriteView):
     def get(self, request: Request) -> Response:
         viewer = get_user(request)
         query = validate_data(FeedQuerySerializer, request.query_params)
+        posts = select_post_rows(viewer)
         if query.get("mine"):
-            posts = Post.objects.filter(author=viewer).exclude(state=ContentState.DELETED)
+            posts = posts.filter(author=viewer).exclude(state=ContentState.DELETED)
         else:
-            posts = exclude_blocked_authors(Post.objects.filter(state=ContentState.VISIBLE), viewer)
+            posts = exclude_blocked_authors(posts.filter(state=ContentState.VISIBLE), viewer)
         if "category" in query:
             posts = posts.filter(category=query["category"])
         return create_page_response(
             request,
-            select_post_rows(posts, viewer),
+            posts,
             ordering=("-created_at",),
             serialize_row=partial(serialize_post, viewer=viewer),
         )

@@ -10,11 +10,11 @@ from rest_framework.views import APIView
 from accounts.authentication import get_user
 from accounts.models import User
 from community.access import filter_readable
-from community.models import Post, Reply, TargetType
+from community.models import Post, TargetType
 from community.pagination import CURSOR_PARAMETER, create_page_response, create_page_serializer
 from community.permissions import CanContribute
 from community.publishing import create_reply, delete_content
-from community.representations import select_reply_rows, serialize_reply
+from community.representations import REPLY_ROWS, serialize_reply
 from community.serializers import ReplyRequestSerializer, ReplySerializer
 from community.throttles import ReplyThrottle
 from core.serializers import validate_data
@@ -40,7 +40,7 @@ class ReplyListView(AtomicWriteView):
             raise Http404
         return create_page_response(
             request,
-            select_reply_rows(filter_readable(Reply.objects.filter(post_id=post_id), viewer)),
+            filter_readable(REPLY_ROWS.filter(post_id=post_id), viewer),
             ordering=("created_at",),
             serialize_row=partial(serialize_reply, viewer=viewer),
         )
@@ -54,7 +54,7 @@ class ReplyListView(AtomicWriteView):
         author = get_user(request)
         fields = validate_data(ReplyRequestSerializer, request.data)
         is_created = create_reply(author=author, post_id=post_id, **fields)
-        row = select_reply_rows(Reply.objects.all()).get(pk=fields["content_id"])
+        row = REPLY_ROWS.get(pk=fields["content_id"])
         return Response(serialize_reply(row, author), status=201 if is_created else 200)
 
 
@@ -62,7 +62,7 @@ class ReplyDetailView(APIView):
     @extend_schema(operation_id="getReply", responses=ReplySerializer)
     def get(self, request: Request, reply_id: UUID) -> Response:
         viewer = get_user(request)
-        row = select_reply_rows(filter_readable(Reply.objects.filter(pk=reply_id), viewer)).first()
+        row = filter_readable(REPLY_ROWS.filter(pk=reply_id), viewer).first()
         if row is None or not can_read_post(row["post_id"], viewer):
             raise Http404
         return Response(serialize_reply(row, viewer))
