@@ -1,0 +1,1 @@
+export { RelaxPage as default } from '@/pages/relax/RelaxPage';

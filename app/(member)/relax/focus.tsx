@@ -1,0 +1,1 @@
+export { FocusPage as default } from '@/pages/relax/FocusPage';

@@ -1,0 +1,98 @@
+import { router, usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { IconButton } from '@/components/common/IconButton';
+import { Touchable } from '@/components/common/Touchable';
+import { useFocusSession, useFocusState, usePlaybackFlags } from '@/hooks/relax/useFocusSession';
+import { describeMix } from '@/logic/relax/mix';
+import { formatCountdown, getRemainingSeconds } from '@/logic/relax/timer';
+import type { FocusSessionState } from '@/services/relax/focusSession';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { spacing } from '@/theme/tokens';
+
+import { SceneThumbnail } from './scenes/SceneThumbnail';
+
+/** Returns member-facing status text, or null when the session is idle. */
+function describeStatus({
+  playbackStatus,
+  playbackError,
+  timer,
+  finishedMinutes,
+}: FocusSessionState): string | null {
+  if (playbackError) return 'The sound stopped';
+  if (finishedMinutes !== null) return 'Your timer has finished';
+  if (playbackStatus === 'stopped') return null;
+  if (playbackStatus === 'paused') return 'Paused';
+  return timer ? `${formatCountdown(getRemainingSeconds(timer))} left` : 'Playing';
+}
+
+export function NowPlayingBar(): ReactElement | null {
+  const styles = useStyles();
+  const pathname = usePathname();
+  const session = useFocusSession();
+  const { isPlaying } = usePlaybackFlags();
+  const { title, statusText, sceneId, isFinished } = useFocusState((state) => ({
+    title: describeMix(state.sounds),
+    statusText: describeStatus(state),
+    sceneId: state.sceneId,
+    isFinished: state.finishedMinutes !== null,
+  }));
+
+  if (statusText === null || pathname.startsWith('/relax')) return null;
+  return (
+    <View role="region" aria-label="Now playing" style={styles.bar}>
+      <Touchable
+        accessibilityHint="Opens Relax"
+        onPress={() => router.navigate('/relax')}
+        style={styles.summary}
+      >
+        <SceneThumbnail sceneId={sceneId} style={styles.thumbnail} />
+        <View style={styles.text}>
+          <AppText variant="label" numberOfLines={1}>
+            {title}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {statusText}
+          </AppText>
+        </View>
+      </Touchable>
+      {isFinished ? (
+        <IconButton
+          variant="plain"
+          icon="close"
+          label="Dismiss"
+          onPress={session.dismissFinishedTimer}
+        />
+      ) : (
+        <>
+          <IconButton
+            variant="tonal"
+            icon={isPlaying ? 'pause' : 'play'}
+            label={isPlaying ? 'Pause' : 'Resume'}
+            onPress={isPlaying ? session.pausePlayback : session.startPlayback}
+          />
+          <IconButton variant="plain" icon="close" label="Stop" onPress={session.stopPlayback} />
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: 6,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thumbnail: { width: 52, height: 42 },
+  text: { flex: 1 },
+}));

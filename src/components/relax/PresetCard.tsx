@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { IconButton } from '@/components/common/IconButton';
+import { OptionSheet } from '@/components/common/OptionSheet';
+import { RowText } from '@/components/common/RowText';
+import { Touchable } from '@/components/common/Touchable';
+import { useFocusSession } from '@/hooks/relax/useFocusSession';
+import { useRecordStore } from '@/hooks/useRecords';
+import { useSheetState } from '@/hooks/useSheetState';
+import { useUndoableDelete } from '@/hooks/useUndoableDelete';
+import type { RecordOf } from '@/logic/records';
+import { parseFocusSettings } from '@/logic/relax/focusSettings';
+import { describeFocusSettings } from '@/logic/relax/presets';
+import { spacing } from '@/theme/tokens';
+
+import { PresetNameSheet } from './PresetNameSheet';
+import { SceneThumbnail } from './scenes/SceneThumbnail';
+
+export function PresetCard({ preset }: { preset: RecordOf<'focusPreset'> }): ReactElement {
+  const store = useRecordStore();
+  const session = useFocusSession();
+  const deleteWithUndo = useUndoableDelete();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const renameSheet = useSheetState<string>();
+  const settings = parseFocusSettings(preset);
+  const description = describeFocusSettings(settings);
+
+  function applyPreset(): void {
+    session.applySettings(settings);
+    router.dismissTo('/relax');
+  }
+
+  return (
+    <Card padded={false} style={styles.card}>
+      <Touchable
+        aria-label={`Play ${preset.name}, ${description}`}
+        onPress={applyPreset}
+        style={styles.summary}
+      >
+        <SceneThumbnail sceneId={settings.sceneId} style={styles.thumbnail} />
+        <RowText title={preset.name} caption={description} />
+      </Touchable>
+      <IconButton
+        variant="plain"
+        icon="ellipsis-vertical"
+        color="onSurfaceVariant"
+        label={`Options for ${preset.name}`}
+        onPress={() => setIsMenuVisible(true)}
+      />
+      <OptionSheet
+        visible={isMenuVisible}
+        onClose={() => setIsMenuVisible(false)}
+        title={preset.name}
+        options={[
+          {
+            label: 'Rename',
+            icon: 'create-outline',
+            onPress: () => renameSheet.openSheet(preset.name),
+          },
+          {
+            label: 'Delete',
+            icon: 'trash-outline',
+            destructive: true,
+            onPress: () => deleteWithUndo('focusPreset', preset, 'Mix deleted'),
+          },
+        ]}
+      />
+      {renameSheet.target && (
+        <PresetNameSheet
+          key={renameSheet.openCount}
+          visible={renameSheet.isVisible}
+          title="Rename mix"
+          draftKey={`focusPreset:${preset.id}`}
+          initialName={renameSheet.target}
+          hint={description}
+          onSave={(name) => store.updateRecord('focusPreset', preset.id, { name })}
+          onClose={renameSheet.closeSheet}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 10,
+    paddingRight: 0,
+  },
+  thumbnail: { width: 84, height: 58 },
+});

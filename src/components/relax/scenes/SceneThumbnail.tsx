@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import type { SceneId } from '@/data/scenes';
+import { sceneColors } from '@/theme/sceneColors';
+import { radii } from '@/theme/tokens';
+
+import { SceneBackdrop } from './SceneBackdrop';
+
+type SceneThumbnailProps = { sceneId: SceneId; style: StyleProp<ViewStyle> };
+
+export function SceneThumbnail({ sceneId, style }: SceneThumbnailProps): ReactElement {
+  return (
+    <View style={[styles.thumbnail, { backgroundColor: sceneColors[sceneId].ground }, style]}>
+      <View style={styles.backdrop}>
+        <SceneBackdrop sceneId={sceneId} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { overflow: 'hidden', borderRadius: radii.md },
+  backdrop: { height: '84%' },
+});

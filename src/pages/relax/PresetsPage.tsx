@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { FlatList } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { EmptyState } from '@/components/common/EmptyState';
+import { Screen } from '@/components/common/Screen';
+import { PresetCard } from '@/components/relax/PresetCard';
+import { PresetNameSheet } from '@/components/relax/PresetNameSheet';
+import { useFocusState } from '@/hooks/relax/useFocusSession';
+import { useRecords, useRecordStore } from '@/hooks/useRecords';
+import { useSheetState } from '@/hooks/useSheetState';
+import { sortBy } from '@/logic/collections';
+import { describeMix } from '@/logic/relax/mix';
+import { describeFocusSettings } from '@/logic/relax/presets';
+import { addFocusPreset } from '@/services/relax/presets';
+import { selectFocusSettings } from '@/services/relax/storedSettings';
+import { screenContentStyle } from '@/theme/tokens';
+
+export function PresetsPage(): ReactElement {
+  const store = useRecordStore();
+  const presets = sortBy(useRecords('focusPreset'), (preset) => preset.createdAt, 'descending');
+  const settings = useFocusState(selectFocusSettings);
+  const nameSheet = useSheetState<string>();
+
+  return (
+    <Screen
+      title="My mixes"
+      scrollable={false}
+      footer={
+        <Button
+          icon="bookmark"
+          label="Save current mix"
+          onPress={() => nameSheet.openSheet(describeMix(settings.sounds))}
+        />
+      }
+    >
+      <FlatList
+        data={presets}
+        renderItem={({ item }) => <PresetCard preset={item} />}
+        contentContainerStyle={screenContentStyle}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <EmptyState
+            illustration="presets"
+            title="Keep a mix you like"
+            message="Save your sounds, timer and scene together, and they’ll be one tap away."
+          />
+        }
+      />
+      {nameSheet.target && (
+        <PresetNameSheet
+          key={nameSheet.openCount}
+          visible={nameSheet.isVisible}
+          title="Save this mix"
+          draftKey="focusPreset:new"
+          initialName={nameSheet.target}
+          hint={describeFocusSettings(settings)}
+          onSave={(name) => addFocusPreset(store, name, settings)}
+          onClose={nameSheet.closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}
