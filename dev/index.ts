@@ -24,7 +24,7 @@ function createPhoneServices(): AppServices {
   return createDeviceServices(`http://${hostname}:${API_PORT}`);
 }
 
-/** Browser tests select their own server through the `apiUrl` item of localStorage. */
+/** Browser tests set the `apiUrl` and `notificationPermission` items of localStorage. */
 function createBrowserServices(): AppServices {
   const apiUrl = localStorage.getItem('apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
   const storage = createIndexedDbStorage();
@@ -32,7 +32,9 @@ function createBrowserServices(): AppServices {
     ...createDeviceServices(apiUrl),
     storage,
     tokenStore: createTokenStoreStandIn(storage),
-    notifier: createNotifierStandIn(),
+    notifier: createNotifierStandIn(
+      localStorage.getItem('notificationPermission') === 'blocked' ? 'blocked' : 'requestable',
+    ),
     speech: createSpeechStandIn(),
     camera: createBrowserCamera(),
     photoFiles: createBrowserPhotoFiles(),

@@ -8,7 +8,7 @@ import { useProfile } from './useProfile';
 const MINUTE_MS = 60_000;
 
 /** Calls `listener` at the start of each minute and on each app state change. */
-function subscribeToClock(listener: () => void): () => void {
+export function subscribeToClock(listener: () => void): () => void {
   let timer: ReturnType<typeof setTimeout>;
   function scheduleTick(): void {
     timer = setTimeout(

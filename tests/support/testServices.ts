@@ -9,6 +9,7 @@ import { createFakePhotoServices } from '../../dev/standIns/photoServices';
 import { createScreenLockStandIn } from '../../dev/standIns/screenLock';
 import { createSpeechStandIn } from '../../dev/standIns/speech';
 import { createTokenStoreStandIn } from '../../dev/standIns/tokenStore';
+import { createSocketStandIn } from './socketStandIn';
 import { getSharedServer } from './testServer';
 
 export const sendRequest = getAdapter('http');
@@ -41,6 +42,7 @@ export function createTestServices() {
     sharedFiles: [],
     fileSharing: createFileSharingStandIn((file) => services.sharedFiles.push(file)),
     screenLock: createScreenLockStandIn(() => true),
+    ...createSocketStandIn(),
     ...createFakePhotoServices(),
   };
   return services;

@@ -6,15 +6,15 @@ import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
 import { useToast } from '@/components/common/ToastProvider';
 import { PhotoImage } from '@/components/photos/PhotoImage';
-import type { DeviceOnlyPhoto } from '@/hooks/settings/useDeviceOnlyData';
 import { useProfile } from '@/hooks/useProfile';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { formatLocalDate, getLocalDate } from '@/logic/dates';
 import { getErrorMessage } from '@/services/api/errors';
+import type { LocalOnlyPhoto } from '@/services/photos/localOnlyPhotos';
 import { radii } from '@/theme/tokens';
 
-export function DeviceOnlyPhotoRow({ photo, uri }: DeviceOnlyPhoto): ReactElement {
+export function DeviceOnlyPhotoRow({ photo, uri }: LocalOnlyPhoto): ReactElement {
   const { fileSharing } = useServices();
   const { showToast } = useToast();
   const roomName = useRecord('room', photo.roomId)?.name ?? 'Room';

@@ -3,16 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useRecords, useRecordStore, useStoreSelector } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
-import { listLocalOnlyPhotos } from '@/services/photos/localOnlyPhotos';
+import { listLocalOnlyPhotos, type LocalOnlyPhoto } from '@/services/photos/localOnlyPhotos';
 import { listUnsyncedChanges, type Change } from '@/services/sync/pushBatch';
 import { countDrafts } from '@/storage/drafts';
-
-export type DeviceOnlyPhoto = Awaited<ReturnType<typeof listLocalOnlyPhotos>>[number];
 
 interface DeviceOnlyData {
   changes: Change[];
   draftCount: number;
-  photos: DeviceOnlyPhoto[];
+  photos: LocalOnlyPhoto[];
   /** False while the photo files are still being listed. */
   isLoaded: boolean;
   isEmpty: boolean;

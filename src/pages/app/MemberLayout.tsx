@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 
 import { MemberProvider } from '@/components/app/MemberProvider';
 import { WriteFailureDialog } from '@/components/app/WriteFailureDialog';
+import { FeedSubscription } from '@/components/community/FeedSubscription';
 import { RelaxProvider } from '@/components/relax/RelaxProvider';
 import { CelebrationHost } from '@/components/rewards/CelebrationHost';
 import { useDailyReminder } from '@/hooks/reminders/useDailyReminder';
@@ -40,6 +41,7 @@ function MemberNavigator(): ReactElement {
     <RelaxProvider>
       <Stack screenOptions={stackOptions} />
       <CelebrationHost />
+      <FeedSubscription />
       <WriteFailureDialog />
     </RelaxProvider>
   );
