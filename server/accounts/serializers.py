@@ -2,6 +2,7 @@ import re
 import unicodedata
 from typing import Any
 
+from django.utils.encoding import punycode
 from rest_framework import serializers
 
 from core.fields import TextField
@@ -16,7 +17,13 @@ class EmailAddressField(TextField, serializers.EmailField):
         super().__init__(max_length=MAX_EMAIL_LENGTH)
 
     def to_internal_value(self, data: Any) -> str:
-        return super().to_internal_value(data).lower()
+        address = super().to_internal_value(data).lower()
+        try:
+            # Django's validator accepts some domains that its SMTP backend cannot encode.
+            punycode(address.rpartition("@")[2])
+        except UnicodeError:
+            self.fail("invalid")
+        return address
 
 
 class LoginCodeField(TextField):

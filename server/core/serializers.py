@@ -56,17 +56,17 @@ class ApiErrorSerializer(CamelCaseSerializer):
 
 
 @cache
-def _get_shared_serializer(serializer_class: SerializerClass) -> serializers.Serializer[Any]:
-    # Building a serializer's fields costs more than using them, and neither caller stores state.
+def get_shared_serializer(serializer_class: SerializerClass) -> serializers.Serializer[Any]:
+    """Return one stateless instance, because building its fields costs more than using them."""
     return serializer_class()
 
 
 def validate_data(serializer_class: SerializerClass, data: object) -> dict[str, Any]:
     """Return the validated, snake_case form of `data`, or raise ValidationError."""
-    validated_data: dict[str, Any] = _get_shared_serializer(serializer_class).run_validation(data)
+    validated_data: dict[str, Any] = get_shared_serializer(serializer_class).run_validation(data)
     return validated_data
 
 
 def serialize_instance(serializer_class: SerializerClass, instance: object) -> dict[str, Any]:
     """Return the JSON form of `instance`, which may be an object or a mapping."""
-    return _get_shared_serializer(serializer_class).to_representation(instance)
+    return get_shared_serializer(serializer_class).to_representation(instance)

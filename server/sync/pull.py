@@ -2,9 +2,10 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from datetime import datetime
+from typing import NamedTuple
 
 from accounts.models import User
-from core.serializers import serialize_instance
 from sync.changes import JsonObject
 from sync.models import RecordVersion
 from sync.registry import RECORD_TYPES
@@ -13,55 +14,66 @@ MAX_PAGE_COUNT = 1000
 MAX_PAGE_BYTES = 1024 * 1024
 
 
+class VersionRow(NamedTuple):
+    """The columns of RecordVersion that a pull reads."""
+
+    revision: int
+    type_name: str
+    record_id: str
+    changed_at: datetime
+    is_deleted: bool
+    byte_count: int
+
+
 @dataclass(frozen=True)
 class Page:
     cursor: int
     has_more: bool
     records: dict[str, list[JsonObject]]
-    tombstones: list[RecordVersion]
+    tombstones: list[VersionRow]
 
 
-def pull_page(user: User, cursor: int, superseding_versions: list[RecordVersion]) -> Page:
-    """Return the next changes after `cursor`, plus `superseding_versions` at any revision."""
+def pull_page(user: User, cursor: int, superseding_revisions: list[int]) -> Page:
+    """Return the next changes after `cursor`, plus the changes at `superseding_revisions`."""
     # The loaded user row already shows whether anything changed, so an idle sync reads nothing.
-    versions, has_more = (
-        _list_versions(user, cursor) if cursor < user.sync_revision else ([], False)
+    newer_versions = (
+        _list_versions(user, revision__gt=cursor) if cursor < user.sync_revision else []
     )
-    versions_by_key = {
-        (version.type_name, version.record_id): version
-        for version in [*superseding_versions, *versions]
-    }
-    unique_versions = versions_by_key.values()
+    page_versions = _take_page(newer_versions)
+    versions = page_versions
+    if superseding_revisions:
+        versions = sorted({*versions, *_list_versions(user, revision__in=superseding_revisions)})
     return Page(
-        cursor=versions[-1].revision if versions else cursor,
-        has_more=has_more,
-        records=_load_records(user, [item for item in unique_versions if not item.is_deleted]),
-        tombstones=[item for item in unique_versions if item.is_deleted],
+        cursor=page_versions[-1].revision if page_versions else cursor,
+        has_more=len(page_versions) < len(newer_versions),
+        records=_load_records(user, [version for version in versions if not version.is_deleted]),
+        tombstones=[version for version in versions if version.is_deleted],
     )
 
 
-def _list_versions(user: User, cursor: int) -> tuple[list[RecordVersion], bool]:
-    """Return one page of versions in revision order, and whether more follow."""
-    newer_versions = RecordVersion.objects.filter(user=user, revision__gt=cursor)
-    page: list[RecordVersion] = []
+def _list_versions(user: User, **filters: object) -> list[VersionRow]:
+    """Return matching versions in revision order, up to one more than a page can hold."""
+    versions = RecordVersion.objects.filter(user=user, **filters).order_by("revision")
+    return list(
+        map(VersionRow._make, versions.values_list(*VersionRow._fields)[: MAX_PAGE_COUNT + 1])
+    )
+
+
+def _take_page(versions: list[VersionRow]) -> list[VersionRow]:
     byte_count = 0
-    for version in newer_versions.order_by("revision")[: MAX_PAGE_COUNT + 1]:
-        if len(page) == MAX_PAGE_COUNT or byte_count >= MAX_PAGE_BYTES:
-            return page, True
-        page.append(version)
+    for index, version in enumerate(versions):
+        if index == MAX_PAGE_COUNT or byte_count >= MAX_PAGE_BYTES:
+            return versions[:index]
         byte_count += version.byte_count
-    return page, False
+    return versions
 
 
-def _load_records(user: User, versions: list[RecordVersion]) -> dict[str, list[JsonObject]]:
+def _load_records(user: User, versions: list[VersionRow]) -> dict[str, list[JsonObject]]:
     # A record that changes during this read gets a later revision, so the next pull includes it.
     record_ids_by_type = defaultdict(list)
     for version in versions:
-        record_ids_by_type[RECORD_TYPES[version.type_name]].append(version.record_id)
+        record_ids_by_type[version.type_name].append(version.record_id)
     return {
-        record_type.name: [
-            serialize_instance(record_type.serializer_class, row)
-            for row in record_type.model.objects.filter(user=user, record_id__in=ids).values()
-        ]
-        for record_type, ids in record_ids_by_type.items()
+        type_name: list(RECORD_TYPES[type_name].read_records(user, record_id__in=record_ids))
+        for type_name, record_ids in record_ids_by_type.items()
     }

@@ -26,10 +26,10 @@ RecordKey = tuple[str, str]
 
 
 @transaction.atomic
-def apply_changes(user: User, changes: list[Change]) -> list[RecordVersion]:
+def apply_changes(user: User, changes: list[Change]) -> list[int]:
     """Store each change that is newer than its record, and advance `user.sync_revision`.
 
-    Returns the stored versions that superseded the other changes. The number of queries depends
+    Returns the stored revisions that superseded the other changes. The number of queries depends
     on the number of record types, not on the number of changes.
     """
     # The lock makes revisions commit in order, so a cursor never skips a concurrent write.
@@ -57,7 +57,7 @@ def apply_changes(user: User, changes: list[Change]) -> list[RecordVersion]:
             unique_fields=["user", "record_id", "type_name"],
         )
         user.save(update_fields=["sync_revision"])
-    return [versions[key] for key in superseded_keys]
+    return [versions[key].revision for key in superseded_keys]
 
 
 def _load_versions(user: User, changes: list[Change]) -> dict[RecordKey, RecordVersion]:

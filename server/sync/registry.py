@@ -1,14 +1,17 @@
 """The record types that `POST /sync` serves. Each app registers its own in `records.py`."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from dataclasses import dataclass
 from typing import Any
 
 from django.db.models import QuerySet
 
 from accounts.models import User
+from core.serializers import get_shared_serializer
 from sync.models import SyncRecord
 from sync.record_serializers import RecordSerializer
+
+ROW_BATCH_SIZE = 200
 
 DeletionHook = Callable[[User, QuerySet[Any]], None]
 
@@ -22,8 +25,20 @@ class RecordType:
 
     @property
     def model(self) -> type[SyncRecord]:
-        model: type[SyncRecord] = self.serializer_class.Meta.model
-        return model
+        return self.serializer_class.Meta.model
+
+    def read_records(self, user: User, **filters: object) -> Iterator[dict[str, Any]]:
+        """Yield the JSON form of the matching records of `user`, in the order of first sync."""
+        # Each field maps to one column, so tuples replace model instances and attribute lookups.
+        fields = list(get_shared_serializer(self.serializer_class).fields.items())
+        rows = self.model.objects.filter(user=user, **filters).order_by("pk")
+        for row in rows.values_list(*(str(field.source) for _, field in fields)).iterator(
+            ROW_BATCH_SIZE
+        ):
+            yield {
+                name: None if value is None else field.to_representation(value)
+                for (name, field), value in zip(fields, row, strict=True)
+            }
 
 
 RECORD_TYPES: dict[str, RecordType] = {}

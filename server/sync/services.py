@@ -33,10 +33,10 @@ def sync_records(
     start_cursor = _resolve_cursor(user, cursor, sync_epoch)
     changes, rejections = parse_changes(records, tombstones)
     changes, media_rejections = check_media_references(user, changes)
-    superseding_versions = apply_changes(user, changes) if changes else []
+    superseding_revisions = apply_changes(user, changes) if changes else []
     if snapshot is not None:
         _store_snapshot(user, snapshot)
-    page = pull_page(user, start_cursor, superseding_versions)
+    page = pull_page(user, start_cursor, superseding_revisions)
     return SyncResult(user, page, rejections + media_rejections, get_current_timestamp())
 
 

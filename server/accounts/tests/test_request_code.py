@@ -90,7 +90,9 @@ def test_mail_does_not_reveal_what_the_app_is_for(mailoutbox):
     assert not re.search("hoard|clutter", mailoutbox[0].subject + mailoutbox[0].body, re.IGNORECASE)
 
 
-@pytest.mark.parametrize("address", ["", "ada", "ada@example.com\nBcc: eve@example.com"])
+@pytest.mark.parametrize(
+    "address", ["", "ada", "ada@\ufffd.com", "ada@example.com\nBcc: eve@example.com"]
+)
 def test_request_returns_400_for_an_invalid_address(address):
     response = request_code(address)
 

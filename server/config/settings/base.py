@@ -56,7 +56,13 @@ DATABASES: dict[str, dict[str, Any]] = {
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     connect_timeout=5,
-    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 5},
+    pool={
+        "min_size": 1,
+        "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+        "timeout": 5,
+        # The default backs off for minutes, which would delay the recovery after an outage.
+        "reconnect_timeout": 5,
+    },
 )
 
 # Redis. Deployments that share one server need different prefixes.
@@ -124,12 +130,17 @@ STORAGES: dict[str, dict[str, Any]] = {
     "default": {"BACKEND": "django.core.files.storage.FileSystemStorage"}
 }
 if S3_BUCKET_NAME:
+    from botocore.config import Config
+
     STORAGES["default"] = {
         "BACKEND": "storages.backends.s3.S3Storage",
         "OPTIONS": {
             "bucket_name": S3_BUCKET_NAME,
             "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
             "region_name": env.str("S3_REGION_NAME", default=None),
+            "client_config": Config(
+                connect_timeout=3, read_timeout=10, retries={"max_attempts": 1}
+            ),
         },
     }
 

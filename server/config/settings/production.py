@@ -32,6 +32,6 @@ SECURE_HSTS_PRELOAD = True
 CSRF_COOKIE_SECURE = True
 
 LOGGING["formatters"]["default"]["class"] = "core.log_formatters.ContentFreeFormatter"
-# Uvicorn's own handler would print exception messages.
-LOGGING["loggers"]["uvicorn"] = {"handlers": [], "level": "INFO", "propagate": True}
+# Uvicorn's own handlers would print exception messages and client IP addresses.
+LOGGING["loggers"]["uvicorn"] = {"handlers": [], "level": "WARNING", "propagate": True}
 LOGGING["loggers"]["uvicorn.access"] = {"handlers": [], "propagate": False}

@@ -12,10 +12,8 @@ from core.serializers import serialize_instance
 from core.timestamps import format_timestamp
 from journal.models import JournalEntry
 from privacy.export.photos import ExportedPhoto
-from sync.registry import RECORD_TYPES, RecordType
+from sync.registry import RECORD_TYPES, ROW_BATCH_SIZE
 from sync.serializers import AccountStatusSerializer
-
-ROW_BATCH_SIZE = 200
 
 
 def list_documents(user: User, photos: list[ExportedPhoto]) -> dict[str, Iterable[str]]:
@@ -28,7 +26,7 @@ def list_documents(user: User, photos: list[ExportedPhoto]) -> dict[str, Iterabl
         "data/community.json": [_encode_json(export_community_data(user))],
         "data/photos.json": _encode_json_array(photo_index),
         **{
-            f"data/{name}.json": _encode_json_array(_iterate_records(user, record_type))
+            f"data/{name}.json": _encode_json_array(record_type.read_records(user))
             for name, record_type in RECORD_TYPES.items()
         },
     }
@@ -45,12 +43,6 @@ def _describe_account(user: User) -> dict[str, object]:
             {"signedInAt": format_timestamp(token.created_at)} for token in user.auth_tokens.all()
         ],
     }
-
-
-def _iterate_records(user: User, record_type: RecordType) -> Iterator[object]:
-    rows = record_type.model.objects.filter(user=user).order_by("pk").values()
-    for row in rows.iterator(ROW_BATCH_SIZE):
-        yield serialize_instance(record_type.serializer_class, row)
 
 
 def _encode_json(value: object) -> str:

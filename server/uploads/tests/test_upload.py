@@ -2,7 +2,7 @@ import io
 from functools import partial
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, TiffImagePlugin, TiffTags
 
 from tests.concurrency import run_concurrently
 from tests.factories import create_client, create_image_file
@@ -49,6 +49,21 @@ def test_regression_case_14_rotated_photo_is_stored_upright_without_metadata(mem
     # The source is dark at the top, which orientation 6 puts on the right.
     assert image.getpixel((1535, 1024)) < image.getpixel((0, 1024))
     assert [marker for marker, _ in image.applist] == ["APP0"]
+
+
+@pytest.mark.parametrize("size", [(1, 1), (1, 60_000), (60_000, 1)])
+def test_photo_one_pixel_wide_or_high_is_accepted(member_client, size):
+    assert upload_file(member_client, create_image_file(size)).status_code == 201
+
+
+def test_orientation_is_applied_when_another_exif_tag_has_the_wrong_type(member_client):
+    tags = TiffImagePlugin.ImageFileDirectory_v2()
+    tags[ExifTags.Base.Orientation] = 6
+    tags.tagtype[ExifTags.Base.XResolution] = TiffTags.ASCII
+    tags[ExifTags.Base.XResolution] = "unknown"
+    exif = b"Exif\x00\x00II*\x00\x08\x00\x00\x00" + tags.tobytes(8)
+
+    assert upload_and_download(member_client, create_image_file(exif=exif)).size == (48, 64)
 
 
 def test_photo_with_malformed_exif_is_accepted(member_client):
