@@ -1,0 +1,1 @@
+export { BlockedMembersPage as default } from '@/pages/community/BlockedMembersPage';

@@ -1,0 +1,1 @@
+export { ComposePage as default } from '@/pages/community/ComposePage';

@@ -1,0 +1,1 @@
+export { PhotoReviewPage as default } from '@/pages/community/PhotoReviewPage';

@@ -1,0 +1,15 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/common/ListRow';
+
+export function BlockedMembersRow(): ReactElement {
+  return (
+    <ListRow
+      title="Blocked members"
+      icon="eye-off"
+      pastel="lilac"
+      onPress={() => router.push('/community/blocked')}
+    />
+  );
+}

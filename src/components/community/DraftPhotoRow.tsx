@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Notice } from '@/components/common/Notice';
+import { ProgressBar } from '@/components/common/ProgressBar';
+import { MediaImage } from '@/components/photos/MediaImage';
+import { PhotoImage } from '@/components/photos/PhotoImage';
+import { usePhotoUpload } from '@/hooks/community/usePhotoUpload';
+import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { DraftPhoto, PhotoUpload } from '@/logic/community/draft';
+import { formatCount } from '@/logic/text';
+import { getErrorMessage } from '@/services/api/errors';
+import type { DraftEditor } from '@/services/community/drafts';
+
+import { PhotoRow } from './PhotoRow';
+
+interface DraftPhotoRowProps {
+  editor: DraftEditor;
+  photo: DraftPhoto;
+}
+
+function describeFaceBlur({ blurFaces, blurredFaceCount }: PhotoUpload): string {
+  if (!blurFaces) return 'Faces not blurred';
+  return blurredFaceCount > 0
+    ? `${formatCount(blurredFaceCount, 'face')} blurred`
+    : 'No faces found';
+}
+
+export function DraftPhotoRow({ editor, photo }: DraftPhotoRowProps): ReactElement {
+  const { photoId, upload } = photo;
+  if (!upload) return <UploadingPhotoRow editor={editor} photo={photo} />;
+
+  const params = { draftKey: editor.draftKey, photoId };
+  return (
+    <PhotoRow
+      thumbnail={<MediaImage mediaId={upload.mediaId} variant="thumbnail" />}
+      title={describeFaceBlur(upload)}
+      caption={
+        photo.pendingCovers.length > 0
+          ? 'Tap to finish covering it'
+          : 'Tap to check it or cover more'
+      }
+      onPress={() => router.navigate({ pathname: '/community/photo', params })}
+      onRemove={() => void editor.removePhoto(photoId)}
+    />
+  );
+}
+
+function UploadingPhotoRow({ editor, photo }: DraftPhotoRowProps): ReactElement {
+  const uri = usePhotoUri(photo.photoId);
+  const isOnline = useIsOnline();
+  const { progress, error, retryUpload } = usePhotoUpload(editor, photo);
+  const rowProps = {
+    thumbnail: uri ? <PhotoImage source={uri} variant="thumbnail" /> : null,
+    onRemove: (): void => void editor.removePhoto(photo.photoId),
+  };
+
+  if (error && !isOnline) return <PhotoRow {...rowProps} title="Waiting for a connection" />;
+  if (error) {
+    const action = { label: 'Try again', onPress: retryUpload };
+    return (
+      <PhotoRow {...rowProps} title="Not uploaded yet">
+        <Notice tone="error" message={getErrorMessage(error)} action={action} />
+      </PhotoRow>
+    );
+  }
+  return (
+    <PhotoRow {...rowProps} title={progress < 1 ? 'Uploading…' : 'Getting it ready…'}>
+      <ProgressBar progress={progress} label="Photo upload" />
+    </PhotoRow>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { createStyleHook } from '@/theme/createStyleHook';
+import { spacing } from '@/theme/tokens';
+
+interface QuotedTextProps {
+  text: string;
+  lineCount: number;
+}
+
+export function QuotedText({ text, lineCount }: QuotedTextProps): ReactElement | null {
+  const styles = useStyles();
+  if (text === '') return null;
+  return (
+    <View style={styles.quote}>
+      <AppText variant="caption" color="onSurfaceVariant" numberOfLines={lineCount}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  quote: { paddingLeft: spacing.md, borderLeftWidth: 3, borderLeftColor: colors.outlineStrong },
+}));

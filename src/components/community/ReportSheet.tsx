@@ -1,0 +1,111 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { BottomSheet } from '@/components/common/BottomSheet';
+import { Button } from '@/components/common/Button';
+import { Notice } from '@/components/common/Notice';
+import { OptionCard } from '@/components/common/OptionCard';
+import { useToast } from '@/components/common/ToastProvider';
+import { SupportLines } from '@/components/support/SupportLines';
+import { useApi } from '@/hooks/useMember';
+import {
+  type Content,
+  getTargetType,
+  REPORT_REASON_LABELS,
+  type ReportReason,
+} from '@/logic/community/content';
+import { getErrorMessage } from '@/services/api/errors';
+import { refetchCommunity } from '@/services/community/queryCache';
+import { reportContent } from '@/services/community/requests';
+import { spacing } from '@/theme/tokens';
+
+const REASON_OPTIONS = [
+  { value: 'unkind', caption: 'Judging or hurtful', icon: 'sad', pastel: 'lilac' },
+  { value: 'unsafe', caption: 'Someone could be harmed', icon: 'help-buoy', pastel: 'peach' },
+  { value: 'spam', caption: 'Selling or advertising', icon: 'megaphone', pastel: 'butter' },
+  { value: 'other', caption: 'It doesn’t belong here', icon: 'chatbox-ellipses', pastel: 'sky' },
+] as const;
+
+interface ReportSheetProps {
+  content: Content;
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function ReportSheet({ content, visible, onClose }: ReportSheetProps): ReactElement {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  const { showToast } = useToast();
+  const [reason, setReason] = useState<ReportReason | null>(null);
+  const report = useMutation({
+    mutationFn: (chosenReason: ReportReason) => reportContent(api, content, chosenReason),
+    onSuccess: (_result, chosenReason) => {
+      void refetchCommunity(queryClient);
+      if (chosenReason === 'unsafe') return;
+      onClose();
+      showToast('Thank you. A moderator will take a look.');
+    },
+  });
+  // The support lines are shown even if the report could not be sent.
+  const showsSupport = report.variables === 'unsafe' && !report.isPending;
+
+  const footer =
+    showsSupport && report.isSuccess ? (
+      <Button label="Done" onPress={onClose} />
+    ) : (
+      <>
+        {report.isError && (
+          <Notice
+            tone="error"
+            message={getErrorMessage(report.error, { not_found: 'This has already been removed.' })}
+          />
+        )}
+        <Button
+          label="Send report"
+          disabled={reason === null}
+          loading={report.isPending}
+          onPress={() => reason && report.mutate(reason)}
+        />
+      </>
+    );
+
+  return (
+    <BottomSheet
+      visible={visible}
+      onClose={onClose}
+      title={
+        report.isSuccess ? 'Thank you for telling us' : `Report this ${getTargetType(content)}`
+      }
+      footer={footer}
+    >
+      {showsSupport ? (
+        <>
+          <AppText>
+            A moderator may not see this straight away. If you or someone else needs help now, these
+            people can help.
+          </AppText>
+          <SupportLines />
+        </>
+      ) : (
+        <>
+          <AppText color="onSurfaceVariant">Nobody is told who sent a report.</AppText>
+          <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
+            {REASON_OPTIONS.map(({ value, ...appearance }) => (
+              <OptionCard
+                key={value}
+                {...appearance}
+                title={REPORT_REASON_LABELS[value]}
+                selected={reason === value}
+                onPress={() => setReason(value)}
+              />
+            ))}
+          </View>
+        </>
+      )}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({ reasons: { gap: spacing.sm } });

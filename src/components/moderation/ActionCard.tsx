@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { Card, CARD_PADDING } from '@/components/common/Card';
+import { ListRow, type ListRowContent } from '@/components/common/ListRow';
+import { Pill } from '@/components/common/Pill';
+import { QuotedText } from '@/components/community/QuotedText';
+import { useRelativeTime } from '@/hooks/community/useRelativeTime';
+import { useRevertAction } from '@/hooks/moderation/useModerationActions';
+import type { ModerationAction } from '@/services/moderation/requests';
+import { spacing } from '@/theme/tokens';
+
+function describeAction(action: ModerationAction): ListRowContent {
+  const target = `${action.authorName}’s ${action.case.targetType}`;
+  switch (action.kind) {
+    case 'hide':
+      return { title: `Hid ${target}`, icon: 'eye-off', pastel: 'lilac' };
+    case 'dismiss':
+      return { title: `Dismissed reports on ${target}`, icon: 'checkmark', pastel: 'mint' };
+    case 'suspend':
+      return { title: `Suspended ${action.authorName}`, icon: 'pause-circle', pastel: 'peach' };
+  }
+}
+
+export function ActionCard({ action }: { action: ModerationAction }): ReactElement {
+  const revert = useRevertAction();
+  const time = useRelativeTime(action.createdAt);
+  const description = describeAction(action);
+  const isContentDeleted = action.case.contentState === 'deleted';
+  const canRevert = !action.revertedAt && (action.kind === 'suspend' || !isContentDeleted);
+
+  return (
+    <Card padded={false}>
+      <ListRow {...description} caption={`By ${action.moderatorName} · ${time}`} />
+      <View style={styles.details}>
+        <QuotedText
+          text={isContentDeleted ? 'Deleted by its author' : action.case.text}
+          lineCount={3}
+        />
+        {action.revertedAt && (
+          <Pill
+            tone="neutral"
+            icon="arrow-undo"
+            label={`Undone by ${action.revertedByName}`}
+            style={styles.status}
+          />
+        )}
+        {canRevert && (
+          <Button
+            variant="tonal"
+            icon="arrow-undo"
+            label="Undo"
+            aria-label={`Undo: ${description.title}`}
+            loading={revert.isPending}
+            onPress={() => revert.mutate(action.id)}
+            style={styles.status}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { gap: spacing.sm, padding: CARD_PADDING, paddingTop: 0 },
+  status: { alignSelf: 'flex-end' },
+});

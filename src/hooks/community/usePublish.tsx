@@ -1,0 +1,138 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useToast } from '@/components/common/ToastProvider';
+import { GuidelinesSheet } from '@/components/community/GuidelinesSheet';
+import { useMember } from '@/hooks/useMember';
+import { useServices } from '@/hooks/useServices';
+import { type Content, getMediaIds, getTargetType } from '@/logic/community/content';
+import {
+  type ContentDraft,
+  type DraftLimits,
+  getPhotoError,
+  getTextError,
+  getUploadedMediaIds,
+} from '@/logic/community/draft';
+import type { Schemas } from '@/logic/records';
+import { normalizeText } from '@/logic/text';
+import { getErrorCode, getErrorMessage } from '@/services/api/errors';
+import type { DraftEditor } from '@/services/community/drafts';
+import { NOTICES_KEY } from '@/services/community/queryCache';
+import { createId } from '@/services/ids';
+
+const GUIDELINES_ID = 'guidelines';
+
+type Submission = Required<Schemas['PostRequest']>;
+
+interface PublishOptions {
+  draft: ContentDraft;
+  editor: DraftEditor;
+  limits: DraftLimits;
+  sendContent: (submission: Submission) => Promise<Content>;
+  /** Called only while the composer is still mounted. */
+  onPublished: () => void;
+}
+
+interface PublishControls {
+  publishDraft: () => void;
+  isPublishing: boolean;
+  textError: string | undefined;
+  failureMessage: string | undefined;
+  /** Opens before the member's first post or reply. */
+  guidelinesSheet: ReactElement;
+}
+
+export function usePublish({
+  draft,
+  editor,
+  limits,
+  sendContent,
+  onPublished,
+}: PublishOptions): PublishControls {
+  const { store, sync } = useMember();
+  const { haptics } = useServices();
+  const { showToast } = useToast();
+  const queryClient = useQueryClient();
+  const [showsValidation, setShowsValidation] = useState(false);
+  const [showsGuidelines, setShowsGuidelines] = useState(false);
+  const textError = getTextError(draft, limits);
+  const photoError = getPhotoError(draft);
+
+  /** Resolves to false if the server held an earlier version, whose response had been lost. */
+  async function sendDraft(): Promise<boolean> {
+    const id = editor.getDraft().contentId ?? createId();
+    editor.updateDraft({ contentId: id });
+    const text = normalizeText(draft.text);
+    const mediaIds = getUploadedMediaIds(draft);
+    const content = await sendContent({ id, category: draft.category, text, mediaIds });
+
+    const publishedMediaIds = getMediaIds(content);
+    if (content.text !== text || publishedMediaIds.join() !== mediaIds.join()) {
+      const photos = draft.photos.filter(
+        ({ upload }) => !upload || !publishedMediaIds.includes(upload.mediaId),
+      );
+      editor.updateDraft({ contentId: null, photos });
+      showToast('Your earlier version had already been shared. Your changes are still here.');
+      return false;
+    }
+
+    await editor.discardDraft();
+    haptics.playSuccess();
+    if (content.isUnderReview) {
+      void queryClient.invalidateQueries({ queryKey: NOTICES_KEY });
+      showToast('A moderator will read this before others see it.');
+    } else {
+      showToast(`Your ${getTargetType(content)} has been shared.`);
+    }
+    return true;
+  }
+
+  const mutation = useMutation({
+    mutationFn: sendDraft,
+    onError: (error) => {
+      if (getErrorCode(error) === 'id_conflict') editor.updateDraft({ contentId: null });
+    },
+    // The sync response carries `suspended` and the reply count for the Supporter badge.
+    onSettled: () => void sync.syncRecords(),
+  });
+
+  function publishDraft(): void {
+    const isValid = !textError && !photoError;
+    setShowsValidation(!isValid);
+    if (!isValid) return;
+    Keyboard.dismiss();
+    if (store.getRecord('guidelinesAcceptance', GUIDELINES_ID)) {
+      mutation.mutate(undefined, { onSuccess: (isPublished) => isPublished && onPublished() });
+    } else {
+      setShowsGuidelines(true);
+    }
+  }
+
+  function acceptGuidelines(): void {
+    const acceptedAt = new Date().toISOString();
+    store.saveRecord('guidelinesAcceptance', { id: GUIDELINES_ID, acceptedAt });
+    setShowsGuidelines(false);
+    publishDraft();
+  }
+
+  function getFailureMessage(): string | undefined {
+    if (showsValidation && photoError) return photoError;
+    if (!mutation.isError) return undefined;
+    return getErrorMessage(mutation.error, { not_found: 'This post is no longer available.' });
+  }
+
+  return {
+    publishDraft,
+    isPublishing: mutation.isPending,
+    textError: showsValidation ? textError : undefined,
+    failureMessage: getFailureMessage(),
+    guidelinesSheet: (
+      <GuidelinesSheet
+        visible={showsGuidelines}
+        onClose={() => setShowsGuidelines(false)}
+        onAccept={acceptGuidelines}
+      />
+    ),
+  };
+}

@@ -1,0 +1,50 @@
+import type { AppServices } from '@/services/device/appServices';
+
+const MIN_RETRY_DELAY_MS = 1_000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
+/** `ready` follows each successful connection; events sent before it were missed. */
+export type FeedEvent =
+  | { type: 'ready' }
+  | { type: 'post.created' | 'post.hidden'; postId: string }
+  | { type: 'reply.created' | 'reply.hidden'; postId: string; replyId: string };
+
+/** Exponential backoff with jitter, so that phones do not all reconnect at the same instant. */
+function calculateRetryDelayMs(failureCount: number): number {
+  const maxDelayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
+  return maxDelayMs * (0.5 + Math.random() / 2);
+}
+
+/** Keeps a socket to `/ws` open until the returned function is called. */
+export function subscribeToFeedEvents(
+  { apiUrl, openSocket }: Pick<AppServices, 'apiUrl' | 'openSocket'>,
+  token: string,
+  onEvent: (event: FeedEvent) => void,
+): () => void {
+  let socket: WebSocket;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+
+  function connectSocket(): void {
+    socket = openSocket(`${apiUrl.replace(/^http/, 'ws')}/ws`);
+    socket.onopen = () => socket.send(JSON.stringify({ token }));
+    socket.onmessage = (message) => {
+      failureCount = 0;
+      onEvent(JSON.parse(message.data));
+    };
+    socket.onclose = () => {
+      retryTimer = setTimeout(connectSocket, calculateRetryDelayMs(failureCount));
+      failureCount += 1;
+    };
+  }
+
+  connectSocket();
+  return () => {
+    clearTimeout(retryTimer);
+    // Android ignores close() on a socket that is still connecting.
+    socket.onopen = () => socket.close();
+    socket.onmessage = null;
+    socket.onclose = null;
+    socket.close();
+  };
+}

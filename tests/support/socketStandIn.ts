@@ -1,0 +1,17 @@
+/** Records the sockets that the app opens, so that a test can play the server's side. */
+export function createSocketStandIn() {
+  const sockets = [];
+  return {
+    sockets,
+    openSocket(url) {
+      const socket = {
+        url,
+        send: jest.fn(),
+        close: jest.fn(),
+        receiveEvent: (event) => socket.onmessage({ data: JSON.stringify(event) }),
+      };
+      sockets.push(socket);
+      return socket;
+    },
+  };
+}
