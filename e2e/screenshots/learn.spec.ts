@@ -53,7 +53,7 @@ test('module 1 as a new member', async ({ page }) => {
   await captureScreen(page, 'learn/module-complete');
 
   await clickButton(page, 'Done for now');
-  await clickButton(page, 'How it came to be, locked');
+  await clickButton(page, /^How it came to be/);
   await captureScreen(page, 'learn/module-locked');
 });
 
@@ -115,4 +115,11 @@ test('a completed programme', async ({ page }) => {
   await openApp(page, '/learn', account);
   await page.getByText('All ten modules done').waitFor();
   await captureScreen(page, 'learn/tab-complete');
+
+  for (const { order, title, summary } of cbtModules) {
+    await clickButton(page, `${title}, 100% complete`);
+    await page.getByText(summary).waitFor();
+    await page.screenshot({ path: `screenshots/learn/modules/${order}.png` });
+    await clickButton(page, 'Back');
+  }
 });

@@ -45,7 +45,7 @@ it('acceptance check 8: module 2 is locked while module 1 is incomplete', async 
   await renderWithOneExerciseRemaining();
 
   expect(
-    await screen.findByRole('button', { name: 'A safer home first, locked' }),
+    await screen.findByRole('button', { name: 'A safer home first, Opens after module 1, locked' }),
   ).toBeOnTheScreen();
 });
 

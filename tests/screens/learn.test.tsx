@@ -105,7 +105,7 @@ describe('exercise', () => {
   });
 
   it.each([
-    ['blank', '   ', 'This one needs an answer. A few words are enough.'],
+    ['blank', '   ', 'Please put something here. “I’m not sure yet” is fine.'],
     ['too long', 'a'.repeat(2001), 'Please keep this to 2,000 characters or fewer.'],
   ])(
     'explains why a required answer that is %s is not accepted',
@@ -185,6 +185,17 @@ describe('exercise', () => {
     await pressButton('Clear it and leave');
 
     expect(await screen.findByRole('button', { name: 'Begin' })).toBeOnTheScreen();
+  });
+
+  it('restores a cleared draft on Undo', async () => {
+    await startDraftFromLearnTab();
+    await pressButton('Stop for now');
+    await pressButton('Clear it and leave');
+
+    await pressButton('Undo');
+    await pressButton('Continue');
+
+    expect(await screen.findByLabelText(firstQuestion.question)).toHaveDisplayValue('Bake again');
   });
 
   it('shows the distress change after a hands-on exercise', async () => {

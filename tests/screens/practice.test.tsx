@@ -144,11 +144,15 @@ describe('sorting practice', () => {
 describe('pause before acquiring', () => {
   const route = '/practice/pause';
 
-  async function advanceToWait() {
+  async function advanceToQuestions() {
     await fillField('Name the thing', '  Blue teapot ');
     await pressButton('Next');
     await pressButton('Increase rating');
     await pressButton('Next');
+  }
+
+  async function advanceToWait() {
+    await advanceToQuestions();
     for (const { suggestedAnswers } of pauseQuestions) {
       await pressControl('radio', suggestedAnswers[0]);
       await pressButton('Next');
@@ -199,6 +203,17 @@ describe('pause before acquiring', () => {
     await pressButton('Next');
 
     expect(await screen.findByText('Give it a name. One word will do.')).toBeOnTheScreen();
+  });
+
+  it('appends a suggested answer to typed text', async () => {
+    const [{ question }] = pauseQuestions;
+    await renderApp({ route });
+    await advanceToQuestions();
+    await fillField(question, 'For visitors');
+
+    await pressControl('radio', 'Some day');
+
+    expect(screen.getByLabelText(question)).toHaveDisplayValue('For visitors\nSome day');
   });
 
   it('ends the wait after 60 seconds', async () => {

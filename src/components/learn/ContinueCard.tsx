@@ -6,12 +6,11 @@ import { AppText } from '@/components/common/AppText';
 import { Button, type ButtonAction } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
+import { MemberPet } from '@/components/pet/MemberPet';
 import { useContinueAction } from '@/hooks/learn/useContinueAction';
 import { formatExerciseCaption } from '@/logic/learn/exercises';
 import type { ModuleProgress } from '@/logic/learn/moduleProgress';
 import { spacing } from '@/theme/tokens';
-
-import { MemberPet } from './MemberPet';
 
 interface CardLayoutProps {
   overline: string;

@@ -3,18 +3,23 @@ import { useState, type ReactElement } from 'react';
 import { IconButton } from '@/components/common/IconButton';
 import { navigateBack } from '@/components/common/navigateBack';
 import { OptionSheet } from '@/components/common/OptionSheet';
+import { useToast } from '@/components/common/ToastProvider';
 import { useHasDraft } from '@/hooks/learn/useHasDraft';
 import { useRecordStore } from '@/hooks/useRecords';
-import { removeDraft } from '@/storage/drafts';
+import { defineDraft, removeDraft } from '@/storage/drafts';
 
 /** Leaves a multi-step form. If the form has a draft, it first asks whether to keep it. */
 export function LeaveDraftButton({ draftKey }: { draftKey: string }): ReactElement {
   const store = useRecordStore();
+  const { showToast } = useToast();
   const hasDraft = useHasDraft(draftKey);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
   function discardAndLeave(): void {
+    const draftValue = defineDraft(draftKey);
+    const draft = store.getLocalValue(draftValue);
     removeDraft(store, draftKey);
+    showToast('Cleared', { label: 'Undo', onPress: () => store.setLocalValue(draftValue, draft) });
     navigateBack();
   }
 

@@ -6,7 +6,7 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { RowText } from '@/components/common/RowText';
-import type { ModuleProgress } from '@/logic/learn/moduleProgress';
+import { formatUnlockRule, type ModuleProgress } from '@/logic/learn/moduleProgress';
 import { spacing } from '@/theme/tokens';
 
 import { moduleAppearance } from './moduleAppearance';
@@ -15,16 +15,18 @@ import { ValueBar } from './ValueBar';
 export function ModuleCard({ progress }: { progress: ModuleProgress }): ReactElement {
   const { cbtModule, status, completionPercent } = progress;
   const isLocked = status === 'locked';
+  const lockCaption = formatUnlockRule(cbtModule);
+  const statusLabel = isLocked ? `${lockCaption}, locked` : `${completionPercent}% complete`;
   return (
     <Card
-      aria-label={`${cbtModule.title}, ${isLocked ? 'locked' : `${completionPercent}% complete`}`}
+      aria-label={`${cbtModule.title}, ${statusLabel}`}
       onPress={() => router.push(`/learn/modules/${cbtModule.id}`)}
       style={styles.card}
     >
       {isLocked ? (
         <>
           <IconTile icon="lock-closed" />
-          <RowText title={cbtModule.title} caption={`Opens after module ${cbtModule.order - 1}`} />
+          <RowText title={cbtModule.title} caption={lockCaption} />
         </>
       ) : (
         <>

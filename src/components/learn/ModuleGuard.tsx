@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import type { CbtModule } from '@/data/modules';
 import { useCompletedIds } from '@/hooks/learn/useCompletedIds';
-import { calculateModuleProgress } from '@/logic/learn/moduleProgress';
+import { calculateModuleProgress, formatUnlockRule } from '@/logic/learn/moduleProgress';
 
 const showModulesAction = { label: 'See my modules', onPress: () => router.dismissTo('/learn') };
 
@@ -38,7 +38,7 @@ export function ModuleGuard({
     <Screen title={`Module ${cbtModule.order}`}>
       <EmptyState
         illustration="lock"
-        title={`Opens after module ${cbtModule.order - 1}`}
+        title={formatUnlockRule(cbtModule)}
         message="Each module builds on the one before. This one will be here when you reach it."
         action={showModulesAction}
       />

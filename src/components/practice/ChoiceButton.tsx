@@ -25,15 +25,15 @@ export function ChoiceButton({ choice, count, onPress }: ChoiceButtonProps): Rea
       onPress={onPress}
       style={[styles.button, { backgroundColor: pastelColors[pastel] }]}
     >
+      <AppText variant="button" color="onPastel" align="center">
+        {label}
+      </AppText>
       <View style={styles.countRow}>
         <Icon name={icon} size={24} color="onPastel" />
         <AppText variant="heading" color="onPastel">
           {count}
         </AppText>
       </View>
-      <AppText variant="button" color="onPastel" align="center">
-        {label}
-      </AppText>
     </Touchable>
   );
 }

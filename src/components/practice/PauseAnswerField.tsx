@@ -15,13 +15,19 @@ interface PauseAnswerFieldProps {
 export function PauseAnswerField({ form, question }: PauseAnswerFieldProps): ReactElement {
   const name = `answers.${question.answerKey}` as const;
   const answer = useWatch({ control: form.control, name });
+
+  function applySuggestion(suggestion: string): void {
+    const hasTypedText = answer.trim() !== '' && !question.suggestedAnswers.includes(answer);
+    form.setValue(name, hasTypedText ? `${answer}\n${suggestion}` : suggestion);
+  }
+
   return (
     <>
       <ChipGroup
         label="Quick answers"
         options={question.suggestedAnswers.map((value) => ({ value, label: value }))}
         value={answer}
-        onChange={(value) => form.setValue(name, value, { shouldValidate: true })}
+        onChange={applySuggestion}
       />
       <FormTextField
         control={form.control}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { FormTextField } from '@/components/common/FormTextField';
 import { navigateBack } from '@/components/common/navigateBack';
 import { OptionCard } from '@/components/common/OptionCard';
@@ -99,7 +100,7 @@ export function PauseForm({
         <QuestionPage
           {...stepProps}
           title="What would you like to do?"
-          description="Either answer is fine. The pause was the practice."
+
           nextLabel="Save"
           nextDisabled={choice === null}
           nextLoading={form.formState.isSubmitting}
@@ -115,6 +116,9 @@ export function PauseForm({
               />
             ))}
           </View>
+          <AppText color="onSurfaceVariant" align="center">
+            Either answer is fine. The pause was the practice.
+          </AppText>
         </QuestionPage>
       );
   }

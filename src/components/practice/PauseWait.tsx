@@ -5,7 +5,7 @@ import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { QuestionPage } from '@/components/common/QuestionPage';
-import { MemberPet } from '@/components/learn/MemberPet';
+import { MemberPet } from '@/components/pet/MemberPet';
 import { useRemainingSeconds } from '@/hooks/practice/useRemainingSeconds';
 import { useRecords } from '@/hooks/useRecords';
 import { listOwnPauseQuestions, PAUSE_WAIT_MS } from '@/logic/practice/pause';

@@ -8,7 +8,7 @@ import type { ListRowContent } from '@/components/common/ListRow';
 import { RowText } from '@/components/common/RowText';
 import { QuestionAndAnswer } from '@/components/learn/QuestionAndAnswer';
 import { pauseQuestions } from '@/data/practice';
-import { useDeleteWithUndo } from '@/hooks/journal/useDeleteWithUndo';
+import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import { formatSessionSummary } from '@/logic/practice/sorting';
 import type { RecordOf } from '@/logic/records';
 import { spacing } from '@/theme/tokens';
@@ -49,14 +49,14 @@ export function SortingSessionCard({
 }: {
   session: RecordOf<'sortingSession'>;
 }): ReactElement {
-  const deleteWithUndo = useDeleteWithUndo('sortingSession', 'Practice deleted');
+  const deleteWithUndo = useUndoableDelete();
   return (
     <RecordCard
       title={formatSessionSummary(session)}
       caption={`Unease ${session.distressBefore} before, ${session.distressAfter} after`}
       icon="file-tray-full"
       pastel="peach"
-      onDelete={() => deleteWithUndo(session)}
+      onDelete={() => deleteWithUndo('sortingSession', session, 'Practice deleted')}
     >
       <ChoiceCounts counts={session} />
     </RecordCard>
@@ -64,14 +64,14 @@ export function SortingSessionCard({
 }
 
 export function AcquiringPauseCard({ pause }: { pause: RecordOf<'acquiringPause'> }): ReactElement {
-  const deleteWithUndo = useDeleteWithUndo('acquiringPause', 'Pause deleted');
+  const deleteWithUndo = useUndoableDelete();
   const choiceLabel = pause.choice === 'left' ? 'Left it' : 'Took it home';
   return (
     <RecordCard
       title={pause.itemName}
       caption={`${choiceLabel} · urge ${pause.urgeBefore}, then ${pause.urgeAfter}`}
       {...choiceAppearance[pause.choice]}
-      onDelete={() => deleteWithUndo(pause)}
+      onDelete={() => deleteWithUndo('acquiringPause', pause, 'Pause deleted')}
     >
       {pauseQuestions.map(({ answerKey, question }) => {
         const answer = pause.answers[answerKey];

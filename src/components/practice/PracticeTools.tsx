@@ -5,29 +5,42 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
-import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
 import { spacing } from '@/theme/tokens';
 
 const TOOLS = [
-  { title: 'Sorting practice', path: '/practice/sorting', icon: 'file-tray-full', pastel: 'peach' },
-  { title: 'Pause before acquiring', path: '/practice/pause', icon: 'pause', pastel: 'lilac' },
+  {
+    title: 'Sorting',
+    caption: 'practice',
+    path: '/practice/sorting',
+    icon: 'file-tray-full',
+    pastel: 'peach',
+  },
+  {
+    title: 'Pause',
+    caption: 'before acquiring',
+    path: '/practice/pause',
+    icon: 'pause',
+    pastel: 'lilac',
+  },
 ] as const;
 
 export function PracticeTools(): ReactElement {
-  const isNarrow = useIsNarrowLayout();
   return (
-    <View style={[styles.tools, !isNarrow && styles.row]}>
-      {TOOLS.map(({ title, path, icon, pastel }) => (
+    <View style={styles.tools}>
+      {TOOLS.map(({ title, caption, path, icon, pastel }) => (
         <Card
           key={path}
-          aria-label={title}
+          aria-label={`${title} ${caption}`}
           onPress={() => router.push(path)}
-          style={[styles.tool, !isNarrow && styles.flexible]}
+          style={styles.tool}
         >
-          <IconTile icon={icon} pastel={pastel} />
-          <AppText variant="label" style={styles.flexible}>
-            {title}
-          </AppText>
+          <IconTile icon={icon} pastel={pastel} size={40} />
+          <View>
+            <AppText variant="bodyStrong">{title}</AppText>
+            <AppText variant="caption" color="onSurfaceVariant">
+              {caption}
+            </AppText>
+          </View>
         </Card>
       ))}
     </View>
@@ -35,14 +48,6 @@ export function PracticeTools(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tools: { gap: spacing.md },
-  row: { flexDirection: 'row' },
-  tool: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingRight: spacing.xs,
-  },
-  flexible: { flex: 1 },
+  tools: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  tool: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: spacing.md },
 });

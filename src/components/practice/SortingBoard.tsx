@@ -1,22 +1,24 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Screen } from '@/components/common/Screen';
 import { useAndroidBack } from '@/components/common/useAndroidBack';
-import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
-import { MemberPet } from '@/components/learn/MemberPet';
+import { MemberPet } from '@/components/pet/MemberPet';
 import { sortingChoiceLabels, type SortingChoice } from '@/data/practice';
 import { useServices } from '@/hooks/useServices';
-import { countChoices, formatItemCount, type SortingDraft } from '@/logic/practice/sorting';
+import { countChoices, type SortingDraft } from '@/logic/practice/sorting';
+import { formatCount } from '@/logic/text';
 import { spacing } from '@/theme/tokens';
 
 import { ChoiceButton } from './ChoiceButton';
 import { SortingHelpButton } from './SortingHelpButton';
 import { SortingTimer } from './SortingTimer';
+
+const MIN_FULL_LAYOUT_HEIGHT = 720;
 
 const CHOICE_ROWS: SortingChoice[][] = [
   ['keep', 'giveAway'],
@@ -43,7 +45,8 @@ export function SortingBoard({
   onFinish,
 }: SortingBoardProps): ReactElement {
   const { haptics } = useServices();
-  const isNarrow = useIsNarrowLayout();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_LAYOUT_HEIGHT;
   const counts = countChoices(draft.decisions);
   const lastDecision = draft.decisions.at(-1);
   useAndroidBack(onBack);
@@ -65,10 +68,10 @@ export function SortingBoard({
     >
       <Card style={styles.status}>
         <View style={styles.total}>
-          {!isNarrow && <MemberPet size={96} />}
-          <AppText variant={isNarrow ? 'heading' : 'title'} align="center">
+          {!isCompact && <MemberPet size={96} />}
+          <AppText variant={isCompact ? 'heading' : 'title'} align="center">
             {lastDecision
-              ? `${formatItemCount(draft.decisions.length)} so far`
+              ? `${formatCount(draft.decisions.length, 'thing')} so far`
               : 'Pick up one thing'}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant" align="center">

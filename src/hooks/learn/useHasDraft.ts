@@ -1,5 +1,5 @@
 import { useStoreSelector } from '@/hooks/useRecords';
-import { hasDraft } from '@/services/journal/entries';
+import { hasDraft } from '@/storage/drafts';
 
 /** Re-renders when the draft is created or removed, and not on each change to it. */
 export function useHasDraft(draftKey: string): boolean {

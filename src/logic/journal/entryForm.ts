@@ -24,7 +24,7 @@ function createAnswerSchema(question: Question): z.ZodString {
   return createTextSchema({
     minLength: question.kind === 'text' && question.isRequired ? 1 : 0,
     maxLength: MAX_ANSWER_LENGTH,
-    tooShortMessage: 'This one needs an answer. A few words are enough.',
+    tooShortMessage: 'Please put something here. “I’m not sure yet” is fine.',
   });
 }
 

@@ -49,3 +49,7 @@ export function calculateProgrammeProgress(completedIds: CompletedIds): ModulePr
 export function findNextModule(cbtModule: CbtModule): CbtModule | undefined {
   return cbtModules.find(({ unlockAfterModuleId }) => unlockAfterModuleId === cbtModule.id);
 }
+
+export function formatUnlockRule(cbtModule: CbtModule): string {
+  return `Opens after module ${cbtModule.order - 1}`;
+}

@@ -1,5 +1,6 @@
 import { SORTING_CHOICES, type SortingChoice } from '@/data/practice';
 import { DEFAULT_RATING } from '@/logic/learn/ratings';
+import { formatCount } from '@/logic/text';
 
 export type SortingCounts = Record<`${SortingChoice}Count`, number>;
 
@@ -55,10 +56,6 @@ export function countSortedItems(counts: SortingCounts): number {
   return SORTING_CHOICES.reduce((total, choice) => total + counts[`${choice}Count`], 0);
 }
 
-export function formatItemCount(itemCount: number): string {
-  return itemCount === 1 ? '1 thing' : `${itemCount} things`;
-}
-
 /** Sums the intervals between actions. An interval over 15 minutes is a break and is excluded. */
 export function calculateDurationSeconds(draft: SortingDraft): number {
   const actionTimesMs = [
@@ -82,5 +79,5 @@ export function formatSessionSummary(session: SortingCounts & { durationSeconds:
   const itemCount = countSortedItems(session);
   return itemCount === 0
     ? `${minuteCount} min of practice`
-    : `${formatItemCount(itemCount)} in ${minuteCount} min`;
+    : `${formatCount(itemCount, 'thing')} in ${minuteCount} min`;
 }

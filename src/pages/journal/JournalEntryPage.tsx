@@ -7,8 +7,9 @@ import { navigateBack } from '@/components/common/navigateBack';
 import { Screen } from '@/components/common/Screen';
 import { EntryDetails } from '@/components/journal/EntryDetails';
 import { EntryNotFound } from '@/components/journal/EntryNotFound';
-import { useDeleteWithUndo } from '@/hooks/journal/useDeleteWithUndo';
+import { useHasDraft } from '@/hooks/learn/useHasDraft';
 import { useRecord, useRecordStore } from '@/hooks/useRecords';
+import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import type { JournalEntry } from '@/logic/journal/entries';
 import { getEntryDraftKey } from '@/services/journal/entries';
 import { removeDraft } from '@/storage/drafts';
@@ -16,7 +17,9 @@ import { removeDraft } from '@/storage/drafts';
 export function JournalEntryPage(): ReactElement {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
   const store = useRecordStore();
-  const deleteWithUndo = useDeleteWithUndo('journalEntry', 'Entry deleted');
+  const deleteWithUndo = useUndoableDelete();
+  const draftKey = getEntryDraftKey(entryId);
+  const hasDraft = useHasDraft(draftKey);
   // Keeps the deleted entry on screen during the back transition.
   const [deletedEntry, setDeletedEntry] = useState<JournalEntry>();
   const entry = useRecord('journalEntry', entryId) ?? deletedEntry;
@@ -27,8 +30,8 @@ export function JournalEntryPage(): ReactElement {
 
   const deleteEntry = (): void => {
     setDeletedEntry(entry);
-    deleteWithUndo(entry);
-    removeDraft(store, getEntryDraftKey(entry.id));
+    deleteWithUndo('journalEntry', entry, 'Entry deleted');
+    removeDraft(store, draftKey);
     navigateBack();
   };
 
@@ -45,7 +48,7 @@ export function JournalEntryPage(): ReactElement {
       }
       footer={
         <Button
-          label="Edit entry"
+          label={hasDraft ? 'Continue editing' : 'Edit entry'}
           icon="create-outline"
           variant="secondary"
           onPress={() => router.push(`/journal/${entry.id}/edit`)}

@@ -12,6 +12,7 @@ import { DatedList } from '@/components/journal/DatedList';
 import { EntryCard } from '@/components/journal/EntryCard';
 import { useJournalSearch } from '@/hooks/journal/useJournalSearch';
 import { createExcerpt } from '@/logic/journal/search';
+import { formatCount } from '@/logic/text';
 import { spacing } from '@/theme/tokens';
 
 function openNewEntry(): void {
@@ -25,7 +26,7 @@ function SearchSummary({
   matchCount: number;
   onClear: () => void;
 }): ReactElement {
-  const summary = matchCount === 1 ? '1 entry found' : `${matchCount} entries found`;
+  const summary = `${formatCount(matchCount, 'entry', 'entries')} found`;
   useAnnouncement(summary);
   return (
     <View style={styles.searchSummary}>

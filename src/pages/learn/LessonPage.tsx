@@ -41,13 +41,14 @@ export function LessonPage(): ReactElement {
     <ModuleGuard cbtModule={cbtModule}>
       <Screen
         title={`Lesson ${cbtModule.order}`}
-        actions={<NarrationButton text={createNarrationText(lesson)} />}
+
         footer={footer}
       >
         <LessonIllustration moduleId={cbtModule.id} />
         <AppText variant="title" role="heading">
           {cbtModule.title}
         </AppText>
+        <NarrationButton text={createNarrationText(lesson)} variant="outlined" />
         {lesson.sections.map(({ heading, body }) => (
           <View key={heading} style={styles.section}>
             <AppText variant="heading" color="primary" role="heading">

@@ -15,7 +15,11 @@ import { ValueBar } from '@/components/learn/ValueBar';
 import { findModule } from '@/data/modules';
 import { useCompletedIds } from '@/hooks/learn/useCompletedIds';
 import { useContinueAction } from '@/hooks/learn/useContinueAction';
-import { calculateModuleProgress, type ModuleProgress } from '@/logic/learn/moduleProgress';
+import {
+  calculateModuleProgress,
+  formatUnlockRule,
+  type ModuleProgress,
+} from '@/logic/learn/moduleProgress';
 
 function ContinueButton({ progress }: { progress: ModuleProgress }): ReactElement {
   const { action } = useContinueAction(progress);
@@ -45,7 +49,7 @@ export function ModulePage(): ReactElement {
       {isLocked ? (
         <Notice
           icon="lock-closed"
-          title={`Opens after module ${cbtModule.order - 1}`}
+          title={formatUnlockRule(cbtModule)}
           message="Each module builds on the one before. Here’s what will be waiting."
         />
       ) : (
@@ -53,7 +57,7 @@ export function ModulePage(): ReactElement {
       )}
       <ListGroup>
         <ListRow
-          title="Read the lesson"
+          title="The lesson"
           caption="Read or listen · 2 min"
           icon="book"
           pastel={isLocked ? undefined : moduleAppearance[cbtModule.id].pastel}

@@ -2,15 +2,10 @@ import type { EntryTimestamps, JournalEntry } from '@/logic/journal/entries';
 import { omitEmptyAnswers, type EntryValues } from '@/logic/journal/entryForm';
 import { createId } from '@/services/ids';
 import { getToday } from '@/services/profile';
-import { defineDraft } from '@/storage/drafts';
 import type { RecordStore } from '@/storage/recordStore';
 
 export function getEntryDraftKey(entryId = 'new'): string {
   return `journalEntry:${entryId}`;
-}
-
-export function hasDraft(store: RecordStore, draftKey: string): boolean {
-  return store.getLocalValue(defineDraft(draftKey)) !== undefined;
 }
 
 /** `entryDate` is fixed at creation, so a later time zone change does not move the record. */

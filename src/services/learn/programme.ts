@@ -2,8 +2,9 @@ import { cbtModules, type CbtModule, type Exercise } from '@/data/modules';
 import type { JournalEntry } from '@/logic/journal/entries';
 import { applyDefaultRatings, type EntryValues } from '@/logic/journal/entryForm';
 import type { ModuleProgress } from '@/logic/learn/moduleProgress';
-import { addJournalEntry, hasDraft } from '@/services/journal/entries';
+import { addJournalEntry } from '@/services/journal/entries';
 import { grantXp, isCompleted } from '@/services/xpAwards';
+import { hasDraft } from '@/storage/drafts';
 import type { RecordStore } from '@/storage/recordStore';
 
 export interface ExerciseResult {
