@@ -4,6 +4,7 @@ import axios, { type AxiosInstance } from 'axios';
 
 import type { Schemas } from '@/logic/records';
 import { openMemberSession, type MemberSession } from '@/services/session/memberSession';
+import { listChanges } from '@/services/sync/pushBatch';
 import type { RecordStore } from '@/storage/recordStore';
 
 import { createMemoryStorage } from '../../dev/standIns/keyValueStorage';
@@ -63,4 +64,6 @@ export async function seedAccount(
   const session = await openHeadlessSession(account);
   await seed(session.store);
   await syncOrThrow(session);
+  const [rejectedChange] = listChanges(session.store, 'rejected');
+  if (rejectedChange) throw new Error(`server rejected ${JSON.stringify(rejectedChange)}`);
 }

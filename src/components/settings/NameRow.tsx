@@ -25,7 +25,7 @@ export function NameRow(props: NameRowProps): ReactElement {
         title={title}
         icon={icon}
         pastel={pastel}
-        value={name}
+        caption={name}
         onPress={() => sheet.openSheet(name)}
       />
       <NameSheet
