@@ -48,6 +48,7 @@ test('rewards of a member with history', async ({ page }) => {
 
 test('level, accessory and badge celebrations', async ({ page }) => {
   await completeGoalAtXp(page, 395, { name: 'Miso', species: 'cat' });
+  await page.getByText('You reached level 5!').waitFor();
   await captureScreen(page, 'rewards/level-up');
 
   await clickButton(page, 'Lovely');
@@ -59,5 +60,6 @@ test('level, accessory and badge celebrations', async ({ page }) => {
 
 test('hatching with the longest name', async ({ page }) => {
   await completeGoalAtXp(page, 195, { name: 'Sir Bartholomew Wigglesworth I', species: 'dog' });
+  await page.getByText('has hatched!').waitFor();
   await captureScreen(page, 'rewards/hatching');
 });

@@ -40,8 +40,6 @@ export function MoodPicker({
             <AppText
               variant={isSelected ? 'captionStrong' : 'caption'}
               color={isSelected ? 'primary' : 'onSurfaceVariant'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
             >
               {getMoodLabel(mood)}
             </AppText>
@@ -53,8 +51,8 @@ export function MoodPicker({
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  row: { flexDirection: 'row' },
-  option: { flex: 1, alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  option: { flexGrow: 1, alignItems: 'center' },
   ring: { padding: 2, borderRadius: radii.pill, borderWidth: 2, borderColor: 'transparent' },
   selectedRing: { borderColor: colors.primary },
 }));

@@ -38,7 +38,7 @@ export function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(progress * 100)}
-      style={style}
+      style={[styles.track, style]}
     >
       <Bar
         progress={progress}
@@ -48,20 +48,19 @@ export function ProgressBar({
         width={null}
         height={BAR_HEIGHT}
         borderWidth={0}
-        borderRadius={BAR_HEIGHT / 2}
         color={colors[color]}
         unfilledColor={colors.surfaceVariant}
-      >
-        {/* Bar scales a rectangle, so its fill has no rounded end. */}
-        {progress > 0 && (
-          <Animated.View style={[styles.endCap, { backgroundColor: colors[color] }, endCapStyle]} />
-        )}
-      </Bar>
+      />
+      {/* Bar scales a rectangle, so its fill has no rounded end. */}
+      {progress > 0 && (
+        <Animated.View style={[styles.endCap, { backgroundColor: colors[color] }, endCapStyle]} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  track: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2, overflow: 'hidden' },
   endCap: {
     position: 'absolute',
     width: BAR_HEIGHT,

@@ -4,13 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
+import { useHasLargeText } from './useHasLargeText';
 
 type SectionHeaderProps = { title: string; caption?: string; action?: ReactNode };
 
 export function SectionHeader({ title, caption, action }: SectionHeaderProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.row}>
-      <View style={styles.text}>
+      <View style={[styles.text, hasLargeText && styles.fullWidthText]}>
         <AppText variant="heading" role="heading">
           {title}
         </AppText>
@@ -28,4 +30,5 @@ export function SectionHeader({ title, caption, action }: SectionHeaderProps): R
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   text: { flexGrow: 1, flexBasis: 140 },
+  fullWidthText: { flexBasis: '100%' },
 });

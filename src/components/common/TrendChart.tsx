@@ -22,6 +22,9 @@ type TrendChartProps = {
 const CHART_HEIGHT = 160;
 const MAX_DOT_COUNT = 16;
 
+/** Separates the lowest grid line from the x-axis labels. */
+const BOTTOM_MARGIN_FRACTION = 0.07;
+
 export function TrendChart({ label, points, min, max, summary }: TrendChartProps): ReactElement {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
@@ -40,7 +43,7 @@ export function TrendChart({ label, points, min, max, summary }: TrendChartProps
             data={data}
             xKey="pointKey"
             yKey="value"
-            yDomain={[min, max]}
+            yDomain={[min - (max - min) * BOTTOM_MARGIN_FRACTION, max]}
             formatXLabel={(pointKey) => points[Number(pointKey)]?.label ?? ''}
             width={width}
             height={CHART_HEIGHT}

@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.button,
     backgroundColor: lightTheme.colors.surface,
   },
-  bubbleAbove: { alignSelf: 'stretch' },
+  bubbleAbove: { alignSelf: 'stretch', marginBottom: spacing.sm },
   bubbleBeside: { flex: 1, alignSelf: 'flex-start', marginBottom: spacing.xl },
   tail: {
     position: 'absolute',

@@ -16,7 +16,7 @@ export function BadgeList(): ReactElement {
             ? 'Your first badge is one goal away'
             : `${earnedCount} of ${BADGES.length} earned`
         }
-        message="There’s no hurry. Once earned, a badge is always yours."
+        message="There’s no hurry. Badges are yours to keep."
         illustration="progress"
       />
       {BADGES.map((badge) => (

@@ -1,0 +1,70 @@
+// Registers the mocks of Reanimated, Worklets and Gesture Handler.
+import 'expo-router/testing-library';
+
+import { cleanup, render, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { ModalLayer } from './ModalLayer';
+import { ModalsSuspendedContext } from './modalQueue';
+
+beforeEach(() => jest.useFakeTimers());
+
+// The root queue is shared, so each test completes its dismissals.
+afterEach(async () => {
+  await cleanup();
+  jest.runAllTimers();
+  jest.useRealTimers();
+});
+
+function OpenModal({ label, children }) {
+  return (
+    <ModalLayer visible label={label} placement="center" onClose={jest.fn()}>
+      <Text>{label}</Text>
+      {children}
+    </ModalLayer>
+  );
+}
+
+function renderModals(modals) {
+  return render(
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      {modals}
+    </SafeAreaInsetsContext>,
+  );
+}
+
+function listPresentedLabels() {
+  return screen.queryAllByText(/./).map((text) => text.props.children);
+}
+
+it('presents one of two sibling modals', async () => {
+  await renderModals(
+    <>
+      <OpenModal label="First" />
+      <OpenModal label="Second" />
+    </>,
+  );
+
+  expect(listPresentedLabels()).toEqual(['First']);
+});
+
+it('presents a nested modal above its parent', async () => {
+  await renderModals(
+    <OpenModal label="Parent">
+      <OpenModal label="Child" />
+    </OpenModal>,
+  );
+
+  expect(listPresentedLabels()).toEqual(['Parent', 'Child']);
+});
+
+it('presents nothing while modals are suspended', async () => {
+  await renderModals(
+    <ModalsSuspendedContext value>
+      <OpenModal label="First" />
+    </ModalsSuspendedContext>,
+  );
+
+  expect(listPresentedLabels()).toEqual([]);
+});
