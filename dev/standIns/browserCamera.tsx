@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useImperativeHandle } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Pill } from '@/components/common/Pill';
 import type { Camera, CameraPreviewProps } from '@/services/device/camera';
 import { createExpoPhotoPicker } from '@/services/device/expo/photoPicker';
 
@@ -13,14 +14,19 @@ function FileChooserPreview({ ref, onReady }: CameraPreviewProps): ReactElement 
   }));
   useEffect(() => onReady(), [onReady]);
 
-  return <View style={StyleSheet.absoluteFill} />;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.preview]}>
+      <Pill tone="overlay" icon="folder-open" label="The shutter opens a file" />
+    </View>
+  );
 }
 
 /** A camera whose shutter opens the browser's file chooser. */
 export function createBrowserCamera(): Camera {
-  return {
-    hasPermission: async () => true,
-    requestPermission: async () => true,
-    Preview: FileChooserPreview,
-  };
+  // Browser tests set this item to simulate a denied permission.
+  const hasPermission = async (): Promise<boolean> =>
+    localStorage.getItem('cameraPermission') !== 'denied';
+  return { hasPermission, requestPermission: hasPermission, Preview: FileChooserPreview };
 }
+
+const styles = StyleSheet.create({ preview: { alignItems: 'center', justifyContent: 'center' } });

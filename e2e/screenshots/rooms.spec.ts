@@ -12,7 +12,7 @@ import {
 } from '../../tests/support/roomFixtures';
 import { clickButton, loadRoute, openApp, setOnline } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { choosePicture, getPicturePath } from '../support/photoSteps';
+import { choosePicture, getPicturePath, openCamera } from '../support/photoSteps';
 
 const DAY_MS = 86_400_000;
 const LONGEST_ROOM_NAME = 'The little room at the top of the stairs';
@@ -54,12 +54,6 @@ async function createAccountWithRooms() {
     seedRoom(store, { id: 'room-3', name: 'Kitchen', createdAt: '2026-03-01T10:00:00.000Z' });
   });
   return account;
-}
-
-async function openCamera(page) {
-  const account = await createAccount();
-  await seedAccount(account, (store) => seedRoom(store));
-  await openApp(page, `${ROOM_ROUTE}/analyse`, account);
 }
 
 test('first room', async ({ page }) => {
@@ -106,6 +100,10 @@ test('analysis', async ({ page }) => {
   await clickButton(page, 'Mark done');
   await captureScreen(page, 'plan/active');
 
+  await clickButton(page, 'Show me');
+  await captureScreen(page, 'plan/start-region');
+
+  await clickButton(page, 'Close');
   await clickButton(page, /^Options for Sort a stack of paper/);
   await captureScreen(page, 'plan/step-menu');
 });
@@ -183,4 +181,20 @@ test('finished plan', async ({ page }) => {
 
   await clickButton(page, 'See before and after');
   await captureScreen(page, 'rooms/comparison');
+});
+
+test('portrait photo', async ({ page }) => {
+  await openCamera(page);
+  await choosePicture(page, 'Take photo', 'room-rotated-with-gps');
+  await clickButton(page, 'Use this photo');
+  await clickButton(page, 'Yes, analyse it');
+  await page.getByText('Start here').waitFor();
+  await captureScreen(page, 'analyse/result-portrait');
+});
+
+test('camera permission', async ({ page }) => {
+  await page.addInitScript(() => localStorage.setItem('cameraPermission', 'denied'));
+  await openCamera(page);
+  await page.getByText('Camera access is off').waitFor();
+  await captureScreen(page, 'analyse/camera-denied');
 });

@@ -2,19 +2,28 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
-import { clickButton } from './app';
+import { createAccount, seedAccount } from '../../tests/support/accounts';
+import { ROOM_ROUTE, seedRoom } from '../../tests/support/roomFixtures';
+import { clickButton, openApp } from './app';
 
 export function getPicturePath(pictureName: string): string {
   return path.resolve(__dirname, `../../dev/pictures/${pictureName}.jpg`);
 }
 
-/** Clicks a button that opens the file chooser, and chooses a file from dev/pictures. */
-export async function choosePicture(
-  page: Page,
-  buttonName: string,
-  pictureName: string,
-): Promise<void> {
+/** Clicks a button that opens the file chooser, and chooses `filePath`. */
+export async function chooseFile(page: Page, buttonName: string, filePath: string): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await clickButton(page, buttonName);
-  await (await fileChooser).setFiles(getPicturePath(pictureName));
+  await (await fileChooser).setFiles(filePath);
+}
+
+export function choosePicture(page: Page, buttonName: string, pictureName: string): Promise<void> {
+  return chooseFile(page, buttonName, getPicturePath(pictureName));
+}
+
+/** Opens the camera of a new member's only room. */
+export async function openCamera(page: Page): Promise<void> {
+  const account = await createAccount();
+  await seedAccount(account, (store) => seedRoom(store));
+  await openApp(page, `${ROOM_ROUTE}/analyse`, account);
 }

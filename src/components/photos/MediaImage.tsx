@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { useMember } from '@/hooks/useMember';
 import { useServices } from '@/hooks/useServices';
+import { getAuthorizationHeaders } from '@/services/api/client';
 
 import { type PhotoDisplayProps, PhotoImage } from './PhotoImage';
 
@@ -14,9 +15,6 @@ export function MediaImage({
   const { token } = useMember();
   const query = displayProps.variant === 'thumbnail' ? '?variant=thumbnail' : '';
   const uri = `${apiUrl}/media/${mediaId}${query}`;
-  const source = useMemo(
-    () => ({ uri, headers: { Authorization: `Bearer ${token}` } }),
-    [uri, token],
-  );
+  const source = useMemo(() => ({ uri, headers: getAuthorizationHeaders(token) }), [uri, token]);
   return <PhotoImage key={uri} source={source} {...displayProps} />;
 }

@@ -71,7 +71,8 @@ export function describeStep({ estMinutes, area }: SuggestedStep): string {
 
 export function describeSteps(steps: readonly SuggestedStep[]): string {
   const totalMinutes = steps.reduce((total, step) => total + step.estMinutes, 0);
-  return `${formatCount(steps.length, 'step')} · about ${formatCount(totalMinutes, 'minute')}, on any days you like`;
+  const roundedMinutes = Math.ceil(totalMinutes / 5) * 5;
+  return `${formatCount(steps.length, 'step')} · about ${roundedMinutes} minutes, on any days you like`;
 }
 
 export function describePlanProgress({ doneCount, totalCount }: PlanProgress): string {

@@ -1,9 +1,9 @@
 export const SEVERITY_LEVELS = [
-  { severity: 1, word: 'Clear', description: 'The floor and surfaces are free to use.' },
-  { severity: 2, word: 'Mild', description: 'Things are scattered, but the furniture is usable.' },
-  { severity: 3, word: 'Moderate', description: 'Piles cover much of the floor or furniture.' },
-  { severity: 4, word: 'Heavy', description: 'Paths are narrow, with piles to table height.' },
-  { severity: 5, word: 'Severe', description: 'Piles are higher, and it’s hard to get in.' },
+  { severity: 1, word: 'Clear', description: 'Floor and surfaces are free' },
+  { severity: 2, word: 'Mild', description: 'Things about, furniture usable' },
+  { severity: 3, word: 'Moderate', description: 'Piles on the floor or furniture' },
+  { severity: 4, word: 'Heavy', description: 'Narrow paths, table-high piles' },
+  { severity: 5, word: 'Severe', description: 'Taller piles, hard to get in' },
 ] as const;
 
 export const MIN_SEVERITY = 1;

@@ -46,7 +46,7 @@ export function ComparisonPage(): ReactElement {
       />
       <ComparisonSlider comparison={comparison} minAspectRatio={3 / 4} />
       <AppText variant="caption" color="onSurfaceVariant" align="center">
-        Sharing posts separate copies, and you can check them first.
+        Nothing is shared until you check it and post it.
       </AppText>
     </Screen>
   );

@@ -1,4 +1,5 @@
 import type { RecordOf } from '@/logic/records';
+import { getAuthorizationHeaders } from '@/services/api/client';
 import type { AppServices } from '@/services/device/appServices';
 import type { LocalImage } from '@/services/device/imageProcessor';
 
@@ -13,7 +14,7 @@ export async function copyRoomPhoto(
   const { apiUrl, photoFiles } = services;
   let uri = await photoFiles.getPhotoUri(id);
   if (uri === null && mediaId !== null) {
-    const headers = { Authorization: `Bearer ${token}` };
+    const headers = getAuthorizationHeaders(token);
     uri = await photoFiles.downloadPhoto(id, `${apiUrl}/media/${mediaId}`, headers);
   }
   return uri === null ? null : preparePhoto(services, uri);

@@ -48,7 +48,7 @@ function handleAnalysisError(context: JobContext, photo: RoomPhoto, error: unkno
 
 /** Resolves to the new mediaId, or to null if the file is on another phone. */
 async function uploadRoomPhoto(context: JobContext, photo: RoomPhoto): Promise<string | null> {
-  const { api, store, services, signal } = context;
+  const { api, store, sync, services, signal } = context;
   const { id: photoId, width, height } = photo;
   const uri = await services.photoFiles.getPhotoUri(photoId);
   if (uri === null) return null;
@@ -70,6 +70,8 @@ async function uploadRoomPhoto(context: JobContext, photo: RoomPhoto): Promise<s
     unsubscribe();
   });
   store.updateRecord('roomPhoto', photoId, { mediaId });
+  // The server deletes an upload with its RoomPhoto only once it has received this reference.
+  void sync.syncRecords();
   return mediaId;
 }
 

@@ -131,6 +131,15 @@ it('aborts the upload of a photo that is deleted', async () => {
   expect(uploadConfig.signal.aborted).toBe(true);
 });
 
+it('deletes the file of a photo whose room another phone deleted', async () => {
+  await queuePhoto();
+
+  store.deleteRecord('room', ROOM_ID);
+  await jest.runAllTimersAsync();
+
+  expect(await services.photoFiles.listPhotoIds()).toEqual([]);
+});
+
 it('sends no request after it is stopped', async () => {
   await queuePhoto();
 

@@ -8,6 +8,7 @@ import type { MemberSession } from '@/services/session/memberSession';
 
 import { type JobContext, type JobOutcome, runAnalysisJob, runPlanJob } from './photoJobs';
 import { photoQueueStatus } from './photoQueueStatus';
+import { deleteOrphanedPhotos } from './rooms';
 
 const MIN_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 60_000;
@@ -51,6 +52,7 @@ export function startPhotoQueue(
   async function runQueue(): Promise<void> {
     isRunning = true;
     isRunRequested = false;
+    deleteOrphanedPhotos(store);
     void deleteTombstonedPhotos(services.photoFiles, store);
     const outcome = await runAllJobs(context).finally(() => {
       isRunning = false;
@@ -75,8 +77,9 @@ export function startPhotoQueue(
 
   const appStateSubscription = AppState.addEventListener('change', requestRun);
   const unsubscribeFromNetwork = services.network.subscribe(requestRun);
-  const unsubscribeFromStore = store.state.subscribe((data, previousData) => {
-    if (data.collections.roomPhoto !== previousData.collections.roomPhoto) requestRun();
+  const unsubscribeFromStore = store.state.subscribe(({ collections }, previousData) => {
+    const { room, roomPhoto } = previousData.collections;
+    if (collections.room !== room || collections.roomPhoto !== roomPhoto) requestRun();
   });
   requestRun();
 

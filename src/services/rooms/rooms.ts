@@ -18,3 +18,10 @@ export function deleteRoom(store: RecordStore, roomId: string): void {
   for (const photo of getTimeline(store, roomId)) store.deleteRecord('roomPhoto', photo.id);
   store.deleteRecord('room', roomId);
 }
+
+/** Deletes photos of deleted rooms. The phone that deleted a room may not have pulled them all. */
+export function deleteOrphanedPhotos(store: RecordStore): void {
+  for (const { id, roomId } of store.listRecords('roomPhoto')) {
+    if (store.isRecordDeleted('room', roomId)) store.deleteRecord('roomPhoto', id);
+  }
+}

@@ -40,10 +40,10 @@ export function PhotoFrame({ photo }: { photo: RoomPhoto }): ReactElement {
         </View>
       )}
       <AspectFitView contentSize={photo}>
-        {() => (
+        {(size) => (
           <>
             <RoomPhotoImage photo={photo} />
-            {photo.startRegion && <StartMarker region={photo.startRegion} />}
+            {photo.startRegion && <StartMarker region={photo.startRegion} size={size} />}
           </>
         )}
       </AspectFitView>

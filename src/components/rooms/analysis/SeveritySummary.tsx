@@ -12,7 +12,7 @@ import { createStyleHook } from '@/theme/createStyleHook';
 import { radii, spacing } from '@/theme/tokens';
 
 const SOURCE_CAPTIONS = {
-  analyser: 'An estimate from one photo. You know the room best.',
+  analyser: 'An estimate. You know the room best.',
   member: 'Your own rating.',
 };
 
@@ -26,6 +26,8 @@ export function SeveritySummary({
   const styles = useStyles();
   const title = `${photo.severity} of ${MAX_SEVERITY} · ${getSeverityWord(photo.severity)}`;
   const filledStyle = { backgroundColor: getSeverityColor(photo.severity) };
+  // An upload whose response was lost leaves mediaId null, but has an analysisAttemptId.
+  const isNeverSent = photo.mediaId === null && photo.analysisAttemptId === null;
   useAnnouncement(useIsFocused() ? title : undefined);
 
   return (
@@ -47,7 +49,7 @@ export function SeveritySummary({
       {photo.summary !== null && <AppText>{photo.summary}</AppText>}
       <AppText variant="caption" color="onSurfaceVariant">
         {SOURCE_CAPTIONS[photo.severitySource ?? 'member']}
-        {photo.mediaId === null && ' The photo was not sent to Sunpatch.'}
+        {isNeverSent && ' The photo was not sent to Sunpatch.'}
       </AppText>
     </>
   );

@@ -1,50 +1,57 @@
-import type { ReactElement } from 'react';
-import { type DimensionValue, View } from 'react-native';
+import { type ReactElement, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Mask, Rect } from 'react-native-svg';
 
 import { Pill } from '@/components/common/Pill';
-import type { Region } from '@/logic/photos/geometry';
-import { createStyleHook } from '@/theme/createStyleHook';
-import { radii, spacing } from '@/theme/tokens';
+import { convertRegionToPixels, type Region, type Size } from '@/logic/photos/geometry';
+import { useTheme } from '@/theme/ThemeProvider';
+import { radii } from '@/theme/tokens';
 
 const LABEL_ALIGNMENTS = ['flex-start', 'center', 'flex-end'] as const;
+const OUTLINE_INSET = 5;
+const SCRIM_OPACITY = 0.55;
 
-function formatPercent(fraction: number): DimensionValue {
-  return `${fraction * 100}%`;
+interface StartMarkerProps {
+  region: Region;
+  /** The displayed size of the photo. */
+  size: Size;
 }
 
-/** Outlines `region`. Its parent must have the aspect ratio of the photo. */
-export function StartMarker({ region }: { region: Region }): ReactElement {
-  const styles = useStyles();
-  const centreX = region.x + region.width / 2;
+/** Outlines `region` and dims the rest of the photo. */
+export function StartMarker({ region, size }: StartMarkerProps): ReactElement {
+  const { colors } = useTheme();
+  const maskId = useId();
+  const { x, y, width, height } = convertRegionToPixels(region, size);
+  const outline = {
+    x: x + OUTLINE_INSET,
+    y: y + OUTLINE_INSET,
+    width: Math.max(0, width - 2 * OUTLINE_INSET),
+    height: Math.max(0, height - 2 * OUTLINE_INSET),
+    rx: radii.md,
+  };
+  // The label can be wider than the region, so it grows away from the nearer edge of the photo.
+  const labelLayout = {
+    bottom: size.height - y,
+    paddingHorizontal: Math.min(x, size.width - x - width) / 2 + OUTLINE_INSET,
+    alignItems:
+      LABEL_ALIGNMENTS[Math.floor((region.x + region.width / 2) * LABEL_ALIGNMENTS.length)],
+  };
+
   return (
-    <View
-      style={[
-        styles.marker,
-        {
-          left: formatPercent(region.x),
-          top: formatPercent(region.y),
-          width: formatPercent(region.width),
-          height: formatPercent(region.height),
-          alignItems: LABEL_ALIGNMENTS[Math.floor(centreX * LABEL_ALIGNMENTS.length)],
-        },
-      ]}
-    >
-      <View style={styles.outline} />
-      <Pill tone="overlay" label="Start here" style={styles.label} />
+    <View style={StyleSheet.absoluteFill}>
+      <Svg aria-hidden {...size}>
+        <Mask id={maskId}>
+          <Rect {...size} fill="white" />
+          <Rect {...outline} fill="black" />
+        </Mask>
+        <Rect {...size} fill={colors.scrim} opacity={SCRIM_OPACITY} mask={`url(#${maskId})`} />
+        <Rect {...outline} fill="none" stroke={colors.reward} strokeWidth={4} />
+      </Svg>
+      <View style={[styles.label, labelLayout]}>
+        <Pill tone="overlay" label="Start here" />
+      </View>
     </View>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  marker: { position: 'absolute' },
-  outline: {
-    flex: 1,
-    alignSelf: 'stretch',
-    margin: 6,
-    borderRadius: radii.md,
-    borderWidth: 3,
-    borderColor: colors.reward,
-    boxShadow: `0 0 0 2px ${colors.scrim}`,
-  },
-  label: { position: 'absolute', bottom: '100%', marginHorizontal: spacing.xs },
-}));
+const styles = StyleSheet.create({ label: { position: 'absolute', left: 0, right: 0 } });

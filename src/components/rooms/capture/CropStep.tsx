@@ -62,7 +62,7 @@ export function CropStep({ image, onConfirm, onBack }: CropStepProps): ReactElem
           </>
         )}
       </AspectFitView>
-      <AppText color="onSurfaceVariant" align="center">
+      <AppText color="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.4}>
         Drag the corners, or use the buttons, to leave out anything private.
       </AppText>
       <CropButtons region={region} />

@@ -48,10 +48,10 @@ export function Viewfinder({ children, overlayPhoto }: ViewfinderProps): ReactEl
           </View>
         )}
       </AspectFitView>
-      <AppText color="onSurfaceVariant" align="center">
+      <AppText color="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.4}>
         {overlayPhoto
           ? overlayHint
-          : 'Stand in the doorway and hold your phone level. No need to move anything first.'}
+          : 'Stand in the doorway, phone level. The room can stay just as it is.'}
       </AppText>
     </>
   );

@@ -1,15 +1,17 @@
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { useToast } from '@/components/common/ToastProvider';
 import { NarrationButton } from '@/components/narration/NarrationButton';
+import { PhotoFrame } from '@/components/rooms/analysis/PhotoFrame';
 import { useStepCompletion } from '@/hooks/rooms/useStepCompletion';
-import { getPhotoPath } from '@/logic/rooms/paths';
 import type { RoomPhoto } from '@/logic/rooms/photos';
 import { describeStep, type PlanStep } from '@/logic/rooms/plans';
+import { XP_AMOUNTS } from '@/logic/xp';
 import { spacing } from '@/theme/tokens';
 
 interface NextStepCardProps {
@@ -19,42 +21,62 @@ interface NextStepCardProps {
 
 export function NextStepCard({ step, sourcePhoto }: NextStepCardProps): ReactElement {
   const setStepDone = useStepCompletion();
+  const { showToast } = useToast();
+  const [isPhotoVisible, setIsPhotoVisible] = useState(false);
+
+  function completeStep(): void {
+    setStepDone(step, true);
+    showToast(`Step ${step.order} done. +${XP_AMOUNTS.plan_step} XP`, {
+      label: 'Undo',
+      onPress: () => setStepDone(step, false),
+    });
+  }
+
   return (
-    <Card variant="accent">
-      <View>
-        <AppText
-          variant="caption"
-          color="onSurfaceVariant"
-        >{`Step ${step.order} · ${describeStep(step)}`}</AppText>
-        <AppText variant="heading" role="heading">
-          {step.text}
-        </AppText>
-      </View>
-      {step.detail !== null && <AppText>{step.detail}</AppText>}
-      <View style={styles.actions}>
-        <NarrationButton variant="text" text={`${step.text}. ${step.detail ?? ''}`} />
-        {sourcePhoto && step.area !== null && (
-          <Button
-            variant="text"
-            compact
-            icon="scan"
-            label="Where?"
-            aria-label="Where? Show it on the photo"
-            onPress={() => router.push(getPhotoPath(sourcePhoto))}
-          />
-        )}
-        <Button
-          compact
-          label="Mark done"
-          onPress={() => setStepDone(step, true)}
-          style={styles.doneButton}
-        />
-      </View>
-    </Card>
+    <>
+      <Card variant="accent">
+        <View>
+          <AppText variant="caption" color="onSurfaceVariant">
+            Step {step.order} · {describeStep(step)}
+          </AppText>
+          <AppText variant="heading" role="heading">
+            {step.text}
+          </AppText>
+        </View>
+        {step.detail !== null && <AppText>{step.detail}</AppText>}
+        <View style={styles.actions}>
+          <NarrationButton variant="text" text={`${step.text}. ${step.detail ?? ''}`} />
+          {sourcePhoto && step.area !== null && (
+            <Button
+              variant="text"
+              compact
+              icon="scan"
+              label="Show me"
+              onPress={() => setIsPhotoVisible(true)}
+            />
+          )}
+          <Button compact label="Mark done" onPress={completeStep} style={styles.doneButton} />
+        </View>
+      </Card>
+      {sourcePhoto && (
+        <BottomSheet
+          visible={isPhotoVisible}
+          onClose={() => setIsPhotoVisible(false)}
+          title={step.text}
+        >
+          <Card padded={false}>
+            <PhotoFrame photo={sourcePhoto} />
+          </Card>
+          <AppText color="onSurfaceVariant">
+            This is only a suggestion. Any low, steady spot that you can reach is a good one.
+          </AppText>
+        </BottomSheet>
+      )}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  doneButton: { marginLeft: 'auto' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg },
+  doneButton: { flexGrow: 1 },
 });

@@ -5,19 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { AnimatedPet } from '@/components/pet/AnimatedPet';
+import { MemberPet } from '@/components/pet/MemberPet';
 import { SideBySide } from '@/components/rooms/comparison/SideBySide';
 import { useTimeline } from '@/hooks/rooms/useRoomQueries';
-import { usePet } from '@/hooks/useProfile';
-import { useProgress } from '@/hooks/useProgress';
 import { getAnalysePath, getComparisonPath } from '@/logic/rooms/paths';
 import { findAfterPhoto, findComparison } from '@/logic/rooms/photos';
 import type { Plan } from '@/logic/rooms/plans';
 
 /** Asks for an after photo, then shows it beside the before photo. */
 export function PlanFinishedCard({ plan }: { plan: Plan }): ReactElement {
-  const pet = usePet();
-  const { stage } = useProgress();
   const timeline = useTimeline(plan.roomId);
   const afterPhoto = findAfterPhoto(timeline, plan.createdAt);
   const comparison = afterPhoto && findComparison(timeline, afterPhoto.id);
@@ -26,12 +22,7 @@ export function PlanFinishedCard({ plan }: { plan: Plan }): ReactElement {
     <>
       <Card variant="accent">
         <View style={styles.pet}>
-          <AnimatedPet
-            species={pet.species}
-            stage={stage}
-            accessories={pet.accessories}
-            size={104}
-          />
+          <MemberPet size={104} />
         </View>
         <AppText variant="heading" role="heading" align="center">
           You finished this plan

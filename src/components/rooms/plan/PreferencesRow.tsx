@@ -33,10 +33,7 @@ export function PreferencesRow({
           icon="options"
           pastel="lilac"
           title="Tailor my plan"
-          caption={
-            describePreferences(room.planPreferences) ||
-            'Optional: a few taps, remembered for this room'
-          }
+          caption={describePreferences(room.planPreferences) || 'Optional, and only a few taps'}
           onPress={sheet.openSheet}
         />
       </ListGroup>

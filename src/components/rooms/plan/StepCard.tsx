@@ -21,7 +21,7 @@ export function StepCard({
       title={step.text}
       caption={isSkipped ? 'Skipped' : describeStep(step)}
       checked={isDone}
-      disabled={isSkipped}
+
       xpAmount={isSkipped ? undefined : XP_AMOUNTS.plan_step}
       onToggle={(shouldComplete) => setStepDone(step, shouldComplete)}
       onMenuPress={onMenuPress}
