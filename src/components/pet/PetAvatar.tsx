@@ -13,7 +13,13 @@ export const PetAvatar = memo(function PetAvatar({
 }: PetAppearance & { size?: number }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.disc, { width: size, height: size }]}>
+    <View
+      style={[
+        styles.disc,
+        appearance.stage === 'egg' && styles.eggDisc,
+        { width: size, height: size },
+      ]}
+    >
       <CenteredPet {...appearance} size={size} />
     </View>
   );
@@ -21,4 +27,6 @@ export const PetAvatar = memo(function PetAvatar({
 
 const useStyles = createStyleHook(({ colors }) => ({
   disc: { overflow: 'hidden', borderRadius: radii.pill, backgroundColor: colors.rewardContainer },
+  // The shell is too pale for the default disc.
+  eggDisc: { backgroundColor: colors.reward },
 }));
