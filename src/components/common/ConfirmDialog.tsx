@@ -28,8 +28,13 @@ export function ConfirmDialog({
   children,
   ...dialogProps
 }: ConfirmDialogProps): ReactElement {
+  function handleClose(): void {
+    // The confirmed action cannot be cancelled once it has started.
+    if (!loading) onCancel();
+  }
+
   return (
-    <Dialog {...dialogProps} onClose={onCancel}>
+    <Dialog {...dialogProps} onClose={handleClose}>
       {children}
       <Button
         label={confirmLabel}
@@ -38,7 +43,7 @@ export function ConfirmDialog({
         disabled={confirmDisabled}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+      <Button label={cancelLabel} variant="secondary" disabled={loading} onPress={onCancel} />
     </Dialog>
   );
 }
