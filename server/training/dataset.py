@@ -89,6 +89,10 @@ def parse_mask(cells: str) -> Pixels:
     return np.array(grid, dtype=np.uint8).repeat(cell_size, axis=0).repeat(cell_size, axis=1)
 
 
+def get_room_scenes(photos: list[Photo]) -> list[Scene]:
+    return [photo.scene for photo in photos if photo.category is not Category.NON_ROOM]
+
+
 def get_group(photo: Photo) -> str:
     """Return a key that is equal for near-duplicates and for listing photos of one house."""
     group = f"{photo.category}/{photo.path.stem.split('_')[0]}"

@@ -12,7 +12,7 @@ from rooms.analysis.backbone import Backbone
 from rooms.analysis.interface import GRID_SIZE
 from training.augmentation import degrade_pixels, perturb_pixels, reframe_scene
 from training.composites import Compositor
-from training.dataset import PILED, SCATTERED, Category, Photo, Scene
+from training.dataset import PILED, SCATTERED, Category, Photo, Scene, get_room_scenes
 
 REFRAMED_COPY_COUNTS = {
     Category.CLUTTERED: 6,
@@ -71,8 +71,7 @@ def generate_scenes(photos: list[Photo], rng: Generator) -> Iterator[tuple[Sampl
         for _ in range(REFRAMED_COPY_COUNTS[photo.category]):
             yield kind, reframe_scene(photo.scene, rng)
 
-    room_scenes = [photo.scene for photo in photos if photo.category is not Category.NON_ROOM]
-    compositor = Compositor(room_scenes, rng)
+    compositor = Compositor(get_room_scenes(photos), rng)
     for pile_height in np.linspace(0.1, 1.1, PILE_COMPOSITE_COUNT).tolist():
         yield SampleKind.COMPOSITE, compositor.add_piles(compositor.pick_background(), pile_height)
     for _ in range(SCATTERED_COMPOSITE_COUNT):

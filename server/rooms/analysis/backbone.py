@@ -2,6 +2,7 @@
 
 from functools import cache
 from pathlib import Path
+from typing import Any
 
 import cv2
 import numpy as np
@@ -36,9 +37,9 @@ class Backbone:
         normalised_image = normalise_exposure(pixels) * 2 - 1
         view_features = []
         for input_size, interpreter in self._interpreters.items():
-            view = np.asarray(
-                cv2.resize(normalised_image, (input_size, input_size), interpolation=cv2.INTER_AREA)
-            )
+            view = cv2.resize(
+                normalised_image, (input_size, input_size), interpolation=cv2.INTER_AREA
+            ).astype(np.float32)
             view_features.append(run_interpreter(interpreter, view))
             view_features.append(np.fliplr(run_interpreter(interpreter, np.fliplr(view))))
         # The square root keeps a few large activations from dominating a linear head.
@@ -47,7 +48,8 @@ class Backbone:
 
 def read_feature_model(model_path: Path) -> bytes:
     """Return the detector in model_path, truncated so that it outputs FEATURE_TENSOR_NAMES."""
-    model = flatbuffer_utils.read_model(model_path)
+    # The schema's annotations declare every field optional, and names as str instead of bytes.
+    model: Any = flatbuffer_utils.read_model(model_path)
     graph = model.subgraphs[0]
     # A fused tensor's name joins the names of its source operations with semicolons.
     tensor_names = [tensor.name.split(b";")[0] for tensor in graph.tensors]

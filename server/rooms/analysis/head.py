@@ -25,7 +25,7 @@ class Prediction:
 
     @property
     def severity(self) -> int:
-        return min(round(self.severity_score), 5)
+        return round_severity(self.severity_score)
 
 
 @dataclass(frozen=True)
@@ -63,6 +63,10 @@ class Head:
             coverage_grid=predict_probabilities(features, self.clutter_weights),
             is_room=bool(predict_probabilities(mean_features, self.room_weights) >= 0.5),
         )
+
+
+def round_severity(severity_score: float) -> int:
+    return min(round(severity_score), 5)
 
 
 def calculate_scores(features: FloatArray, weights: FloatArray) -> FloatArray:

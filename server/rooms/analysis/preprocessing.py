@@ -3,7 +3,7 @@
 from typing import IO
 
 import numpy as np
-from PIL import Image, ImageOps
+from PIL import Image, ImageOps, UnidentifiedImageError
 
 from rooms.analysis.arrays import FloatArray, Pixels
 from rooms.analysis.interface import UnreadablePhotoError
@@ -24,8 +24,11 @@ def decode_photo(photo_file: IO[bytes]) -> Pixels:
             # libjpeg decodes at 1/2, 1/4 or 1/8 scale in a fraction of the time.
             image.draft("RGB", (IMAGE_SIZE, IMAGE_SIZE))
             upright_image = convert_to_rgb(ImageOps.exif_transpose(image))
-    except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
-        raise UnreadablePhotoError(f"photo_file is not a readable image: {error}") from error
+    except UnidentifiedImageError as error:
+        raise UnreadablePhotoError("photo_file is not an image") from error
+    except Exception as error:
+        # Malformed input raises a different exception type in each of Pillow's decoders.
+        raise UnreadablePhotoError(f"photo_file cannot be decoded: {error}") from error
     return np.asarray(upright_image.resize((IMAGE_SIZE, IMAGE_SIZE), Image.Resampling.BICUBIC))
 
 
