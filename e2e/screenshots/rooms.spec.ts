@@ -56,6 +56,14 @@ async function createAccountWithRooms() {
   return account;
 }
 
+async function dragHorizontally(page, locator, targetX) {
+  await locator.hover();
+  const { y, height } = await locator.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(targetX, y + height / 2, { steps: 20 });
+  await page.mouse.up();
+}
+
 test('first room', async ({ page }) => {
   await openApp(page, '/rooms', await createAccount());
   await page.getByText('Start with one room').waitFor();
@@ -149,6 +157,9 @@ test('room history', async ({ page }) => {
   await captureScreen(page, 'analyse/suggested-plan');
 
   await clickButton(page, 'View photo full screen');
+  await dragHorizontally(page, page.getByRole('dialog'), 40);
+  await page.getByText('3 of 3').waitFor();
+  await clickButton(page, 'Zoom in or out');
   await captureScreen(page, 'rooms/viewer');
 
   await loadRoute(page, '/rooms/unknown');
@@ -180,6 +191,7 @@ test('finished plan', async ({ page }) => {
   await captureScreen(page, 'analyse/after-photo');
 
   await clickButton(page, 'See before and after');
+  await dragHorizontally(page, page.getByRole('slider'), 110);
   await captureScreen(page, 'rooms/comparison');
 });
 

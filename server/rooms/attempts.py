@@ -30,21 +30,29 @@ class AnalysisThrottle(RowCountThrottle):
 
 
 def start_attempt(*, user: User, media: Media, attempt_id: str) -> AnalysisAttempt:
-    """Return the attempt for `media` and `attempt_id`, queueing its task only if it is new."""
+    """Return the attempt for `media` and `attempt_id`, and queue it if it is new or stalled."""
     with transaction.atomic():
         lock_user(user)
         attempt = AnalysisAttempt.objects.filter(media=media, attempt_id=attempt_id).first()
-        if attempt is not None:
-            return attempt
-        AnalysisThrottle().enforce_limit(user)
-        attempt = AnalysisAttempt.objects.create(media=media, attempt_id=attempt_id)
+        is_new = attempt is None
+        if attempt is None:
+            AnalysisThrottle().enforce_limit(user)
+            attempt = AnalysisAttempt.objects.create(media=media, attempt_id=attempt_id)
+    if is_new:
+        queue_new_attempt(attempt)
+    elif attempt.is_stalled:
+        # A Redis restart or a killed process can lose a task. A duplicate task changes nothing.
+        run_analysis_attempt.delay(attempt.pk)
+    return attempt
+
+
+def queue_new_attempt(attempt: AnalysisAttempt) -> None:
     try:
         run_analysis_attempt.delay(attempt.pk)
     except OperationalError:
-        # Without a task the row would stay pending, and a repeated request would not queue one.
+        # Deleting the row keeps a broker outage from counting towards the member's limit.
         attempt.delete()
         raise
-    return attempt
 
 
 def wait_for_attempt(attempt: AnalysisAttempt) -> AnalysisAttempt:

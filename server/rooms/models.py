@@ -15,6 +15,7 @@ MAX_STEP_DETAIL_LENGTH = 400
 MAX_STEP_AREA_LENGTH = 40
 MAX_STEP_MINUTES = 15
 MAX_STEP_ORDER = 1000
+REQUEUE_DELAY = timedelta(seconds=5)
 ANALYSIS_TIMEOUT = timedelta(seconds=30)
 
 SEVERITY_VALIDATORS = [MinValueValidator(MIN_SEVERITY), MaxValueValidator(MAX_SEVERITY)]
@@ -120,3 +121,8 @@ class AnalysisAttempt(models.Model):
     @property
     def is_expired(self) -> bool:
         return timezone.now() - self.created_at > ANALYSIS_TIMEOUT
+
+    @property
+    def is_stalled(self) -> bool:
+        age = timezone.now() - self.created_at
+        return self.status == self.Status.PENDING and REQUEUE_DELAY < age <= ANALYSIS_TIMEOUT

@@ -9,7 +9,7 @@ from kombu.exceptions import OperationalError
 from dev.fake_analyser import FakeRoomAnalyser
 from rooms.analysis.interface import RetakeReason, UnreadablePhotoError
 from rooms.attempts import AnalysisThrottle
-from rooms.models import ANALYSIS_TIMEOUT, AnalysisAttempt
+from rooms.models import ANALYSIS_TIMEOUT, REQUEUE_DELAY, AnalysisAttempt
 from rooms.tasks import run_analysis_attempt
 from tests.factories import create_test_media
 
@@ -105,6 +105,15 @@ def test_attempt_lost_by_a_killed_worker_times_out(request_analysis, queue_task)
     response = request_analysis()
 
     assert (response.status_code, response.json()["code"]) == (504, "analysis_timeout")
+
+
+def test_repeated_request_queues_a_stalled_attempt_again(request_analysis, queue_task):
+    request_analysis()
+    AnalysisAttempt.objects.update(created_at=F("created_at") - REQUEUE_DELAY)
+
+    request_analysis()
+
+    assert queue_task.call_count == 2
 
 
 def test_redelivered_task_skips_an_expired_attempt(request_analysis, queue_task, analyse_photo):

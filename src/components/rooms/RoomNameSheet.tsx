@@ -27,13 +27,13 @@ export function RoomNameSheet({
 }: RoomNameSheetProps): ReactElement {
   const usedNames = useRecords('room').map(({ name }) => name.toLowerCase());
   const suggestedNames = SUGGESTED_NAMES.filter((name) => !usedNames.includes(name.toLowerCase()));
-  const { form, clearDraft } = useDraftForm({
+  const { form, handleSubmit, clearDraft } = useDraftForm({
     draftKey: `room:${room?.id ?? 'new'}`,
     schema: roomFormSchema,
     initialValues: { name: room?.name ?? '' },
   });
 
-  const submitForm = form.handleSubmit(({ name }) => {
+  const submitForm = handleSubmit(({ name }) => {
     clearDraft();
     onClose();
     onSubmit(name);

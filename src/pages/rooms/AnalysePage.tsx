@@ -14,6 +14,7 @@ import { useServices } from '@/hooks/useServices';
 import { getPhotoPath } from '@/logic/rooms/paths';
 import { findBeforePhoto, parsePhotoKind } from '@/logic/rooms/photos';
 import type { LocalImage } from '@/services/device/imageProcessor';
+import { createId } from '@/services/ids';
 import { addRoomPhoto, discardRetakenPhoto, requestAnalysis } from '@/services/rooms/roomPhotos';
 
 type AnalyseParams = { roomId: string; kind?: string; retakenPhotoId?: string };
@@ -31,9 +32,13 @@ export function AnalysePage(): ReactElement {
   const [croppedImage, setCroppedImage] = useTemporaryImage();
   const [isCropConfirmed, setIsCropConfirmed] = useState(false);
 
+  // A fixed id makes a double tap save one photo.
+  const [photoId] = useState(createId);
+
   const save = useMutation({
     async mutationFn({ image, hasConsent }: { image: LocalImage; hasConsent: boolean }) {
       const photo = await addRoomPhoto(photoFiles, store, {
+        id: photoId,
         roomId,
         kind: parsePhotoKind(kind),
         image,

@@ -51,6 +51,7 @@ async function queuePhoto() {
   const [uri] = await services.photoPicker.pickPhotos(1);
   const image = await importPhoto(services, uri);
   const photo = await addRoomPhoto(services.photoFiles, store, {
+    id: 'photo-1',
     roomId: ROOM_ID,
     kind: 'progress',
     image,

@@ -21,9 +21,8 @@ function ensureBeforePhoto(store: RecordStore, { kind, roomId, takenAt }: RoomPh
 export async function addRoomPhoto(
   photoFiles: PhotoFiles,
   store: RecordStore,
-  { roomId, kind, image }: { roomId: string; kind: PhotoKind; image: LocalImage },
+  { id, roomId, kind, image }: Pick<RoomPhoto, 'id' | 'roomId' | 'kind'> & { image: LocalImage },
 ): Promise<RoomPhoto> {
-  const id = createId();
   await photoFiles.savePhoto(id, image.uri);
   const photo = store.saveRecord('roomPhoto', {
     id,

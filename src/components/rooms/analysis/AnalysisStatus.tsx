@@ -20,11 +20,15 @@ import { requestAnalysis } from '@/services/rooms/roomPhotos';
 import { spacing } from '@/theme/tokens';
 
 const FAILURE_MESSAGES: Record<string, string> = {
+  analysis_failed: 'We couldn’t read that photo. It’s saved, so you can try again.',
+  service_unavailable:
+    'Sunpatch isn’t available right now. Your photo is saved, so you can try again.',
   analysis_timeout: 'That took longer than it should. Your photo is saved, so you can try again.',
   analysis_limit_reached: 'That’s all the analyses for today. Your photo is saved for tomorrow.',
   upload_limit_reached: 'That’s all the uploads for today. Your photo is saved for tomorrow.',
 };
-const DEFAULT_FAILURE_MESSAGE = 'We couldn’t read that photo. It’s saved, so you can try again.';
+const DEFAULT_FAILURE_MESSAGE =
+  'Something went wrong on our side. Your photo is saved, so you can try again.';
 // The rest of the bar stands for the analysis, which reports no progress.
 const UPLOAD_PROGRESS_SHARE = 0.8;
 

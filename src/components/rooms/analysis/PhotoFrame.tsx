@@ -35,9 +35,10 @@ export function PhotoFrame({ photo }: { photo: RoomPhoto }): ReactElement {
   return (
     <View style={[styles.frame, { aspectRatio }]}>
       {aspectRatio !== photoAspectRatio && (
-        <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
+        <>
           <RoomPhotoImage photo={photo} variant="thumbnail" blurRadius={BACKDROP_BLUR_RADIUS} />
-        </View>
+          <View style={[StyleSheet.absoluteFill, styles.backdropScrim]} />
+        </>
       )}
       <AspectFitView contentSize={photo}>
         {(size) => (
@@ -54,5 +55,5 @@ export function PhotoFrame({ photo }: { photo: RoomPhoto }): ReactElement {
 const useStyles = createStyleHook(({ colors }) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.surfaceVariant },
   placeholderFrame: { height: 200 },
-  backdrop: { opacity: 0.5 },
+  backdropScrim: { backgroundColor: colors.scrim },
 }));

@@ -46,7 +46,7 @@ export function NextStepCard({ step, sourcePhoto }: NextStepCardProps): ReactEle
         {step.detail !== null && <AppText>{step.detail}</AppText>}
         <View style={styles.actions}>
           <NarrationButton variant="text" text={`${step.text}. ${step.detail ?? ''}`} />
-          {sourcePhoto && step.area !== null && (
+          {sourcePhoto?.startRegion && step.area !== null && (
             <Button
               variant="text"
               compact

@@ -29,13 +29,13 @@ export function StepEditorSheet({
   onClose,
 }: StepEditorSheetProps): ReactElement {
   const store = useRecordStore();
-  const { form, clearDraft } = useDraftForm({
+  const { form, handleSubmit, clearDraft } = useDraftForm({
     draftKey: `planStep:${step?.id ?? planId}`,
     schema: stepFormSchema,
     initialValues: { text: step?.text ?? '', estMinutes: step?.estMinutes ?? DEFAULT_STEP_MINUTES },
   });
 
-  const submitForm = form.handleSubmit((values) => {
+  const submitForm = handleSubmit((values) => {
     if (step) editPlanStep(store, step, values);
     else addPlanStep(store, planId, values);
     clearDraft();
