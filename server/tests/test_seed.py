@@ -23,6 +23,15 @@ def test_seeded_history_reaches_a_phone():
     )
 
 
+def test_account_that_signed_in_before_the_seed_is_seeded():
+    user = User.objects.create(email="moderator@sunpatch.test")
+
+    call_command("seed_database")
+
+    user.refresh_from_db()
+    assert (user.is_moderator, user.profile.display_name) == (True, "Robin")
+
+
 def test_seeding_again_adds_no_rows():
     call_command("seed_database")
     expected_counts = count_rows()

@@ -1,7 +1,6 @@
 import logging
 from uuid import UUID
 
-from django.db import transaction
 from django.http import Http404, HttpResponse
 from django.shortcuts import get_object_or_404
 from drf_spectacular.types import OpenApiTypes
@@ -13,7 +12,6 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from accounts.authentication import get_user
-from accounts.locking import lock_user
 from community.access import can_read_media
 from community.faces.blurring import blur_faces
 from community.faces.detection import FaceDetectionError
@@ -37,17 +35,15 @@ class UploadView(APIView):
         """Store a photo, upright and re-encoded without metadata."""
         upload = validate_data(UploadRequestSerializer, request.data)
         user = get_user(request)
-        # This check avoids wasted image processing. The one under the lock is exact.
-        UploadThrottle().enforce_limit(user)
+        throttle = UploadThrottle()
+        # This check avoids wasted image processing. The one in `create_media` is exact.
+        throttle.enforce_limit(user)
         release_connection()
 
         image, blurred_face_count = decode_image(upload["file"]), 0
         if upload["purpose"] == MediaPurpose.COMMUNITY and upload["blur_faces"]:
             image, blurred_face_count = _blur_faces_or_fail(image)
-
-        with transaction.atomic():
-            UploadThrottle().enforce_limit(lock_user(user))
-            media = create_media(owner=user, purpose=upload["purpose"], image=image)
+        media = create_media(owner=user, purpose=upload["purpose"], image=image, throttle=throttle)
         body = MediaSerializer({"media": media, "blurred_face_count": blurred_face_count}).data
         return Response(body, status=201)
 
@@ -69,7 +65,7 @@ class MediaView(APIView):
             with stored_file.open("rb") as file:
                 content = file.read()
         except FileNotFoundError as error:
-            # After a restore, a row can outlive its file.
+            # A row has no file after an interrupted upload or a restore.
             raise Http404 from error
         return HttpResponse(
             content, content_type="image/jpeg", headers={"Cache-Control": "no-store"}

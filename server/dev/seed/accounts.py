@@ -14,8 +14,8 @@ ACCOUNT_AGE_DAYS = 60
 
 @transaction.atomic
 def seed_member() -> User:
-    user, is_created = User.objects.get_or_create(email="member@sunpatch.test")
-    if is_created:
+    user, _ = User.objects.get_or_create(email="member@sunpatch.test")
+    if not hasattr(user, "profile"):
         history = create_onboarded_history(user, "Margaret", pet_name="Biscuit", species="cat")
         add_goals(history)
         add_rewards(history)
@@ -36,10 +36,10 @@ def seed_member() -> User:
 
 @transaction.atomic
 def seed_moderator() -> User:
-    user, is_created = User.objects.get_or_create(
+    user, _ = User.objects.update_or_create(
         email="moderator@sunpatch.test", defaults={"is_moderator": True}
     )
-    if is_created:
+    if not hasattr(user, "profile"):
         create_onboarded_history(user, "Robin", pet_name="Fern", species="plant").save_records()
     return user
 

@@ -29,12 +29,12 @@ def list_exported_photos(user: User) -> list[ExportedPhoto]:
         )
         for photo in RoomPhoto.objects.filter(user=user).iterator(chunk_size=100)
     }
-    # After a restore, a row can outlive its file, and a missing file would abort the stream.
+    # A missing or partial file would abort the stream. The thumbnail is written last.
     stored_paths = list_stored_files(user.id)
 
     photos: list[ExportedPhoto] = []
     for media in user.media.order_by("created_at"):
-        if media.file.name in stored_paths:
+        if {media.file.name, media.thumbnail.name} <= stored_paths:
             directory = "community" if media.purpose == MediaPurpose.COMMUNITY else "rooms"
             prefix = prefixes_by_media_id.get(media.id, f"{directory}/{media.created_at.date()}")
             photos.append(ExportedPhoto(media, f"photos/{prefix}-{len(photos) + 1}.jpg"))

@@ -1,4 +1,5 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 from django.utils import timezone
@@ -8,6 +9,7 @@ from tests.factories import create_test_media
 from tests.records import push_record
 from uploads.models import Media
 from uploads.tasks import delete_unattached_media
+from uploads.tests.requests import upload_file
 
 
 def run_cleanup_after(day_count):
@@ -22,6 +24,19 @@ def test_unattached_upload_is_kept_for_seven_days(member, day_count, is_kept):
     run_cleanup_after(day_count)
 
     assert Media.objects.exists() is is_kept
+
+
+def test_file_of_an_interrupted_upload_expires(
+    member_client, monkeypatch, media_directory, django_capture_on_commit_callbacks
+):
+    monkeypatch.setattr("uploads.services.create_thumbnail", Mock(side_effect=MemoryError))
+    with pytest.raises(MemoryError):
+        upload_file(member_client)
+
+    with django_capture_on_commit_callbacks(execute=True):
+        run_cleanup_after(8)
+
+    assert list(media_directory.rglob("*.jpg")) == []
 
 
 def test_upload_of_a_room_photo_is_kept(member, member_client):

@@ -8,7 +8,7 @@ from dev.test_logins import TEST_CODE
 
 
 class Command(BaseCommand):
-    help = "Creates the development accounts and their history. Existing accounts are unchanged."
+    help = "Creates the development accounts and their history. Onboarded accounts keep theirs."
 
     def handle(self, *args: Any, **options: Any) -> None:
         member, moderator = seed_member(), seed_moderator()
