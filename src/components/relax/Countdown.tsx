@@ -9,7 +9,7 @@ import type { ColorName } from '@/theme/colors';
 export function Countdown({ color }: { color: ColorName }): ReactElement {
   const { durationMinutes, remainingSeconds } = useCountdown();
   const { isPlaying, hasTimer } = usePlaybackFlags();
-  const timerCaption = isPlaying ? `of ${durationMinutes} minutes` : 'Paused';
+  const timerCaption = isPlaying ? `of ${durationMinutes} min` : 'Paused';
   // Whole minutes, because a screen reader would repeat a label that changes every second.
   const accessibleName = `${Math.ceil(remainingSeconds / 60)} of ${durationMinutes} minutes left`;
 
@@ -24,7 +24,7 @@ export function Countdown({ color }: { color: ColorName }): ReactElement {
       >
         {formatCountdown(remainingSeconds)}
       </AppText>
-      <AppText variant="caption" color={color} align="center" maxFontSizeMultiplier={1.15}>
+      <AppText variant="caption" color={color} align="center" maxFontSizeMultiplier={1.5}>
         {hasTimer ? timerCaption : 'No rush'}
       </AppText>
     </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/common/Chip';
 import { useFocusState } from '@/hooks/relax/useFocusSession';
+import { spacing } from '@/theme/tokens';
 
 import { SceneSheet } from './SceneSheet';
 import { TimerSheet } from './TimerSheet';
@@ -18,7 +19,7 @@ export function FocusOptions(): ReactElement {
       <Chip
         icon="timer-outline"
         label={`${minutes} min`}
-        aria-label={`Timer length, ${minutes} minutes`}
+        aria-label={`Timer length, ${minutes} min`}
         onPress={() => setVisibleSheet('timer')}
       />
       <Chip icon="image-outline" label="Scene" onPress={() => setVisibleSheet('scene')} />
@@ -39,5 +40,12 @@ export function FocusOptions(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: 5 },
+  // The negative margin keeps the three chips on one line at a window width of 320.
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: 6,
+    marginHorizontal: -spacing.sm,
+  },
 });

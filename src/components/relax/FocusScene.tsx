@@ -17,19 +17,23 @@ export function FocusScene({ petSize, style }: FocusSceneProps): ReactElement {
   const petOverlap = petSize * 0.12;
 
   return (
-    <View style={[styles.scene, { backgroundColor: ground }, style]}>
-      <View style={[styles.backdrop, { marginBottom: petOverlap / 2 }]}>
+    <View style={[styles.scene, style]}>
+      <View style={styles.backdrop}>
         <SceneBackdrop sceneId={sceneId} />
-        <View style={{ marginBottom: -petOverlap }}>
+      </View>
+      <View style={[styles.ground, { backgroundColor: ground }]}>
+        <View style={{ marginTop: petOverlap - petSize, marginBottom: -petOverlap / 3 }}>
           <MemberPet size={petSize} resting />
         </View>
+        <Countdown color={onGround} />
       </View>
-      <Countdown color={onGround} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scene: { overflow: 'hidden', paddingBottom: 18 },
-  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  scene: { overflow: 'hidden' },
+  // The overlap prevents a hairline gap when the ground line falls between two pixels.
+  backdrop: { flex: 1, marginBottom: -1 },
+  ground: { alignItems: 'center', paddingBottom: 16 },
 });

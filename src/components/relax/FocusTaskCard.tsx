@@ -4,7 +4,7 @@ import { OptionSheet } from '@/components/common/OptionSheet';
 import { TaskCard } from '@/components/common/TaskCard';
 import { useTodayGoals } from '@/hooks/goals/useTodayGoals';
 import { useFocusSession } from '@/hooks/relax/useFocusSession';
-import { useFocusTask } from '@/hooks/relax/useFocusTask';
+import { useCompletedTaskReset, useFocusTask } from '@/hooks/relax/useFocusTask';
 import { XP_AMOUNTS } from '@/logic/xp';
 
 export function FocusTaskCard(): ReactElement | null {
@@ -12,6 +12,7 @@ export function FocusTaskCard(): ReactElement | null {
   const task = useFocusTask();
   const otherGoals = useTodayGoals().filter((goal) => goal.id !== task?.id);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  useCompletedTaskReset();
 
   if (!task) return null;
   return (

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { IconButton } from '@/components/common/IconButton';
+import { IconTile } from '@/components/common/IconTile';
+import { NameSheet } from '@/components/common/NameSheet';
 import { OptionSheet } from '@/components/common/OptionSheet';
 import { RowText } from '@/components/common/RowText';
 import { Touchable } from '@/components/common/Touchable';
@@ -13,10 +15,13 @@ import { useSheetState } from '@/hooks/useSheetState';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import type { RecordOf } from '@/logic/records';
 import { parseFocusSettings } from '@/logic/relax/focusSettings';
-import { describeFocusSettings } from '@/logic/relax/presets';
+import {
+  describeFocusSettings,
+  PRESET_NAME_MAX_LENGTH,
+  presetNameSchema,
+} from '@/logic/relax/presets';
 import { spacing } from '@/theme/tokens';
 
-import { PresetNameSheet } from './PresetNameSheet';
 import { SceneThumbnail } from './scenes/SceneThumbnail';
 
 export function PresetCard({ preset }: { preset: RecordOf<'focusPreset'> }): ReactElement {
@@ -40,7 +45,12 @@ export function PresetCard({ preset }: { preset: RecordOf<'focusPreset'> }): Rea
         onPress={applyPreset}
         style={styles.summary}
       >
-        <SceneThumbnail sceneId={settings.sceneId} style={styles.thumbnail} />
+        <View>
+          <SceneThumbnail sceneId={settings.sceneId} style={styles.thumbnail} />
+          <View style={styles.playIcon}>
+            <IconTile icon="play" pastel="rose" size={26} />
+          </View>
+        </View>
         <RowText title={preset.name} caption={description} />
       </Touchable>
       <IconButton
@@ -69,12 +79,14 @@ export function PresetCard({ preset }: { preset: RecordOf<'focusPreset'> }): Rea
         ]}
       />
       {renameSheet.target && (
-        <PresetNameSheet
+        <NameSheet
           key={renameSheet.openCount}
           visible={renameSheet.isVisible}
           title="Rename mix"
           draftKey={`focusPreset:${preset.id}`}
           initialName={renameSheet.target}
+          schema={presetNameSchema}
+          maxCodePoints={PRESET_NAME_MAX_LENGTH}
           hint={description}
           onSave={(name) => store.updateRecord('focusPreset', preset.id, { name })}
           onClose={renameSheet.closeSheet}
@@ -94,5 +106,6 @@ const styles = StyleSheet.create({
     padding: 10,
     paddingRight: 0,
   },
-  thumbnail: { width: 84, height: 58 },
+  thumbnail: { width: 74, height: 58 },
+  playIcon: { position: 'absolute', bottom: -spacing.xs, left: -spacing.xs },
 });

@@ -1,14 +1,15 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { Card } from '@/components/common/Card';
 import { Dialog } from '@/components/common/Dialog';
 import { MemberPet } from '@/components/pet/MemberPet';
 import { useFocusSession, useFocusState } from '@/hooks/relax/useFocusSession';
 import { useFocusTask } from '@/hooks/relax/useFocusTask';
 import { MIN_TIMER_MINUTES } from '@/logic/relax/timer';
+import { spacing } from '@/theme/tokens';
 
 /** Appears only on the focused Relax screen, so that it never interrupts writing elsewhere. */
 export function TimerFinishedDialog(): ReactElement {
@@ -32,11 +33,9 @@ export function TimerFinishedDialog(): ReactElement {
     >
       {hasUnfinishedTask ? (
         <>
-          <Card>
-            <AppText variant="bodyStrong" align="center">
-              {task.title}
-            </AppText>
-          </Card>
+          <AppText variant="bodyStrong" align="center" style={styles.taskTitle}>
+            “{task.title}”
+          </AppText>
           <Button
             icon="checkmark"
             label="Tick it off"
@@ -60,3 +59,7 @@ export function TimerFinishedDialog(): ReactElement {
     </Dialog>
   );
 }
+
+const styles = StyleSheet.create({
+  taskTitle: { marginTop: -spacing.sm, marginBottom: spacing.md },
+});

@@ -1,3 +1,6 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
 import { useCompletionFeedback } from '@/hooks/useCompletion';
 import { useTodayGoals } from '@/hooks/goals/useTodayGoals';
 import { useRecord, useRecordStore, useStoreSelector } from '@/hooks/useRecords';
@@ -48,4 +51,23 @@ export function useFocusTask(): FocusTask | undefined {
       if (shouldComplete) playCompletionFeedback(sourceType);
     },
   };
+}
+
+/** Deselects a completed task when the screen loses focus, so the next visit shows an unfinished goal. */
+export function useCompletedTaskReset(): void {
+  const store = useRecordStore();
+  const session = useFocusSession();
+  useFocusEffect(
+    useCallback(() => {
+      return function deselectCompletedTask(): void {
+        const { taskId } = session.store.getState();
+        if (
+          taskId &&
+          (isCompleted(store, 'goal', taskId) || isCompleted(store, 'plan_step', taskId))
+        ) {
+          session.setTaskId(null);
+        }
+      };
+    }, [store, session]),
+  );
 }

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { createTextSchema } from '@/logic/text';
 
 import type { FocusSettings } from './focusSettings';
@@ -7,14 +5,12 @@ import { describeMix } from './mix';
 
 export const PRESET_NAME_MAX_LENGTH = 40;
 
-export const presetFormSchema = z.object({
-  name: createTextSchema({
-    minLength: 1,
-    maxLength: PRESET_NAME_MAX_LENGTH,
-    tooShortMessage: 'Please give your mix a name.',
-  }),
+export const presetNameSchema = createTextSchema({
+  minLength: 1,
+  maxLength: PRESET_NAME_MAX_LENGTH,
+  tooShortMessage: 'Please give your mix a name.',
 });
 
 export function describeFocusSettings({ sounds, timerMinutes }: FocusSettings): string {
-  return `${describeMix(sounds)} · ${timerMinutes} min`;
+  return `${timerMinutes} min · ${describeMix(sounds)}`;
 }

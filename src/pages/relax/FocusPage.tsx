@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -10,12 +11,20 @@ import { PlaybackControls } from '@/components/relax/PlaybackControls';
 import { PlaybackErrorNotice } from '@/components/relax/PlaybackErrorNotice';
 import { SceneSheet } from '@/components/relax/SceneSheet';
 import { TimerFinishedDialog } from '@/components/relax/TimerFinishedDialog';
+import { usePlaybackFlags } from '@/hooks/relax/useFocusSession';
 import { usePlanStepTimer } from '@/hooks/relax/usePlanStepTimer';
 import { radii } from '@/theme/tokens';
+
+function ScreenWakeLock(): null {
+  // Android rejects the release when the activity is already destroyed, which frees the lock anyway.
+  useKeepAwake('focus', { suppressDeactivateWarnings: true });
+  return null;
+}
 
 /** The scene, timer and current task, without the mixer or the tab bar. */
 export function FocusPage(): ReactElement {
   const [isSceneSheetVisible, setIsSceneSheetVisible] = useState(false);
+  const { isPlaying, hasTimer } = usePlaybackFlags();
   usePlanStepTimer();
   return (
     <Screen
@@ -30,16 +39,19 @@ export function FocusPage(): ReactElement {
       }
       header={<PlaybackErrorNotice />}
       footer={<PlaybackControls />}
+      contentStyle={styles.content}
     >
       <FocusScene petSize={150} style={styles.scene} />
       <BreathingGuide />
       <FocusTaskCard />
       <SceneSheet visible={isSceneSheetVisible} onClose={() => setIsSceneSheetVisible(false)} />
       <TimerFinishedDialog />
+      {hasTimer && isPlaying && <ScreenWakeLock />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  scene: { flexGrow: 1, minHeight: 260, borderRadius: radii.sheet },
+  content: { justifyContent: 'center' },
+  scene: { flexGrow: 1, minHeight: 260, maxHeight: 520, borderRadius: radii.sheet },
 });

@@ -3,15 +3,19 @@ import { FlatList } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { NameSheet } from '@/components/common/NameSheet';
 import { Screen } from '@/components/common/Screen';
 import { PresetCard } from '@/components/relax/PresetCard';
-import { PresetNameSheet } from '@/components/relax/PresetNameSheet';
 import { useFocusState } from '@/hooks/relax/useFocusSession';
 import { useRecords, useRecordStore } from '@/hooks/useRecords';
 import { useSheetState } from '@/hooks/useSheetState';
 import { sortBy } from '@/logic/collections';
 import { describeMix } from '@/logic/relax/mix';
-import { describeFocusSettings } from '@/logic/relax/presets';
+import {
+  describeFocusSettings,
+  PRESET_NAME_MAX_LENGTH,
+  presetNameSchema,
+} from '@/logic/relax/presets';
 import { addFocusPreset } from '@/services/relax/presets';
 import { selectFocusSettings } from '@/services/relax/storedSettings';
 import { screenContentStyle } from '@/theme/tokens';
@@ -48,12 +52,14 @@ export function PresetsPage(): ReactElement {
         }
       />
       {nameSheet.target && (
-        <PresetNameSheet
+        <NameSheet
           key={nameSheet.openCount}
           visible={nameSheet.isVisible}
           title="Save this mix"
           draftKey="focusPreset:new"
           initialName={nameSheet.target}
+          schema={presetNameSchema}
+          maxCodePoints={PRESET_NAME_MAX_LENGTH}
           hint={describeFocusSettings(settings)}
           onSave={(name) => addFocusPreset(store, name, settings)}
           onClose={nameSheet.closeSheet}

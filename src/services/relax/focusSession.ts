@@ -28,7 +28,7 @@ export interface FocusSession {
   setSoundVolume: (soundId: SoundId, volume: number) => void;
   setTimerMinutes: (timerMinutes: number) => void;
   setSceneId: (sceneId: SceneId) => void;
-  setTaskId: (taskId: string) => void;
+  setTaskId: (taskId: string | null) => void;
   setIsNarrating: (isNarrating: boolean) => void;
   /** Plays the sounds of `settings`. A timer that has already started keeps its remaining time. */
   applySettings: (settings: FocusSettings) => void;

@@ -33,7 +33,7 @@ export const SceneBackdrop = memo(function SceneBackdrop({
       aria-hidden
       style={[StyleSheet.absoluteFill, { backgroundColor: sceneColors[sceneId].backdrop }]}
     >
-      <Svg width="100%" height="100%" viewBox="0 0 300 300" preserveAspectRatio="xMidYMax slice">
+      <Svg width="100%" height="100%" viewBox="0 -160 300 460" preserveAspectRatio="xMidYMax slice">
         <Scene />
       </Svg>
     </View>

@@ -12,6 +12,7 @@ export function Seaside(): ReactElement {
     <G strokeLinecap="round">
       <Circle cx={226} cy={232} r={66} fill={colors.glow} />
       <Circle cx={226} cy={232} r={28} fill={colors.sun} />
+      <Cloud x={190} y={-50} scale={1.4} fill={colors.foam} />
       <Cloud x={64} y={96} scale={1.2} fill={colors.foam} />
       <Cloud x={238} y={136} scale={0.9} fill={colors.foam} />
       <Cloud x={98} y={188} scale={0.6} fill={colors.foam} />

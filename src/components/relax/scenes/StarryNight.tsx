@@ -4,9 +4,9 @@ import { Circle, G, Path } from 'react-native-svg';
 import { sceneColors } from '@/theme/sceneColors';
 
 const colors = sceneColors.starry_night;
-const STARS = Array.from({ length: 34 }, (_, index) => ({
+const STARS = Array.from({ length: 57 }, (_, index) => ({
   x: 8 + ((index * 109) % 283),
-  y: 10 + index * 7,
+  y: 241 - index * 7,
   scale: index % 4 === 0 ? 1 : 0.45,
 }));
 

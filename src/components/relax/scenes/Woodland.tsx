@@ -19,6 +19,7 @@ export function Woodland(): ReactElement {
   return (
     <G>
       <Circle cx={200} cy={184} r={20} fill={colors.sun} />
+      <Cloud x={120} y={-50} scale={1.4} fill={colors.cloud} />
       <Cloud x={84} y={104} scale={1.1} fill={colors.cloud} />
       <Cloud x={216} y={70} scale={0.8} fill={colors.cloud} />
       <Path d="M0 244q70-36 150-6q80-32 150 0v58h-300z" fill={colors.farHill} />
