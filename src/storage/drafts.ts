@@ -26,7 +26,13 @@ export function saveDraft<Draft>(
   else store.setLocalValue(defineDraft<Draft>(draftKey), draft);
 }
 
+/** Returns the `draftKey` of every draft. */
+export function listDraftKeys(store: RecordStore): string[] {
+  return Object.keys(store.state.getState().localValues)
+    .filter((key) => key.startsWith(DRAFT_KEY_PREFIX))
+    .map((key) => key.slice(DRAFT_KEY_PREFIX.length));
+}
+
 export function countDrafts(store: RecordStore): number {
-  const keys = Object.keys(store.state.getState().localValues);
-  return keys.filter((key) => key.startsWith(DRAFT_KEY_PREFIX)).length;
+  return listDraftKeys(store).length;
 }

@@ -7,6 +7,7 @@ import { createCollections, RECORD_TYPES, type Entry } from './shards';
 const FORMAT_VERSION = 1;
 const FORMAT_VERSION_KEY = 'formatVersion';
 const LOCAL_VALUE_PREFIX = 'local:';
+const IOS_MAX_INLINE_LENGTH = 1024;
 
 function getKeyPrefix(userId: string): string {
   return `member:${userId}:`;
@@ -14,6 +15,14 @@ function getKeyPrefix(userId: string): string {
 
 function getShardKey(type: RecordType, shardIndex: number): string {
   return `records:${type}:${shardIndex}`;
+}
+
+/**
+ * Pads the JSON so that iOS keeps it in its own, atomically replaced file. When a value shrinks to
+ * IOS_MAX_INLINE_LENGTH, AsyncStorage deletes its file before it has stored the new value.
+ */
+function serializeValue(value: unknown): string {
+  return JSON.stringify(value).padEnd(IOS_MAX_INLINE_LENGTH + 1);
 }
 
 async function listMemberKeys(storage: KeyValueStorage, userId: string): Promise<string[]> {
@@ -29,8 +38,8 @@ export async function readMemberData(
   const keyPrefix = getKeyPrefix(userId);
   const values = new Map<string, unknown>();
   for (const [key, json] of await storage.multiGet(await listMemberKeys(storage, userId))) {
-    if (json === null) throw new Error(`storage key ${key} is listed but has no value`);
-    values.set(key.slice(keyPrefix.length), JSON.parse(json));
+    // On iOS, an interrupted removal leaves a listed key without a value.
+    if (json !== null) values.set(key.slice(keyPrefix.length), JSON.parse(json));
   }
 
   const formatVersion = values.get(FORMAT_VERSION_KEY);
@@ -80,7 +89,7 @@ export async function writeMemberData(
   const keyPrefix = getKeyPrefix(userId);
   if (changedValues.length > 0) {
     await storage.multiSet(
-      changedValues.map(([key, value]) => [keyPrefix + key, JSON.stringify(value)]),
+      changedValues.map(([key, value]) => [keyPrefix + key, serializeValue(value)]),
     );
   }
   if (removedKeys.length > 0) {

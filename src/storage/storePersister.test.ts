@@ -112,3 +112,51 @@ it('rejects data with an unknown formatVersion', async () => {
 
   await expect(openStore()).rejects.toThrow('formatVersion must be 1, got 2');
 });
+
+it('removes a draft that a failed write had stored', async () => {
+  const { store, persister } = await openStore();
+  const { multiSet } = storage;
+  storage.multiSet = async (entries) => {
+    await multiSet(entries);
+    throw new Error('disk full');
+  };
+  saveDraft(store, 'goal', { title: 'Open' }, { title: '' });
+  await persister.flushChanges();
+
+  storage.multiSet = multiSet;
+  removeDraft(store, 'goal');
+  await persister.flushChanges();
+
+  expect(countDrafts((await openStore()).store)).toBe(0);
+});
+
+it('repeats a failed write on close', async () => {
+  const { store, persister } = await openStore();
+  const multiSet = jest.spyOn(storage, 'multiSet').mockRejectedValue(new Error('disk full'));
+  store.saveRecord('goal', { id: 'goal' });
+  await persister.flushChanges();
+
+  multiSet.mockRestore();
+  await persister.close();
+
+  expect((await openStore()).store.listRecords('goal')).toHaveLength(1);
+});
+
+it('writes a small shard above the inline limit of iOS', async () => {
+  const { store, persister } = await openStore();
+  const multiSet = jest.spyOn(storage, 'multiSet');
+
+  store.deleteRecord('goal', 'goal');
+  await persister.flushChanges();
+
+  const [[, json]] = multiSet.mock.lastCall[0];
+  expect(json.length).toBeGreaterThan(1024);
+});
+
+it('treats a listed key without a value as removed', async () => {
+  await storeGoal();
+  const keys = [...(await storage.getAllKeys()), 'member:owner:local:draft:goal'];
+  jest.spyOn(storage, 'getAllKeys').mockResolvedValue(keys);
+
+  expect(countDrafts((await openStore()).store)).toBe(0);
+});

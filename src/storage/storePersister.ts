@@ -4,6 +4,18 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { MemberData, RecordStore } from './recordStore';
 import { writeMemberData } from './storageFormat';
 
+/** Differs from every local value, so that the next write sets or removes its key. */
+const UNKNOWN_VALUE = Symbol('unknown value');
+
+/** Returns `storedData` after a failed write of `data`, which iOS may have applied in part. */
+function invalidateLocalValues(storedData: MemberData, data: MemberData): MemberData {
+  const localValues = { ...data.localValues, ...storedData.localValues };
+  for (const key of Object.keys(localValues)) {
+    if (data.localValues[key] !== storedData.localValues[key]) localValues[key] = UNKNOWN_VALUE;
+  }
+  return { ...storedData, localValues };
+}
+
 /** Writes each change of a RecordStore to storage. Changes made in one tick share one write. */
 export class StorePersister {
   readonly status = createStore(() => ({ hasWriteFailed: false }));
@@ -28,11 +40,12 @@ export class StorePersister {
     return this.writeQueue;
   }
 
-  /** Finishes queued writes and ignores later changes. */
+  /** Makes a last attempt to write all unwritten changes, and ignores later changes. */
   async close(): Promise<void> {
+    const lastWrite = this.flushChanges();
     this.isClosed = true;
     this.unsubscribe();
-    await this.writeQueue;
+    await lastWrite;
   }
 
   private async writeChanges(): Promise<boolean> {
@@ -42,7 +55,7 @@ export class StorePersister {
       () => true,
       () => false,
     );
-    if (isWritten) this.storedData = data;
+    this.storedData = isWritten ? data : invalidateLocalValues(this.storedData, data);
     this.status.setState({ hasWriteFailed: !isWritten });
     return isWritten;
   }
