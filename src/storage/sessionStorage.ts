@@ -8,6 +8,8 @@ export interface StoredSession {
   email: string;
   /** True if the account had no Profile at sign-in. */
   isNew: boolean;
+  /** True from the start of a wipe, so that the next launch finishes an interrupted one. */
+  isWipePending?: boolean;
 }
 
 export async function readSession(storage: KeyValueStorage): Promise<StoredSession | null> {

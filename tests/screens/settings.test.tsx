@@ -120,6 +120,19 @@ describe('sign-out', () => {
     );
   });
 
+  it('reports a failed wipe and finishes it on a retry', async () => {
+    const { services } = await renderApp({ route: '/settings/sign-out' });
+    jest.spyOn(services.photoFiles, 'clearCaches').mockRejectedValueOnce(new Error('EIO'));
+    await screen.findByRole('button', { name: 'Sign out of this phone', disabled: false });
+    await pressButton('Sign out of this phone');
+    await screen.findByText('We couldn’t finish signing you out');
+
+    await pressButton('Try again');
+
+    await screen.findByLabelText('Your e-mail');
+    expect(await services.storage.getAllKeys()).toEqual([]);
+  });
+
   it('revokes the tokens of other phones', async () => {
     const app = await renderApp({ route: '/settings' });
     const otherPhone = await signInAccount(app.account.email);
@@ -151,6 +164,19 @@ describe('account deletion', () => {
 
     expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
     expect(app.store.listRecords('goal')).toHaveLength(1);
+  });
+
+  it('cannot be cancelled once the request is sent', async () => {
+    const app = await renderApp({ route: '/settings' });
+    app.services.handleRequest = () => new Promise(() => {});
+
+    await pressButton('Delete account');
+    await fillField('Type DELETE to confirm', 'DELETE');
+    await pressButton('Delete my account');
+
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Keep my account' })).toBeDisabled(),
+    );
   });
 
   it('wipes a second phone', async () => {

@@ -40,7 +40,8 @@ export function RootLayout(): ReactNode {
 
   if (fontError) throw fontError;
   if (!isReady) return null;
-  if (session.status === 'storage_failed') return <StorageErrorPage />;
+  if (session.status === 'storage_failed')
+    return <StorageErrorPage operation={session.operation} />;
 
   const allowedRoute = getAllowedRoute(session, isProfileStored);
   return (

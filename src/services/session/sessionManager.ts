@@ -4,48 +4,38 @@ import type { Schemas } from '@/logic/records';
 import { createApiClient } from '@/services/api/client';
 import { getErrorCode, getHttpStatus } from '@/services/api/errors';
 import type { AppServices } from '@/services/device/appServices';
-import { deleteMemberPhotos } from '@/services/photos/deleteMemberPhotos';
-import {
-  readSession,
-  removeSession,
-  writeSession,
-  type StoredSession,
-} from '@/storage/sessionStorage';
-import { removeMemberData } from '@/storage/storageFormat';
+import { readSession, writeSession, type StoredSession } from '@/storage/sessionStorage';
 
 import { openMemberSession, type MemberSession } from './memberSession';
+import { wipeDevice } from './wipeDevice';
 
 export type SignOutReason = 'requested' | 'token_revoked' | 'account_deleted';
+export type StorageOperation = 'read' | 'wipe';
 
 export type SessionState =
   | { status: 'loading' }
-  | { status: 'storage_failed'; error: unknown }
+  | { status: 'storage_failed'; operation: StorageOperation; error: unknown }
   | { status: 'signed_out'; reason?: SignOutReason; email?: string }
   | { status: 'signed_in'; member: MemberSession };
 
 /** Owns the transitions between signed out and signed in. */
 export class SessionManager {
   readonly state = createStore<SessionState>(() => ({ status: 'loading' }));
+  private activeLoad: Promise<void> | null = null;
+  /** Resolves when the previous session no longer uses the device's storage. */
+  private sessionCleanup: Promise<void> = Promise.resolve();
 
   constructor(private readonly services: AppServices) {}
 
   /** Opens the stored session. A failed read ends in `storage_failed` and writes nothing. */
-  async loadSession(): Promise<void> {
-    const { storage, tokenStore } = this.services;
-    try {
-      const [session, token] = await Promise.all([readSession(storage), tokenStore.getToken()]);
-      if (session && token) {
-        await this.openSession(session, token);
-      } else if (session) {
-        this.setState({ status: 'signed_out', reason: 'token_revoked', email: session.email });
-      } else {
-        // The iOS keychain survives a reinstall, so a token can outlive its session.
-        await tokenStore.removeToken();
-        this.setState({ status: 'signed_out' });
-      }
-    } catch (error) {
-      this.setState({ status: 'storage_failed', error });
-    }
+  loadSession(): Promise<void> {
+    // Concurrent calls share one load, because two open stores would overwrite each other.
+    this.activeLoad ??= this.openStoredSession()
+      .catch((error: unknown) => this.reportFailure('read', error))
+      .finally(() => {
+        this.activeLoad = null;
+      });
+    return this.activeLoad;
   }
 
   async requestLoginCode(body: Schemas['LoginCodeRequest']): Promise<void> {
@@ -58,12 +48,18 @@ export class SessionManager {
   }
 
   async verifyLoginCode(body: Schemas['VerifyRequest']): Promise<void> {
+    const { storage, tokenStore } = this.services;
     const api = createApiClient(this.services);
     const { data } = await api.post<Schemas['Session']>('/auth/verify', body);
-    const session = { userId: data.userId, email: body.email, isNew: data.isNew };
+    await this.sessionCleanup;
+    const previousSession = await readSession(storage);
+    // An address gets a new userId only after its account was deleted.
+    if (previousSession?.email === body.email && previousSession.userId !== data.userId) {
+      await wipeDevice(this.services, previousSession);
+    }
     // The session is written first, so a token is never paired with another member's userId.
-    await writeSession(this.services.storage, session);
-    await this.services.tokenStore.setToken(data.token);
+    await writeSession(storage, { userId: data.userId, email: body.email, isNew: data.isNew });
+    await tokenStore.setToken(data.token);
     await this.loadSession();
   }
 
@@ -71,50 +67,66 @@ export class SessionManager {
   async signOut(member: MemberSession): Promise<void> {
     // Sign-out must work offline. An unrevoked token is unusable once its only copy is removed.
     const revocation = Promise.allSettled([member.api.post('/auth/logout', {})]);
-    await this.wipeSession(member, 'requested');
+    await this.endSession(member, 'requested');
     await revocation;
   }
 
   async deleteAccount(member: MemberSession): Promise<void> {
     await member.api.delete('/account');
-    await this.wipeSession(member, 'account_deleted');
+    await this.endSession(member, 'account_deleted');
   }
 
-  /** Signs out and removes all of the member's data from this device. */
-  private async wipeSession(member: MemberSession, reason: SignOutReason): Promise<void> {
-    const { storage, tokenStore, notifier, fileSharing, photoFiles } = this.services;
-    this.setState({ status: 'signed_out', reason });
-    await member.persister.close();
-    await Promise.all([
-      tokenStore.removeToken(),
-      removeSession(storage),
-      removeMemberData(storage, member.userId),
-      deleteMemberPhotos(photoFiles, member.store),
-      notifier.cancel(),
-      fileSharing.deleteDownloads(),
-    ]);
+  private async openStoredSession(): Promise<void> {
+    const { storage, tokenStore } = this.services;
+    const [session, token] = await Promise.all([readSession(storage), tokenStore.getToken()]);
+    if (!session) {
+      // The iOS keychain survives a reinstall, so a token can outlive its session.
+      await tokenStore.removeToken();
+      this.setState({ status: 'signed_out' });
+    } else if (session.isWipePending) {
+      await wipeDevice(this.services, session).then(
+        () => this.setState({ status: 'signed_out' }),
+        (error: unknown) => this.reportFailure('wipe', error),
+      );
+    } else if (token) {
+      await this.openSession(session, token);
+    } else {
+      this.setState({ status: 'signed_out', reason: 'token_revoked', email: session.email });
+    }
   }
 
   private async openSession(session: StoredSession, token: string): Promise<void> {
     const member = await openMemberSession(this.services, session, token);
     member.api.interceptors.response.use(undefined, async (error: unknown) => {
-      if (getHttpStatus(error) === 401) await this.handleUnauthorized(member, error);
+      if (getHttpStatus(error) === 401) {
+        const isDeleted = getErrorCode(error) === 'account_deleted';
+        await this.endSession(member, isDeleted ? 'account_deleted' : 'token_revoked');
+      }
       throw error;
     });
     this.setState({ status: 'signed_in', member });
   }
 
-  /** Signs out but keeps the local data, unless the account was deleted. */
-  private async handleUnauthorized(member: MemberSession, error: unknown): Promise<void> {
+  /** Signs `member` out, unless that session has ended. Only `token_revoked` keeps the data. */
+  private async endSession(member: MemberSession, reason: SignOutReason): Promise<void> {
     const state = this.state.getState();
     if (state.status !== 'signed_in' || state.member !== member) return;
-    if (getErrorCode(error) === 'account_deleted') {
-      await this.wipeSession(member, 'account_deleted');
-      return;
-    }
-    this.setState({ status: 'signed_out', reason: 'token_revoked', email: member.email });
+    const keepsData = reason === 'token_revoked';
+    this.setState({ status: 'signed_out', reason, email: keepsData ? member.email : undefined });
+    this.sessionCleanup = this.cleanUpSession(member, keepsData).catch((error: unknown) =>
+      this.reportFailure(keepsData ? 'read' : 'wipe', error),
+    );
+    await this.sessionCleanup;
+  }
+
+  private async cleanUpSession(member: MemberSession, keepsData: boolean): Promise<void> {
     await member.persister.close();
-    await this.services.tokenStore.removeToken();
+    if (keepsData) await this.services.tokenStore.removeToken();
+    else await wipeDevice(this.services, member, member.store);
+  }
+
+  private reportFailure(operation: StorageOperation, error: unknown): void {
+    this.setState({ status: 'storage_failed', operation, error });
   }
 
   private setState(state: SessionState): void {
