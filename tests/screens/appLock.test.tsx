@@ -1,9 +1,11 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { isAppLockEnabledValue } from '@/services/settings/appLock';
 
+import { createAccount } from '../support/accounts';
 import { pressButton, pressControl, setAppState } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { signInThroughScreens } from '../support/signInSteps';
 import { createTestServices } from '../support/testServices';
 
 const HOME_HEADING = 'Today’s goals';
@@ -86,4 +88,16 @@ it('explains that enabling needs a device passcode', async () => {
   await pressControl('switch', 'App lock');
 
   expect(await screen.findByText(/first set a passcode/)).toBeOnTheScreen();
+});
+
+it('does not apply the lock of a revoked session to the next member', async () => {
+  const app = await renderLockedApp();
+  await app.account.api.post('/auth/logout', {});
+  await setAppState('active');
+  await signInThroughScreens((await createAccount()).email);
+  await screen.findByText(HOME_HEADING);
+
+  await act(async () => app.store.setLocalValue(isAppLockEnabledValue, true));
+
+  expect(screen.getByText(HOME_HEADING)).toBeOnTheScreen();
 });

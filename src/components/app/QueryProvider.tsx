@@ -4,11 +4,12 @@ import {
   QueryClient,
   QueryClientProvider,
 } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSessionState } from '@/hooks/useSession';
+import { memoizeByReference } from '@/logic/collections';
 
 function createQueryClient(): QueryClient {
   // With networkMode 'always', an offline mutation fails at once and is never sent unattended.
@@ -20,10 +21,12 @@ function createQueryClient(): QueryClient {
   });
 }
 
+// One client per session, so that a response which arrives after sign-out reaches no other member.
+const getQueryClient = memoizeByReference(createQueryClient);
+
 export function QueryProvider({ children }: { children: ReactNode }): ReactNode {
-  const [queryClient] = useState(createQueryClient);
+  const queryClient = getQueryClient(useSessionState());
   const isOnline = useIsOnline();
-  const isSignedIn = useSessionState().status === 'signed_in';
 
   useEffect(() => onlineManager.setOnline(isOnline), [isOnline]);
 
@@ -34,10 +37,7 @@ export function QueryProvider({ children }: { children: ReactNode }): ReactNode 
     return () => subscription.remove();
   }, []);
 
-  // Clears the cache at sign-out, so the next member sees none of it.
-  useEffect(() => {
-    if (isSignedIn) return () => queryClient.clear();
-  }, [isSignedIn, queryClient]);
+  useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }

@@ -10,6 +10,8 @@ export function useAppLock(): { isLocked: boolean; unlockApp: () => void } {
   const { screenLock } = useServices();
   const isEnabled = useSessionSelector((store) => store.getLocalValue(isAppLockEnabledValue));
   const [isLocked, setIsLocked] = useState(isEnabled);
+  // A lock ends with its session, so the next member does not inherit it.
+  if (isLocked && !isEnabled) setIsLocked(false);
   // Android's passcode prompt sends the app to the background, so an automatic prompt on every
   // return would loop. There is one automatic prompt per lock.
   const hasPrompted = useRef(false);
@@ -17,9 +19,7 @@ export function useAppLock(): { isLocked: boolean; unlockApp: () => void } {
   const unlockApp = useCallback(() => {
     hasPrompted.current = true;
     void requestUnlock(screenLock).then((isAllowed) => {
-      if (!isAllowed) return;
-      hasPrompted.current = false;
-      setIsLocked(false);
+      if (isAllowed) setIsLocked(false);
     });
   }, [screenLock]);
 
@@ -38,14 +38,15 @@ export function useAppLock(): { isLocked: boolean; unlockApp: () => void } {
   }, [isEnabled, screenLock]);
 
   useEffect(() => {
-    if (!isEnabled || !isLocked) return;
+    if (!isLocked) return;
+    hasPrompted.current = false;
     function promptIfActive(): void {
       if (AppState.currentState === 'active' && !hasPrompted.current) unlockApp();
     }
     promptIfActive();
     const subscription = AppState.addEventListener('change', promptIfActive);
     return () => subscription.remove();
-  }, [isEnabled, isLocked, unlockApp]);
+  }, [isLocked, unlockApp]);
 
-  return { isLocked: isEnabled && isLocked, unlockApp };
+  return { isLocked, unlockApp };
 }
