@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 
@@ -14,11 +14,20 @@ interface DraftFormOptions<Values extends FieldValues> {
   initialValues: Values;
 }
 
+interface DraftForm<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  /** `form.handleSubmit`, except that it ignores a submission after `clearDraft`: a double tap. */
+  handleSubmit: UseFormReturn<Values>['handleSubmit'];
+  /** Removes the draft and finishes the form. Later changes create no draft. */
+  clearDraft: () => void;
+}
+
 /** A validated form whose values survive a restart until `clearDraft` is called. */
 export function useDraftForm<Values extends FieldValues>(
   options: DraftFormOptions<Values>,
-): { form: UseFormReturn<Values>; clearDraft: () => void } {
+): DraftForm<Values> {
   const store = useRecordStore();
+  const isFinished = useRef(false);
   const [{ draftKey, initialValues }] = useState(options);
   const [storedDraft] = useState(() => store.getLocalValue(defineDraft<Values>(draftKey)));
   const form = useForm<Values>({
@@ -30,11 +39,23 @@ export function useDraftForm<Values extends FieldValues>(
     () =>
       form.subscribe({
         formState: { values: true },
-        // react-hook-form mutates `values`, and the store detects changes by reference.
-        callback: ({ values }) => saveDraft(store, draftKey, { ...values }, initialValues),
+        callback: ({ values }) => {
+          // iOS applies a pending autocorrection when the input of a closing form loses focus.
+          if (isFinished.current) return;
+          // react-hook-form mutates `values`, and the store detects changes by reference.
+          saveDraft(store, draftKey, { ...values }, initialValues);
+        },
       }),
     [form, store, draftKey, initialValues],
   );
 
-  return { form, clearDraft: () => removeDraft(store, draftKey) };
+  return {
+    form,
+    handleSubmit: (onValid, onInvalid) =>
+      form.handleSubmit((values) => (isFinished.current ? undefined : onValid(values)), onInvalid),
+    clearDraft: () => {
+      isFinished.current = true;
+      removeDraft(store, draftKey);
+    },
+  };
 }

@@ -28,7 +28,7 @@ export function GoalEditorSheet({ visible, target, onClose }: GoalEditorSheetPro
   const deleteWithUndo = useUndoableDelete();
   const { goal, schedule } = target;
   const recordId = goal?.id ?? schedule?.id;
-  const { form, clearDraft } = useDraftForm({
+  const { form, handleSubmit, clearDraft } = useDraftForm({
     draftKey: `goal:${recordId ?? 'new'}`,
     schema: goalFormSchema,
     initialValues: getGoalFormValues(target),
@@ -39,7 +39,7 @@ export function GoalEditorSheet({ visible, target, onClose }: GoalEditorSheetPro
     onClose();
   }
 
-  const submitForm = form.handleSubmit((values) => {
+  const submitForm = handleSubmit((values) => {
     saveGoalForm(store, target, values);
     if (values.weekdays.length > 0) {
       showToast(`Saved. This goal repeats ${formatWeekdays(values.weekdays)}.`);

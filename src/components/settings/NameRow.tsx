@@ -52,12 +52,12 @@ function NameSheet({
   visible,
   onClose,
 }: NameSheetProps): ReactElement {
-  const { form, clearDraft } = useDraftForm({
+  const { form, handleSubmit, clearDraft } = useDraftForm({
     draftKey,
     schema: z.object({ name: schema }),
     initialValues: { name },
   });
-  const submitForm = form.handleSubmit((values) => {
+  const submitForm = handleSubmit((values) => {
     onSave(values.name);
     clearDraft();
     onClose();
