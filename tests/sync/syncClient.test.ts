@@ -8,7 +8,7 @@ import { getProgress } from '@/services/xpAwards';
 
 import { createAccount, openHeadlessSession } from '../support/accounts';
 import { setSystemDate } from '../support/interactions';
-import { sendRequest } from '../support/testServices';
+import { createNetworkError, sendRequest } from '../support/testServices';
 
 let account;
 let phone;
@@ -124,4 +124,24 @@ it('does not store the cursor when the pulled records cannot be written', async 
   await phone.sync.syncRecordsOrThrow();
 
   expect(phone.store.getLocalValue(syncPositionValue)).toEqual(expectedPosition);
+});
+
+it('ignores a tombstone of an unknown record type', async () => {
+  const tombstones = [{ type: 'futureType', id: 'id', deletedAt: '2027-01-01T00:00:00.000Z' }];
+  phone.api.interceptors.response.use((response) => ({
+    ...response,
+    data: { ...response.data, tombstones },
+  }));
+
+  expect(await phone.sync.syncRecords()).toBe(true);
+});
+
+it('allows a transfer of 1 MB at 20 kB/s', async () => {
+  const transferDurationMs = 50_000;
+  phone.api.defaults.adapter = async (config) => {
+    if (config.timeout < transferDurationMs) throw createNetworkError(config);
+    return sendRequest(config);
+  };
+
+  expect(await phone.sync.syncRecords()).toBe(true);
 });

@@ -33,12 +33,14 @@ export function acknowledgeBatch(
   putChanges(store, acknowledgedChanges);
 }
 
+/** Omits the record types of a newer server that this version of the app does not have. */
 function listPulledChanges({ records, tombstones }: Schemas['SyncResponse']): Change[] {
-  const changes: Change[] = tombstones.map(({ type, id, deletedAt }) => ({
-    type,
-    entry: { record: { id, updatedAt: deletedAt, isDeleted: true }, syncState: 'synced' },
-  }));
+  const changes: Change[] = [];
   for (const type of RECORD_TYPES) {
+    for (const { id, deletedAt } of tombstones.filter((tombstone) => tombstone.type === type)) {
+      const record = { id, updatedAt: deletedAt, isDeleted: true } as const;
+      changes.push({ type, entry: { record, syncState: 'synced' } });
+    }
     for (const record of records[type] ?? []) {
       changes.push({ type, entry: { record, syncState: 'synced' } });
     }

@@ -23,6 +23,9 @@ import {
   type SyncPosition,
 } from './syncValues';
 
+// Android's timeout covers the whole transfer, and a request or a page holds up to 1 MB.
+const SYNC_TIMEOUT_MS = 60_000;
+
 type Snapshot = Schemas['ProgressSnapshot'];
 type SyncResponse = Schemas['SyncResponse'];
 
@@ -134,7 +137,7 @@ export class SyncClient {
   ): Promise<SyncResponse> {
     const body: Schemas['SyncRequest'] = { cursor, syncEpoch, snapshot, ...serializeBatch(batch) };
     const sentAtMs = Date.now();
-    const { data } = await this.api.post<SyncResponse>('/sync', body);
+    const { data } = await this.api.post<SyncResponse>('/sync', body, { timeout: SYNC_TIMEOUT_MS });
     updateClockOffset(this.store, Date.parse(data.serverTime), sentAtMs);
     return data;
   }
