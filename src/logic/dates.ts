@@ -3,6 +3,8 @@ import { format } from 'date-fns/format';
 import { getDay } from 'date-fns/getDay';
 import { parseISO } from 'date-fns/parseISO';
 
+import { findSupportedName } from './timeZones';
+
 /** A calendar date without a time zone, formatted as `YYYY-MM-DD`. It sorts as a string. */
 export type LocalDate = string;
 
@@ -15,7 +17,8 @@ function getDateFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByTimeZone.get(timeZone);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      // A newer phone can choose a zone that this one lacks. Undefined selects the device's zone.
+      timeZone: findSupportedName(timeZone),
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',

@@ -5,8 +5,6 @@ import { normalizeSearchText } from './text';
 export interface TimeZoneOption {
   /** IANA name. */
   name: string;
-  /** Every IANA name of the zone, former names included. */
-  aliases: readonly string[];
   description: string;
 }
 
@@ -30,19 +28,22 @@ export function searchTimeZones(query: string): TimeZoneOption[] {
     })
     .map((zone) => ({
       name: zone.name,
-      aliases: zone.group,
       description: `${zone.countryName} · ${zone.alternativeName}`,
     }));
 }
 
-/** Returns a name of `option` that this device supports. Old systems lack renamed zones. */
-export function findSupportedName(option: TimeZoneOption): string | undefined {
-  return [option.name, ...option.aliases].find((timeZone) => {
-    try {
-      Intl.DateTimeFormat('en-US', { timeZone });
-      return true;
-    } catch {
-      return false;
-    }
-  });
+function isTimeZoneSupported(timeZone: string): boolean {
+  try {
+    Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Returns a name of `timeZone` that this device supports. Old systems lack renamed zones. */
+export function findSupportedName(timeZone: string): string | undefined {
+  if (isTimeZoneSupported(timeZone)) return timeZone;
+  const aliases = rawTimeZones.find((zone) => zone.group.includes(timeZone))?.group;
+  return aliases?.find(isTimeZoneSupported);
 }

@@ -21,7 +21,7 @@ export function TimeZoneSearch({
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function selectOption(option: TimeZoneOption): void {
-    const timeZone = findSupportedName(option);
+    const timeZone = findSupportedName(option.name);
     if (timeZone) onSelect(timeZone);
     else setErrorMessage('This phone doesn’t know that time zone. Please choose one nearby.');
   }
