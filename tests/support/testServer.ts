@@ -9,6 +9,10 @@ const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 
 export const FAKE_ANALYSER_ENVIRONMENT = { ROOM_ANALYSER: 'dev.fake_analyser.FakeRoomAnalyser' };
 
+/** The arguments of `poetry` that start the worker. */
+export const WORKER_ARGUMENTS =
+  'run celery --app config --quiet worker --concurrency 1 --without-mingle'.split(' ');
+
 type Environment = Record<string, string>;
 
 export interface TestServer {
@@ -18,7 +22,7 @@ export interface TestServer {
   stop(): Promise<void>;
 }
 
-function getSpawnOptions(environment: Environment) {
+export function getSpawnOptions(environment: Environment) {
   return { cwd: SERVER_DIRECTORY, env: { ...process.env, ...environment } };
 }
 
@@ -29,14 +33,22 @@ export function runManagementCommand(environment: Environment, ...args: string[]
   });
 }
 
+/** Returns the arguments of `poetry` that start the API. */
+export function getApiArguments(port: number): string[] {
+  return [
+    ...`run uvicorn config.asgi:application --port ${port} --log-level warning`.split(' '),
+    '--lifespan=off',
+    // While Babel blocks a test's event loop, it cannot see that an idle connection was closed.
+    '--timeout-keep-alive=3600',
+  ];
+}
+
 export function startApi(environment: Environment, port: number): ChildProcess {
-  const args = `run uvicorn config.asgi:application --port ${port} --log-level warning`;
-  return startProcess('poetry', args.split(' '), getSpawnOptions(environment));
+  return startProcess('poetry', getApiArguments(port), getSpawnOptions(environment));
 }
 
 export function startWorker(environment: Environment): ChildProcess {
-  const args = 'run celery --app config --quiet worker --concurrency 1 --without-mingle';
-  return startProcess('poetry', args.split(' '), getSpawnOptions(environment));
+  return startProcess('poetry', WORKER_ARGUMENTS, getSpawnOptions(environment));
 }
 
 /** Starts the API and a worker with their own database, Redis keys, media and mail directory. */
