@@ -76,6 +76,15 @@ export function CameraStep({ title, beforePhoto, onCapture }: CameraStepProps): 
       title={title}
       scrollable={false}
       contentStyle={screenContentStyle}
+      footer={
+        <CameraControls
+          isShutterDisabled={cameraState !== 'ready' || capture.isPending || picker.isPicking}
+          isTorchOn={isTorchOn}
+          onPickPhoto={galleryAction.onPress}
+          onTakePhoto={capture.mutate}
+          onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+        />
+      }
       actions={
         beforePhoto && (
           <IconButton
@@ -97,13 +106,6 @@ export function CameraStep({ title, beforePhoto, onCapture }: CameraStepProps): 
           />
         )}
       </Viewfinder>
-      <CameraControls
-        isShutterDisabled={cameraState !== 'ready' || capture.isPending || picker.isPicking}
-        isTorchOn={isTorchOn}
-        onPickPhoto={galleryAction.onPress}
-        onTakePhoto={capture.mutate}
-        onToggleTorch={() => setIsTorchOn(!isTorchOn)}
-      />
       <GalleryPermissionSheet picker={picker} />
     </Screen>
   );
