@@ -1,6 +1,7 @@
 """Handlers that give every failure the same JSON body."""
 
 import logging
+import sys
 from typing import Any
 
 import kombu.exceptions
@@ -18,6 +19,7 @@ logger = logging.getLogger(__name__)
 
 NOT_FOUND_MESSAGE = "We couldn't find that."
 THROTTLED_MESSAGE = "That's a lot of tries. Please try again later."
+UNAVAILABLE_MESSAGE = "Sunpatch isn't available right now. Please try again in a moment."
 CONNECTION_ERRORS = (
     db.OperationalError,
     db.InterfaceError,
@@ -31,11 +33,7 @@ def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Respo
     """Return the error response for `exception`, or None to let it propagate as a 500."""
     if isinstance(exception, CONNECTION_ERRORS):
         logger.error("PostgreSQL or Redis is unavailable", exc_info=exception)
-        exception = ApiError(
-            "service_unavailable",
-            "Sunpatch isn't available right now. Please try again in a moment.",
-            status_code=503,
-        )
+        exception = ApiError("service_unavailable", UNAVAILABLE_MESSAGE, status_code=503)
     elif isinstance(exception, Http404):
         exception = exceptions.NotFound(NOT_FOUND_MESSAGE)
 
@@ -67,5 +65,9 @@ def handle_not_found(request: HttpRequest, exception: Exception) -> JsonResponse
 
 
 def handle_server_error(request: HttpRequest) -> JsonResponse:
+    # DRF does not handle the errors of plain views, or of the commit in `AtomicWriteView`.
+    if isinstance(sys.exception(), CONNECTION_ERRORS):
+        body = {"code": "service_unavailable", "message": UNAVAILABLE_MESSAGE}
+        return JsonResponse(body, status=503)
     message = "Something went wrong on our side. Please try again."
     return JsonResponse({"code": "server_error", "message": message}, status=500)

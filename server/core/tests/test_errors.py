@@ -59,6 +59,16 @@ def test_unexpected_exception_has_the_shared_body(member_client, monkeypatch):
     assert (response.status_code, response.json()["code"]) == (500, "server_error")
 
 
+def test_connection_error_outside_drf_returns_503(client, monkeypatch):
+    send_login_code = Mock(side_effect=db.OperationalError)
+    monkeypatch.setattr("privacy.deletion_page.send_login_code", send_login_code)
+    client.raise_request_exception = False
+
+    response = client.post("/delete-account", {"email": "robin@example.com"})
+
+    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+
+
 def test_health_returns_200_without_a_token(anonymous_client):
     assert anonymous_client.get("/health").json() == {"status": "ok"}
 
