@@ -18,6 +18,8 @@ class User(models.Model):
     # The revision of this member's newest synced change.
     sync_revision = models.PositiveBigIntegerField(default=0)
     sync_epoch = models.UUIDField(default=uuid.uuid4)
+    # The approximate size of this member's records and tombstones, for `sync.quota`.
+    record_byte_count = models.BigIntegerField(default=0)
     # The figures that the app last derived, in the JSON form of the ProgressSnapshot component.
     progress_snapshot = models.JSONField(null=True)
     created_at = models.DateTimeField(default=timezone.now)

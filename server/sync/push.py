@@ -20,6 +20,7 @@ from uploads.models import Media
 MAX_CLOCK_SKEW = timedelta(seconds=60)
 MAX_CLAMPED_TIMESTAMP_COUNT = 16
 MILLISECOND = timedelta(milliseconds=1)
+ROW_OVERHEAD_BYTES = 200
 
 # A record's type name and id.
 RecordKey = tuple[str, str]
@@ -33,9 +34,11 @@ def apply_changes(user: User, changes: list[Change]) -> list[int]:
     on the number of record types, not on the number of changes.
     """
     # The lock makes revisions commit in order, so a cursor never skips a concurrent write.
-    user.sync_revision = lock_user(user).sync_revision
+    locked_user = lock_user(user)
+    user.sync_revision = locked_user.sync_revision
     now = get_current_timestamp()
-    versions = _load_versions(user, changes)
+    versions = load_versions(user, changes)
+    unaffected_byte_count = locked_user.record_byte_count - _sum_byte_counts(versions)
 
     winning_changes: dict[RecordKey, Change] = {}
     superseded_keys: set[RecordKey] = set()
@@ -56,14 +59,19 @@ def apply_changes(user: User, changes: list[Change]) -> list[int]:
             [versions[key] for key in winning_changes],
             unique_fields=["user", "record_id", "type_name"],
         )
-        user.save(update_fields=["sync_revision"])
+        user.record_byte_count = unaffected_byte_count + _sum_byte_counts(versions)
+        user.save(update_fields=["sync_revision", "record_byte_count"])
     return [versions[key].revision for key in superseded_keys]
 
 
-def _load_versions(user: User, changes: list[Change]) -> dict[RecordKey, RecordVersion]:
+def load_versions(user: User, changes: list[Change]) -> dict[RecordKey, RecordVersion]:
     record_ids = {change.record_id for change in changes}
     versions = RecordVersion.objects.filter(user=user, record_id__in=record_ids)
     return {(version.type_name, version.record_id): version for version in versions}
+
+
+def _sum_byte_counts(versions: dict[RecordKey, RecordVersion]) -> int:
+    return sum(version.byte_count + ROW_OVERHEAD_BYTES for version in versions.values())
 
 
 def _resolve_timestamp(

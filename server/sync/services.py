@@ -9,6 +9,7 @@ from sync.changes import JsonObject, Rejection, parse_changes
 from sync.media_references import check_media_references
 from sync.pull import Page, pull_page
 from sync.push import apply_changes
+from sync.quota import check_quota
 from sync.serializers import ProgressSnapshotSerializer
 
 
@@ -33,11 +34,13 @@ def sync_records(
     start_cursor = _resolve_cursor(user, cursor, sync_epoch)
     changes, rejections = parse_changes(records, tombstones)
     changes, media_rejections = check_media_references(user, changes)
+    changes, quota_rejections = check_quota(user, changes)
+    rejections += media_rejections + quota_rejections
     superseding_revisions = apply_changes(user, changes) if changes else []
     if snapshot is not None:
         _store_snapshot(user, snapshot)
     page = pull_page(user, start_cursor, superseding_revisions)
-    return SyncResult(user, page, rejections + media_rejections, get_current_timestamp())
+    return SyncResult(user, page, rejections, get_current_timestamp())
 
 
 def _resolve_cursor(user: User, cursor: int, sync_epoch: str | None) -> int:
