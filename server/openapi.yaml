@@ -1188,6 +1188,10 @@ components:
           pattern: ^[A-Za-z0-9:_-]+$
           maxLength: 120
           minLength: 1
+        itemName:
+          type: string
+          maxLength: 80
+          minLength: 1
         answers:
           type: object
           additionalProperties:
@@ -1202,10 +1206,6 @@ components:
         createdAt:
           type: string
           format: date-time
-        itemName:
-          type: string
-          maxLength: 80
-          minLength: 1
         urgeBefore:
           type: integer
           maximum: 100

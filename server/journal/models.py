@@ -43,7 +43,7 @@ class AcquiringChoice(models.TextChoices):
 
 
 class AcquiringPause(DatedRecord):
-    item_name = models.CharField(max_length=80)
+    item_name = EncryptedJSONField()
     urge_before = models.PositiveSmallIntegerField(validators=RATING_VALIDATORS)
     urge_after = models.PositiveSmallIntegerField(validators=RATING_VALIDATORS)
     answers = EncryptedJSONField()

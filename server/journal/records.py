@@ -8,6 +8,7 @@ from sync.record_serializers import RecordSerializer
 from sync.registry import register_record_type
 
 MAX_TEXT_LENGTH = 20_000
+MAX_ITEM_NAME_LENGTH = 80
 MAX_ANSWER_COUNT = 50
 MAX_ANSWER_KEY_LENGTH = 300
 
@@ -41,6 +42,7 @@ class SortingSessionSerializer(RecordSerializer):
 
 
 class AcquiringPauseSerializer(RecordSerializer):
+    item_name = TextField(max_length=MAX_ITEM_NAME_LENGTH)
     answers = AnswersField()
 
     class Meta(RecordSerializer.Meta):

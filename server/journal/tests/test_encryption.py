@@ -20,6 +20,7 @@ def read_raw_row(table_name):
     [
         ("journalEntry", {"text": "a private thought"}),
         ("journalEntry", {"answers": {"thought": "a private thought"}}),
+        ("acquiringPause", {"itemName": "a private item"}),
         ("acquiringPause", {"answers": {"reason": "a private thought"}}),
     ],
 )
