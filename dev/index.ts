@@ -10,6 +10,7 @@ import { createDeviceServices } from '@/services/device/expo/deviceServices';
 import { createBrowserCamera } from './standIns/browserCamera';
 import { createBrowserPhotoFiles } from './standIns/browserPhotoFiles';
 import { createFileSharingStandIn, saveFileInBrowser } from './standIns/fileSharing';
+import { overrideFontScale } from './standIns/fontScale';
 import { createIndexedDbStorage } from './standIns/keyValueStorage';
 import { createNotifierStandIn } from './standIns/notifier';
 import { createScreenLockStandIn } from './standIns/screenLock';
@@ -24,8 +25,9 @@ function createPhoneServices(): AppServices {
   return createDeviceServices(`http://${hostname}:${API_PORT}`);
 }
 
-/** Browser tests set the `apiUrl` and `notificationPermission` items of localStorage. */
+/** Browser tests configure the preview through the localStorage items that are read here. */
 function createBrowserServices(): AppServices {
+  overrideFontScale(() => Number(localStorage.getItem('fontScale') ?? 1));
   const apiUrl = localStorage.getItem('apiUrl') ?? `http://${location.hostname}:${API_PORT}`;
   const storage = createIndexedDbStorage();
   return {
@@ -35,7 +37,7 @@ function createBrowserServices(): AppServices {
     notifier: createNotifierStandIn(
       localStorage.getItem('notificationPermission') === 'blocked' ? 'blocked' : 'requestable',
     ),
-    speech: createSpeechStandIn(),
+    speech: createSpeechStandIn(localStorage.getItem('speechVoices') === 'none' ? [] : undefined),
     camera: createBrowserCamera(),
     photoFiles: createBrowserPhotoFiles(),
     fileSharing: createFileSharingStandIn(saveFileInBrowser),
