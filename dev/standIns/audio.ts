@@ -19,6 +19,8 @@ export interface FakeAudioService extends AudioService {
   /** Returns the volume of each track that a listener would hear. */
   getAudibleVolumes(): Partial<Record<TrackId, number>>;
   getPlayerCount(): number;
+  /** Returns the number of `playChime` calls. */
+  getChimeCount(): number;
   getLockScreenMetadata(): LockScreenMetadata | null;
   /** Sends the periodic status event of each playing player. */
   emitStatusUpdates(): void;
@@ -35,6 +37,7 @@ export function createFakeAudioService(): FakeAudioService {
   let players: FakePlayer[] = [];
   let interruptedPlayers: FakePlayer[] = [];
   let canPlay = true;
+  let chimeCount = 0;
 
   function getPlayingPlayers(): FakePlayer[] {
     return players.filter((player) => player.isPlaying);
@@ -85,6 +88,10 @@ export function createFakeAudioService(): FakeAudioService {
   return {
     enableBackgroundPlayback: () => Promise.resolve(),
     createLoopPlayer,
+    playChime: async () => {
+      chimeCount += 1;
+    },
+    getChimeCount: () => chimeCount,
     getAudibleVolumes: () =>
       Object.fromEntries(
         getPlayingPlayers()

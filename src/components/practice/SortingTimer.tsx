@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Pill } from '@/components/common/Pill';
 import { ProgressBar } from '@/components/common/ProgressBar';
+import { useToast } from '@/components/common/ToastProvider';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { useRemainingSeconds } from '@/hooks/practice/useRemainingSeconds';
 import { useServices } from '@/hooks/useServices';
@@ -16,18 +17,22 @@ interface SortingTimerProps {
 }
 
 export function SortingTimer({ startedAtMs, timerMinutes }: SortingTimerProps): ReactElement {
-  const { haptics } = useServices();
+  const { audio, haptics } = useServices();
+  const { showToast } = useToast();
   const durationSeconds = timerMinutes * 60;
   const remainingSeconds = useRemainingSeconds(startedAtMs + durationSeconds * 1000);
   const isFinished = remainingSeconds === 0;
+  const [wasFinishedOnMount] = useState(isFinished);
+  const shouldSignalEnd = isFinished && !wasFinishedOnMount;
   const finishedMessage = `That’s your ${timerMinutes} minutes`;
 
   useAnnouncement(isFinished ? finishedMessage : undefined);
   useEffect(() => {
-    if (isFinished) {
+    if (shouldSignalEnd) {
       haptics.playSuccess();
+      audio.playChime().catch(() => showToast('Your timer has ended. We couldn’t play its chime.'));
     }
-  }, [haptics, isFinished]);
+  }, [audio, haptics, shouldSignalEnd, showToast]);
 
   if (isFinished) {
     return <Pill label={finishedMessage} icon="checkmark" style={styles.finished} />;

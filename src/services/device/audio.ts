@@ -27,4 +27,6 @@ export interface LoopPlayer {
 export interface AudioService {
   enableBackgroundPlayback(): Promise<void>;
   createLoopPlayer(trackId: TrackId, listeners: LoopPlayerListeners): LoopPlayer;
+  /** Plays the chime once, over any looping tracks. Resolves when it ends. */
+  playChime(): Promise<void>;
 }

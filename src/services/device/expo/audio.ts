@@ -1,4 +1,4 @@
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import type { TrackId } from '@/data/sounds';
 import type { AudioService, LoopPlayer, LoopPlayerListeners } from '@/services/device/audio';
@@ -27,6 +27,16 @@ const STATUS_INTERVAL_MS = 250;
 // expo-audio cannot disable periodic events, so a player without a status listener gets them rarely.
 const UNOBSERVED_STATUS_INTERVAL_MS = 60_000;
 
+function createPlaybackError(trackId: TrackId, message: string): Error {
+  return new Error(`Playback of trackId "${trackId}" failed: ${message}`);
+}
+
+function releasePlayer(player: AudioPlayer): void {
+  player.pause();
+  player.remove();
+  player.release();
+}
+
 function createLoopPlayer(
   trackId: TrackId,
   { onStatusUpdate, onError }: LoopPlayerListeners,
@@ -39,7 +49,7 @@ function createLoopPlayer(
   player.loop = true;
   const subscription = player.addListener('playbackStatusUpdate', ({ error }) => {
     if (error) {
-      onError(new Error(`Playback of trackId "${trackId}" failed: ${error}`));
+      onError(createPlaybackError(trackId, error));
     } else {
       onStatusUpdate?.();
     }
@@ -58,22 +68,37 @@ function createLoopPlayer(
       player.setActiveForLockScreen(true, metadata, { isLiveStream: true }),
     release: () => {
       subscription.remove();
-      player.pause();
-      player.remove();
-      player.release();
+      releasePlayer(player);
     },
   };
 }
 
-export function createExpoAudioService(): AudioService {
-  return {
+function enableBackgroundPlayback(): Promise<void> {
+  return setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
     // Lock-screen controls, and pausing for calls on Android, both require doNotMix.
-    enableBackgroundPlayback: () =>
-      setAudioModeAsync({
-        playsInSilentMode: true,
-        shouldPlayInBackground: true,
-        interruptionMode: 'doNotMix',
-      }),
-    createLoopPlayer,
-  };
+    interruptionMode: 'doNotMix',
+  });
+}
+
+async function playChime(): Promise<void> {
+  // The audio mode is global, so any other mode would stop a running mix in the background.
+  await enableBackgroundPlayback();
+  const player = createAudioPlayer(chime);
+  try {
+    await new Promise<void>((resolve, reject) => {
+      player.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
+        if (error) reject(createPlaybackError('chime', error));
+        if (didJustFinish) resolve();
+      });
+      player.play();
+    });
+  } finally {
+    releasePlayer(player);
+  }
+}
+
+export function createExpoAudioService(): AudioService {
+  return { enableBackgroundPlayback, createLoopPlayer, playChime };
 }
