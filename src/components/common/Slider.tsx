@@ -10,6 +10,8 @@ type SliderProps = {
   /** The accessible name. */
   label: string;
   value: number;
+  /** True while `value` is only the thumb's starting position. Selecting it calls `onChange`. */
+  isUnset?: boolean;
   onChange: (value: number) => void;
   min?: number;
   max?: number;
@@ -25,6 +27,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export function Slider({
   label,
   value,
+  isUnset = false,
   onChange,
   min = 0,
   max = 100,
@@ -39,7 +42,7 @@ export function Slider({
     const snappedValue = min + Math.round((requestedValue - min) / step) * step;
     // toFixed removes the floating-point error of a fractional step.
     const nextValue = Number(Math.min(max, Math.max(min, snappedValue)).toFixed(6));
-    if (nextValue !== value) {
+    if (isUnset || nextValue !== value) {
       onChange(nextValue);
     }
   }
@@ -56,6 +59,7 @@ export function Slider({
       )}
       <SliderTrack
         fraction={fraction}
+        isUnset={isUnset}
         onSeek={(seekFraction) => changeValue(min + seekFraction * (max - min))}
         accessible
         role="slider"

@@ -13,13 +13,20 @@ import { MIN_TOUCH_TARGET, radii } from '@/theme/tokens';
 type SliderTrackProps = ViewProps & {
   /** The thumb position, from 0 to 1. */
   fraction: number;
+  /** Draws no fill and a grey thumb. */
+  isUnset: boolean;
   /** Receives the pointer position, which is outside 0 to 1 beyond either end of the track. */
   onSeek: (fraction: number) => void;
 };
 
 const THUMB_SIZE = 26;
 
-export function SliderTrack({ fraction, onSeek, ...viewProps }: SliderTrackProps): ReactElement {
+export function SliderTrack({
+  fraction,
+  isUnset,
+  onSeek,
+  ...viewProps
+}: SliderTrackProps): ReactElement {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
 
@@ -49,8 +56,8 @@ export function SliderTrack({ fraction, onSeek, ...viewProps }: SliderTrackProps
         style={styles.target}
       >
         <View style={styles.track}>
-          <View style={[styles.fill, { width: `${fraction * 100}%` }]} />
-          <View style={styles.thumb} />
+          <View style={[!isUnset && styles.fill, { width: `${fraction * 100}%` }]} />
+          <View style={[styles.thumb, isUnset && styles.unsetThumb]} />
         </View>
       </View>
     </GestureDetector>
@@ -82,4 +89,5 @@ const useStyles = createStyleHook(({ colors, isDark }) => ({
     backgroundColor: colors.thumb,
     boxShadow: `0 1px 4px ${colors.shadow}`,
   },
+  unsetThumb: { borderWidth: 3, borderColor: colors.outlineStrong },
 }));
