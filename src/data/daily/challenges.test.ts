@@ -9,6 +9,10 @@ describe('CHALLENGES', () => {
     expect(new Set(CHALLENGES.map((challenge) => challenge[field])).size).toBe(CHALLENGES.length);
   });
 
+  it('keeps the order that the archive derives past challenges from', () => {
+    expect(CHALLENGES.map(({ id }) => id)).toMatchSnapshot();
+  });
+
   it('has only challenges of 2 to 15 minutes', () => {
     expect(CHALLENGES.filter(({ estMinutes }) => estMinutes < 2 || estMinutes > 15)).toEqual([]);
   });

@@ -9,8 +9,8 @@ export interface Challenge {
 }
 
 /**
- * In rotation order, with the topics interleaved. A date's challenge is derived from its index, so
- * inserting or reordering entries also changes the titles that the archive shows for past dates.
+ * In rotation order, with the topics interleaved. The archive derives a past date's challenge from
+ * its index, so entries may be reworded but not added, removed or reordered.
  */
 export const CHALLENGES: readonly Challenge[] = [
   {
@@ -42,7 +42,7 @@ export const CHALLENGES: readonly Challenge[] = [
     topicId: 'letting-go',
     title: 'Let one easy thing go',
     description:
-      'Look for the thing you would mind least about parting with. Take it all the way out of your home, then notice how you feel.',
+      'Of your own things, find the one you would least mind parting with. Take it all the way out of your home, then notice how you feel.',
     estMinutes: 3,
   },
   {
@@ -146,7 +146,7 @@ export const CHALLENGES: readonly Challenge[] = [
     topicId: 'starting',
     title: 'Clear a tea towel of space',
     description:
-      'Lay a tea towel over part of a table or worktop to mark out a patch. Lift it, and decide only about what was underneath.',
+      'Mark out a patch by laying a tea towel on a table or worktop, away from the cooker. Lift it, and decide only about what was underneath.',
     estMinutes: 8,
   },
   {
@@ -162,7 +162,7 @@ export const CHALLENGES: readonly Challenge[] = [
     topicId: 'kindness',
     title: 'Say hello to someone',
     description:
-      'Ring or message someone you like hearing from. It needn’t be about your home. Ask how their week is going.',
+      'Ring or message someone you like hearing from. It needn’t be about your home. A hello in the Sunpatch community counts too.',
     estMinutes: 5,
   },
   {
@@ -306,7 +306,7 @@ export const CHALLENGES: readonly Challenge[] = [
     topicId: 'safety',
     title: 'Put a torch by the bed',
     description:
-      'Find a torch or a small lamp and check that it works. Put it where your hand will find it in the dark.',
+      'Find a torch that you already have and check that it works. Put it where your hand will find it in the dark.',
     estMinutes: 4,
   },
   {
@@ -346,7 +346,7 @@ export const CHALLENGES: readonly Challenge[] = [
     topicId: 'organising',
     title: 'Visit the cutlery drawer',
     description:
-      'Take out anything that is not for eating or cooking with. Group what is left so that you can find a teaspoon at a glance.',
+      'Minding any knives, take out what is not for eating or cooking with. Group what is left so that you can find a teaspoon at a glance.',
     estMinutes: 10,
   },
   {
@@ -362,7 +362,7 @@ export const CHALLENGES: readonly Challenge[] = [
     topicId: 'letting-go',
     title: 'Send a book on its way',
     description:
-      'Find a book that you have finished with, or would not choose today. Put it in your bag to give away on your next trip out.',
+      'Find a book of yours that you have finished with, or would not choose today. Put it in your bag to give away on your next trip out.',
     estMinutes: 7,
   },
   {
@@ -378,7 +378,7 @@ export const CHALLENGES: readonly Challenge[] = [
     topicId: 'paper',
     title: 'Part with one magazine',
     description:
-      'Pick an old magazine or newspaper. Try recycling it without leafing through, and see what the curiosity does over the next few minutes.',
+      'Pick one of your old magazines or newspapers. Try recycling it without leafing through, and see what the curiosity does over the next few minutes.',
     estMinutes: 4,
   },
   {
@@ -482,7 +482,7 @@ export const CHALLENGES: readonly Challenge[] = [
     topicId: 'kindness',
     title: 'Remember what you’re good at',
     description:
-      'Write down three things people value about you that have nothing to do with your home. Read them aloud.',
+      'Write down three things you do well, or have been thanked for, that have nothing to do with your home. Small ones count.',
     estMinutes: 4,
   },
   {
@@ -530,7 +530,7 @@ export const CHALLENGES: readonly Challenge[] = [
     topicId: 'starting',
     title: 'Improve your first view',
     description:
-      'Sit on your bed and notice what you see first each morning. Make one small part of that view more restful.',
+      'Sit where you sleep and notice what you see first each morning. Make one small part of that view more restful.',
     estMinutes: 10,
   },
   {
@@ -602,7 +602,7 @@ export const CHALLENGES: readonly Challenge[] = [
     topicId: 'organising',
     title: 'Put the tins together',
     description:
-      'Gather food tins on to one shelf with the labels facing out. Check their dates, and put the ones to eat soonest at the front.',
+      'Gather food tins on to one shelf with the labels facing out. Put the ones to eat soonest at the front. Any that bulge, leak or have rusted aren’t safe to eat.',
     estMinutes: 12,
   },
   {
@@ -738,7 +738,7 @@ export const CHALLENGES: readonly Challenge[] = [
     topicId: 'kindness',
     title: 'Thank someone who helped',
     description:
-      'Think of a person who has been patient with you. Tell them one thing they did that made a difference.',
+      'Think of a person who has been kind to you, lately or long ago. Tell them what a difference it made, or simply write it down.',
     estMinutes: 5,
   },
   {

@@ -16,8 +16,8 @@ export const aSaferHomeFirst: ModuleDefinition = {
         body: 'A way out that you could follow in the dark. A metre of space around anything that gets hot. A smoke alarm that works. These are small parts of a home, and they do a great deal to protect the person who lives there.',
       },
       {
-        heading: 'Some jobs need a second person',
-        body: 'Leave alone any stack that leans or stands above your shoulder, and anything that means climbing. The same goes for mould, waste and sharp objects. Noticing these and stopping is good judgement. The Support page has people to ask, and many fire services will visit and advise for free.',
+        heading: 'Some jobs need trained help',
+        body: 'Leave alone any stack that leans or stands above your shoulder, and anything that means climbing. The same goes for mould, waste and sharp objects. Noticing these and stopping is good judgement. The Support page says who to ask, and many fire services will visit and advise for free.',
       },
     ],
     keyIdea: 'A home can be full and still be safer than it was yesterday.',
@@ -116,7 +116,7 @@ export const aSaferHomeFirst: ModuleDefinition = {
           question: 'What tends to land there, and where could it go instead?',
           hint: 'It’s easier to give things another place than to remember a rule.',
           example:
-            'Whatever’s in my hand when I come in. I’ve put a basket on the stool by the back door.',
+            'Whatever’s in my hand when I come in. I’ve put a basket for it on the dresser, across the room.',
         },
       ],
       closingText:
@@ -147,9 +147,10 @@ export const aSaferHomeFirst: ModuleDefinition = {
       },
       task: {
         title: 'Do just the one you chose',
+        isUnordered: true,
         instructions: [
           'Alarm: press the test button from the floor, with a broom handle.',
-          'Stairs: free the lowest two steps and the handrail beside them.',
+          'Stairs: standing on the floor, free the lowest two steps and the handrail beside them.',
           'Medicines: gather the ones you take now in one place, away from children and pets.',
           'Pets: make sure they can easily reach their food, water and bed.',
         ],
@@ -167,7 +168,7 @@ export const aSaferHomeFirst: ModuleDefinition = {
           question: 'What did you find, and does it need anyone’s help?',
           hint: 'A pharmacist, a vet, a neighbour or the fire service might be the one to ask.',
           example:
-            'They’re all in a tin by the kettle now. Two boxes are out of date, so I’ll take those to the chemist.',
+            'They’re all in a tin in my bedside drawer now. Two boxes are out of date, so I’ll take those to the chemist and ask about the days I missed.',
         },
       ],
       closingText:

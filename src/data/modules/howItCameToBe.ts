@@ -158,7 +158,7 @@ export const howItCameToBe: ModuleDefinition = {
       beliefId: 'home-and-worth',
       estMinutes: 5,
       narrationText:
-        'It’s a short slide from “my home is difficult” to “there’s something wrong with me”. Many people have made it so often that the two feel like one sentence. This exercise gently pulls them apart. If it touches a sore place, stop for now. Your answers will wait.',
+        'It’s a short slide from “my home is difficult” to “there’s something wrong with me”. Many people have made it so often that the two feel like one sentence. This exercise gently pulls them apart. If it touches a sore place, stop for now. Your answers will wait, and the Support page has people to talk to.',
       exampleAuthor: 'Joy',
       rating: {
         question: 'How much do you believe “My home shows what I’m worth”?',

@@ -28,7 +28,7 @@ export const kindnessAndCompany: ModuleDefinition = {
       title: 'When I’m hard on myself',
       estMinutes: 7,
       narrationText:
-        'Many of us say things to ourselves that we would never say to another living soul. Heard often enough, they start to sound like facts. Today you’ll write one down, and give yourself the fair hearing you would give a friend.',
+        'Many of us say things to ourselves that we would never say to another living soul. Heard often enough, they start to sound like facts. Today you’ll write one down, and give yourself the fair hearing you would give a friend. If your thoughts ever turn to harming yourself, please stop and talk to someone on the Support page.',
       exampleAuthor: 'Joy',
       questions: {
         situation: {

@@ -9,7 +9,7 @@ import type { ModuleDefinition } from './types';
 export const lettingGoGently: ModuleDefinition = {
   id: 'letting-go-gently',
   title: 'Letting go, gently',
-  summary: 'Start with the easiest things, and find out that the feeling can be borne.',
+  summary: 'Start with the easiest things, and find out that you can bear the feeling.',
   lesson: {
     sections: [
       {
@@ -168,7 +168,7 @@ export const lettingGoGently: ModuleDefinition = {
         feelingBefore: {
           question: 'How strong was the dread at the time?',
           hint: 'Think back to the moment just before.',
-          example: '70.',
+          example: '70. My hands were cold.',
         },
         evidenceFor: {
           question: 'Which parts came true?',

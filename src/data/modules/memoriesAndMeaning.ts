@@ -74,7 +74,7 @@ export const memoriesAndMeaning: ModuleDefinition = {
       beliefId: 'fading-memory',
       estMinutes: 5,
       narrationText:
-        'Many people keep things because they don’t quite trust their memory, and that worry can grow with age. Reminders do help. But you may be carrying more by yourself than you give yourself credit for. Let’s try it and see.',
+        'Many people keep things because they don’t quite trust their memory, and reminders do help. But you may remember more without them than you expect. Let’s try it and see.',
       exampleAuthor: 'Anita',
       rating: {
         question: 'How much do you believe “Without it, the memory fades”?',

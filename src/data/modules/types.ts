@@ -37,6 +37,8 @@ export interface PracticeTask {
   kind: 'task';
   title: string;
   instructions: string[];
+  /** True if `instructions` are alternatives instead of a sequence. */
+  isUnordered?: boolean;
   safetyNote?: string;
 }
 

@@ -67,7 +67,7 @@ export const TIPS: readonly Tip[] = [
     id: 'working-alarms',
     topicId: 'safety',
     title: 'Let an alarm keep watch',
-    text: 'Fire spreads faster in a full room, so early warning matters. Have a smoke alarm on each floor and test it every month. Many fire services will fit one if you ask.',
+    text: 'Fire spreads faster in a full room, so early warning matters. Have a smoke alarm on each floor and test it every month. Many fire services will fit one if you ask. If you burn gas, oil, coal or wood, ask about a carbon monoxide alarm too.',
   },
   {
     id: 'night-route',
@@ -84,8 +84,8 @@ export const TIPS: readonly Tip[] = [
   {
     id: 'tall-piles',
     topicId: 'safety',
-    title: 'Leave tall piles for two people',
-    text: 'A stack that leans, or stands above your shoulder, can fall when one thing is pulled out. Don’t climb on it or work under it. The Support page lists people who can help.',
+    title: 'Get help with tall piles',
+    text: 'A stack that leans, or stands above your shoulder, can fall when one thing is pulled out. Please don’t climb on it or work beside it. The Support page says who to ask.',
   },
   {
     id: 'floor-hazards',
@@ -187,7 +187,7 @@ export const TIPS: readonly Tip[] = [
     id: 'about-waste',
     topicId: 'letting-go',
     title: 'When it feels wasteful',
-    text: 'Caring about waste is a good value. But a thing that sits unused is not being saved from anything. Recycle what you reasonably can, and put your care into what you bring home next.',
+    text: 'Caring about waste is a good value. But a thing that sits unused is not being saved from anything. Recycle what you reasonably can, and remember that bringing less home prevents waste too.',
   },
   {
     id: 'leave-soon',
@@ -199,7 +199,7 @@ export const TIPS: readonly Tip[] = [
     id: 'selling-limit',
     topicId: 'letting-go',
     title: 'Put a limit on selling',
-    text: 'Selling takes photos, messages and trips to the post. Choose the lowest price that is worth that effort, and a date. What is worth less, or is still here by then, can be given.',
+    text: 'Selling takes photos, messages and trips to the post. Choose the lowest price that is worth that effort, and a date. Anything worth less than that, or unsold by then, can be given away.',
   },
   {
     id: 'know-your-places',
