@@ -4,6 +4,24 @@ import { z } from 'zod';
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 
+/** Search equivalents of the lower-case characters that NFD does not decompose. */
+const SEARCH_FOLDINGS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+  '‘': "'",
+  '’': "'",
+};
+const FOLDABLE_CHARACTERS = new RegExp(`[${Object.keys(SEARCH_FOLDINGS).join('')}]`, 'g');
+
 /** Trims `text` and removes NUL and lone surrogates, which the server rejects. */
 export function normalizeText(text: string): string {
   return text.replace(UNSTORABLE_CHARACTERS, '').trim();
@@ -14,9 +32,13 @@ export function countCodePoints(text: string): number {
   return Array.from(normalizeText(text)).length;
 }
 
-/** Returns `text` in lower case, without diacritics and with straight apostrophes. */
+/** Returns `text` in lower case, without diacritics or ligatures and with straight apostrophes. */
 export function normalizeSearchText(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_MARKS, '').replace(/[‘’]/g, "'").toLowerCase();
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(FOLDABLE_CHARACTERS, (character) => SEARCH_FOLDINGS[character] ?? character);
 }
 
 interface TextLimits {
