@@ -33,7 +33,7 @@ module.exports = {
       ...sharedConfig,
       displayName: 'unit',
       preset: 'jest-expo/ios',
-      testMatch: ['<rootDir>/{src,dev,scripts}/**/*.test.{ts,tsx}'],
+      testMatch: ['<rootDir>/{src,dev,scripts,plugins}/**/*.test.{ts,tsx}'],
     },
     createIntegrationProject('ios', 'tests'),
     createIntegrationProject('android', 'tests/acceptance'),
