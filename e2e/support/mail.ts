@@ -5,9 +5,9 @@ import { expect } from '@playwright/test';
 
 import { getSharedServer } from '../../tests/support/testServer';
 
-function findLoginCode(email) {
-  const mailDirectory = getSharedServer().environment.EMAIL_URL.replace('filemail:///', '');
-  if (!existsSync(mailDirectory)) return undefined;
+function findLoginCode(email: string): string | undefined {
+  const mailDirectory = getSharedServer().environment.EMAIL_URL?.replace('filemail:///', '');
+  if (!mailDirectory || !existsSync(mailDirectory)) return undefined;
   const message = readdirSync(mailDirectory)
     .map((fileName) => readFileSync(path.join(mailDirectory, fileName), 'utf8'))
     .findLast((text) => text.includes(email));
@@ -15,7 +15,7 @@ function findLoginCode(email) {
 }
 
 /** Returns the code in the latest mail that the server sent to `email`. */
-export async function readLoginCode(email) {
+export async function readLoginCode(email: string): Promise<string> {
   await expect.poll(() => findLoginCode(email)).toBeDefined();
-  return findLoginCode(email);
+  return String(findLoginCode(email));
 }
