@@ -10,9 +10,18 @@ import { clickButton, openApp } from '../support/app';
 
 test.afterEach(deleteTestPosts);
 
+function recordEventTypes(page) {
+  const eventTypes = [];
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => eventTypes.push(JSON.parse(payload).type)),
+  );
+  return eventTypes;
+}
+
 test('a post and its reply reach the other member live', async ({ browser }) => {
   const earlierPost = await createTestPost();
   const [authorPage, readerPage] = await Promise.all([browser.newPage(), browser.newPage()]);
+  const [authorEventTypes, readerEventTypes] = [authorPage, readerPage].map(recordEventTypes);
   for (const page of [readerPage, authorPage]) {
     await openApp(page, '/community', await createAuthor());
     await page.getByText(earlierPost.text).waitFor();
@@ -34,5 +43,7 @@ test('a post and its reply reach the other member live', async ({ browser }) => 
 
   await expect(authorPage.getByText('That is a real start.')).toBeVisible();
   await expect(authorPage.getByRole('button', { name: '1 reply' })).toBeVisible();
+  expect(readerEventTypes).toContain('post.created');
+  expect(authorEventTypes).toContain('reply.created');
   await Promise.all([authorPage.close(), readerPage.close()]);
 });

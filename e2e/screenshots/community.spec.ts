@@ -33,6 +33,14 @@ test('feed and post', async ({ page }) => {
   await page.getByText('I sat on my own sofa').waitFor();
   await captureScreen(page, 'community/feed');
 
+  await createTestPost();
+  await page.getByText('New posts').waitFor();
+  await captureScreen(page, 'community/feed-new-posts');
+
+  await clickButton(page, 'Open photo 1 of 2');
+  await captureScreen(page, 'community/photo-viewer');
+
+  await clickButton(page, 'Close');
   await clickButton(page, /^How do you decide about cards/);
   await page.getByText('Putting them back is allowed').waitFor();
   await captureScreen(page, 'community/post');
@@ -131,6 +139,13 @@ test('composer', async ({ page }) => {
   await choosePicture(page, 'Add photos', 'room-clear');
   await page.getByText('Not uploaded yet').waitFor();
   await captureScreen(page, 'community/compose-photos');
+
+  await setOnline(page, false);
+  await captureScreen(page, 'community/compose-offline');
+
+  await loadRoute(page, '/community/compose?beforePhotoId=before&afterPhotoId=after');
+  await page.getByText('Add copies').waitFor();
+  await captureScreen(page, 'community/compose-room-consent');
 });
 
 test('moderation', async ({ page }) => {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { updatePreferences } from '@/services/profile';
 import { countDrafts } from '@/storage/drafts';
@@ -57,6 +58,28 @@ describe('posts', () => {
 
     expect(await screen.findByText(text)).toBeOnTheScreen();
     expect(await listOwnPosts(app)).toMatchObject([{ text, category: 'advice' }]);
+  });
+
+  it('opens the feed after publishing from another tab', async () => {
+    const text = createUniqueText('Post');
+    await renderComposer({ route: '/rooms' });
+    await act(async () => router.push('/community/compose'));
+
+    await sendPost(text);
+
+    expect(await screen.findByRole('button', { name: text })).toBeOnTheScreen();
+    expect(router.canDismiss()).toBe(false);
+  });
+
+  it('discards the draft after confirmation', async () => {
+    const app = await renderComposer();
+    await fillField(FIELD_LABEL, 'Half a thought');
+
+    await pressButton('More options');
+    await pressButton('Discard draft');
+    await pressButton('Discard');
+
+    expect(countDrafts(app.store)).toBe(0);
   });
 
   it('restores the draft after a restart', async () => {

@@ -96,6 +96,9 @@ export function CoverEditor({ editor, photo, upload }: CoverEditorProps): ReactE
         onAddRegion={addCover}
       />
       <View style={styles.controls}>
+        <AppText variant="label" color="onSurfaceVariant">
+          Cover size
+        </AppText>
         <ChipGroup
           label="Cover size"
           options={COVER_SCALE_OPTIONS}

@@ -23,7 +23,7 @@ interface DraftPhotoRowProps {
 function describeFaceBlur({ blurFaces, blurredFaceCount }: PhotoUpload): string {
   if (!blurFaces) return 'Faces not blurred';
   return blurredFaceCount > 0
-    ? `${formatCount(blurredFaceCount, 'face')} blurred`
+    ? `${formatCount(blurredFaceCount, 'possible face')} blurred`
     : 'No faces found';
 }
 

@@ -20,7 +20,7 @@ interface PostActionsProps {
   onPressReplies: () => void;
 }
 
-export function PostActions({ post, onPressReplies }: PostActionsProps): ReactElement {
+export function PostActions({ post, onPressReplies }: PostActionsProps): ReactElement | null {
   const { haptics } = useServices();
   const setHeart = useHeart(post.id);
   const progress = useIncreaseAnimation(Number(post.isHearted), HEART_ANIMATION_DURATION_MS);
@@ -30,22 +30,26 @@ export function PostActions({ post, onPressReplies }: PostActionsProps): ReactEl
   const heartAction = post.isHearted ? 'Remove your heart' : 'Send a heart';
   const replyLabel =
     post.replyCount > 0 ? formatCount(post.replyCount, 'reply', 'replies') : 'Reply';
+  const isVisible = post.status === 'visible';
+  if (!isVisible && post.replyCount === 0) return null;
 
   return (
     <View style={styles.row}>
-      <Touchable
-        aria-label={`${heartAction}, ${formatCount(post.heartCount, 'heart')}`}
-        onPress={() => {
-          haptics.playTap();
-          setHeart(!post.isHearted);
-        }}
-        style={styles.action}
-      >
-        <Animated.View style={heartStyle}>
-          <Icon name={post.isHearted ? 'heart' : 'heart-outline'} color="primary" />
-        </Animated.View>
-        {post.heartCount > 0 && <AppText variant="bodyStrong">{post.heartCount}</AppText>}
-      </Touchable>
+      {isVisible && (
+        <Touchable
+          aria-label={`${heartAction}, ${formatCount(post.heartCount, 'heart')}`}
+          onPress={() => {
+            haptics.playTap();
+            setHeart(!post.isHearted);
+          }}
+          style={styles.action}
+        >
+          <Animated.View style={heartStyle}>
+            <Icon name={post.isHearted ? 'heart' : 'heart-outline'} color="primary" />
+          </Animated.View>
+          {post.heartCount > 0 && <AppText variant="bodyStrong">{post.heartCount}</AppText>}
+        </Touchable>
+      )}
       <Touchable
         aria-label={post.hasUnreadReplies ? `${replyLabel}, New` : replyLabel}
         onPress={onPressReplies}

@@ -53,7 +53,7 @@ export function PostPage(): ReactElement {
           illustration="search"
           title="This post is no longer available"
           message="It may have been deleted or hidden."
-          action={{ label: 'Back to the community', onPress: returnToFeed }}
+          action={{ label: 'See other posts', onPress: returnToFeed }}
         />
       );
     }
