@@ -15,6 +15,7 @@ import { createIndexedDbStorage } from './standIns/keyValueStorage';
 import { createNotifierStandIn } from './standIns/notifier';
 import { createScreenLockStandIn } from './standIns/screenLock';
 import { createSpeechStandIn } from './standIns/speech';
+import { createSystemThemeStandIn } from './standIns/systemTheme';
 import { createTokenStoreStandIn } from './standIns/tokenStore';
 
 const API_PORT = 8000;
@@ -42,6 +43,7 @@ function createBrowserServices(): AppServices {
     photoFiles: createBrowserPhotoFiles(),
     fileSharing: createFileSharingStandIn(saveFileInBrowser),
     screenLock: createScreenLockStandIn((promptMessage) => confirm(promptMessage)),
+    systemTheme: createSystemThemeStandIn(),
   };
 }
 

@@ -8,6 +8,7 @@ import { createNotifierStandIn } from '../../dev/standIns/notifier';
 import { createFakePhotoServices } from '../../dev/standIns/photoServices';
 import { createScreenLockStandIn } from '../../dev/standIns/screenLock';
 import { createSpeechStandIn } from '../../dev/standIns/speech';
+import { createSystemThemeStandIn } from '../../dev/standIns/systemTheme';
 import { createTokenStoreStandIn } from '../../dev/standIns/tokenStore';
 import { createSocketStandIn } from './socketStandIn';
 import { getSharedServer } from './testServer';
@@ -38,10 +39,12 @@ export function createTestServices() {
     haptics: { playSuccess: jest.fn(), playTap: jest.fn() },
     speech: createSpeechStandIn(),
     notifier: createNotifierStandIn(),
+    textMessages: { composeMessage: jest.fn().mockResolvedValue(undefined) },
     audio: createFakeAudioService(),
     sharedFiles: [],
     fileSharing: createFileSharingStandIn((file) => services.sharedFiles.push(file)),
     screenLock: createScreenLockStandIn(() => true),
+    systemTheme: createSystemThemeStandIn(),
     ...createSocketStandIn(),
     ...createFakePhotoServices(),
   };

@@ -13,6 +13,8 @@ import type { PhotoFiles } from './photoFiles';
 import type { PhotoPicker } from './photoPicker';
 import type { ScreenLock } from './screenLock';
 import type { Speech } from './speech';
+import type { SystemTheme } from './systemTheme';
+import type { TextMessages } from './textMessages';
 import type { TokenStore } from './tokenStore';
 
 /** Everything that the app needs from its device. The entry point passes it to `registerApp`. */
@@ -27,6 +29,7 @@ export interface AppServices {
   haptics: Haptics;
   speech: Speech;
   notifier: Notifier;
+  textMessages: TextMessages;
   audio: AudioService;
   camera: Camera;
   photoPicker: PhotoPicker;
@@ -34,4 +37,5 @@ export interface AppServices {
   photoFiles: PhotoFiles;
   fileSharing: FileSharing;
   screenLock: ScreenLock;
+  systemTheme: SystemTheme;
 }

@@ -12,6 +12,8 @@ import { createExpoPhotoFiles } from './photoFiles';
 import { createExpoPhotoPicker } from './photoPicker';
 import { createExpoScreenLock } from './screenLock';
 import { createExpoSpeech } from './speech';
+import { createExpoSystemTheme } from './systemTheme';
+import { createExpoTextMessages } from './textMessages';
 import { createExpoTokenStore } from './tokenStore';
 
 export function createDeviceServices(apiUrl: string): AppServices {
@@ -25,6 +27,7 @@ export function createDeviceServices(apiUrl: string): AppServices {
     haptics: createExpoHaptics(),
     speech: createExpoSpeech(),
     notifier: createExpoNotifier(),
+    textMessages: createExpoTextMessages(),
     audio: createExpoAudioService(),
     camera: createExpoCamera(),
     photoPicker: createExpoPhotoPicker(),
@@ -32,5 +35,6 @@ export function createDeviceServices(apiUrl: string): AppServices {
     photoFiles: createExpoPhotoFiles(),
     fileSharing: createExpoFileSharing(),
     screenLock: createExpoScreenLock(),
+    systemTheme: createExpoSystemTheme(),
   };
 }

@@ -1,0 +1,8 @@
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance } from 'react-native';
+
+import type { SystemTheme } from '../systemTheme';
+
+export function createExpoSystemTheme(): SystemTheme {
+  return { setColorScheme: Appearance.setColorScheme, setBackgroundColor: setBackgroundColorAsync };
+}
