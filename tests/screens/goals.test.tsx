@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { saveGoalForm } from '@/services/goals/goalForm';
 import { addGoal, setGoalCompleted } from '@/services/goals/goals';
+import { countDrafts } from '@/storage/drafts';
 
 import {
   fillField,
@@ -78,6 +79,20 @@ it('keeps an unsaved title across a restart', async () => {
   await pressButton('Add goal');
 
   expect(await screen.findByLabelText('One small step')).toHaveDisplayValue('Half a thou');
+});
+
+it('keeps an abandoned edit only until its day has passed', async () => {
+  const app = await renderApp({ seed: seedGoal });
+  await pressButton(`Options for ${TITLE}`);
+  await pressButton('Edit');
+  await fillField('One small step', 'Post two');
+  await pressButton('Close');
+  await app.syncRecords();
+  expect(countDrafts(app.store)).toBe(1);
+
+  await resumeAppAt(SATURDAY);
+
+  expect(countDrafts(app.store)).toBe(0);
 });
 
 it('shows a repeating goal only on its weekdays', async () => {

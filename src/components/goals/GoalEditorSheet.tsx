@@ -10,7 +10,12 @@ import { useRecordStore } from '@/hooks/useRecords';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import { GOAL_TITLE_MAX_LENGTH, goalFormSchema } from '@/logic/goals/goals';
 import { formatWeekdays } from '@/logic/goals/schedules';
-import { getGoalFormValues, saveGoalForm, type GoalFormTarget } from '@/services/goals/goalForm';
+import {
+  getGoalDraftKey,
+  getGoalFormValues,
+  saveGoalForm,
+  type GoalFormTarget,
+} from '@/services/goals/goalForm';
 
 import { RepeatField } from './RepeatField';
 import { RoomField } from './RoomField';
@@ -27,9 +32,8 @@ export function GoalEditorSheet({ visible, target, onClose }: GoalEditorSheetPro
   const { showToast } = useToast();
   const deleteWithUndo = useUndoableDelete();
   const { goal, schedule } = target;
-  const recordId = goal?.id ?? schedule?.id;
   const { form, handleSubmit, clearDraft } = useDraftForm({
-    draftKey: `goal:${recordId ?? 'new'}`,
+    draftKey: getGoalDraftKey(target),
     schema: goalFormSchema,
     initialValues: getGoalFormValues(target),
   });
@@ -51,7 +55,7 @@ export function GoalEditorSheet({ visible, target, onClose }: GoalEditorSheetPro
     <BottomSheet
       visible={visible}
       onClose={onClose}
-      title={recordId ? 'Edit goal' : 'New goal'}
+      title={goal || schedule ? 'Edit goal' : 'New goal'}
       footer={<Button label="Save goal" onPress={submitForm} />}
     >
       <FormTextField

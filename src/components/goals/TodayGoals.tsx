@@ -1,24 +1,26 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { EmptyState } from '@/components/common/EmptyState';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { useTodayGoals } from '@/hooks/goals/useTodayGoals';
-import { useStoreSelector } from '@/hooks/useRecords';
+import { useRecordStore, useStoreSelector } from '@/hooks/useRecords';
 import { useSheetState } from '@/hooks/useSheetState';
-import type { GoalFormTarget } from '@/services/goals/goalForm';
+import { removeUnreachableGoalDrafts, type GoalFormTarget } from '@/services/goals/goalForm';
 import { isCompleted } from '@/services/xpAwards';
 
 import { GoalCard } from './GoalCard';
 import { GoalEditorSheet } from './GoalEditorSheet';
 
 export function TodayGoals(): ReactElement {
+  const store = useRecordStore();
   const goals = useTodayGoals();
   const completedCount = useStoreSelector(
     (store) => goals.filter((goal) => isCompleted(store, 'goal', goal.id)).length,
   );
   const editor = useSheetState<GoalFormTarget>();
+  useEffect(() => removeUnreachableGoalDrafts(store, goals), [store, goals]);
 
   return (
     <>

@@ -3,14 +3,35 @@ import type { Goal, GoalFormValues } from '@/logic/goals/goals';
 import type { GoalSchedule } from '@/logic/goals/schedules';
 import { createId } from '@/services/ids';
 import { getToday } from '@/services/profile';
+import { listDraftKeys, removeDraft } from '@/storage/drafts';
 import type { RecordStore } from '@/storage/recordStore';
 
 import { addGoal } from './goals';
+
+const DRAFT_KEY_PREFIX = 'goal:';
 
 /** What the goal form edits: a goal, a schedule, a goal with its schedule, or nothing yet. */
 export interface GoalFormTarget {
   goal?: Goal;
   schedule?: GoalSchedule;
+}
+
+export function getGoalDraftKey({ goal, schedule }: GoalFormTarget): string {
+  return DRAFT_KEY_PREFIX + (goal?.id ?? schedule?.id ?? 'new');
+}
+
+/** Removes the abandoned edits of goals that no form can open, so that sign-out omits them. */
+export function removeUnreachableGoalDrafts(store: RecordStore, todayGoals: readonly Goal[]): void {
+  const reachableKeys = [
+    getGoalDraftKey({}),
+    ...todayGoals.map((goal) => getGoalDraftKey({ goal })),
+    ...store.listRecords('goalSchedule').map((schedule) => getGoalDraftKey({ schedule })),
+  ];
+  for (const draftKey of listDraftKeys(store)) {
+    if (draftKey.startsWith(DRAFT_KEY_PREFIX) && !reachableKeys.includes(draftKey)) {
+      removeDraft(store, draftKey);
+    }
+  }
 }
 
 export function getGoalFormValues({ goal, schedule }: GoalFormTarget): GoalFormValues {
