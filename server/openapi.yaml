@@ -2995,6 +2995,12 @@ components:
           type: boolean
           default: true
           description: Applies to community uploads only.
+        roomPhotoId:
+          type: string
+          description: Deleting the RoomPhoto with this id also deletes the upload.
+          pattern: ^[A-Za-z0-9:_-]+$
+          maxLength: 120
+          minLength: 1
       required:
       - file
     UserBadge:

@@ -1,6 +1,6 @@
 """The record types of this app that `POST /sync` serves."""
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from rest_framework import serializers
 
 from accounts.models import User
@@ -43,7 +43,10 @@ class PlanStepSerializer(RecordSerializer, SuggestedStepSerializer):
 def delete_room_media(user: User, rooms: QuerySet[Room]) -> None:
     """Also covers photos that the deleting phone has not pulled, and so cannot delete itself."""
     photos = RoomPhoto.objects.filter(user=user, room_id__in=rooms.values("record_id"))
-    Media.objects.filter(id__in=photos.values("media_id")).delete()
+    Media.objects.filter(
+        Q(id__in=photos.values("media_id")) | Q(record_id__in=photos.values("record_id")),
+        owner=user,
+    ).delete()
 
 
 register_record_type("room", RoomSerializer, before_delete=delete_room_media)

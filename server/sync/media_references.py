@@ -5,6 +5,7 @@ from uuid import UUID
 
 from accounts.models import User
 from sync.changes import Change, Rejection
+from sync.models import RecordVersion
 from uploads.models import Media, MediaPurpose
 
 
@@ -31,6 +32,12 @@ def check_media_references(
                 Rejection(change.record_type.name, change.record_id, "invalid_media", message)
             )
     return accepted_changes, rejections
+
+
+def has_tombstone(user: User, type_name: str, record_id: str) -> bool:
+    return RecordVersion.objects.filter(
+        user=user, type_name=type_name, record_id=record_id, is_deleted=True
+    ).exists()
 
 
 def _get_media_id(change: Change) -> UUID | None:

@@ -6,7 +6,7 @@ from datetime import datetime, timedelta
 from typing import Any
 
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 
 from accounts.locking import lock_user
 from accounts.models import User
@@ -134,7 +134,8 @@ def _delete_records(user: User, record_type: RecordType, record_ids: list[str]) 
         record_type.before_delete(user, deleted_rows)
     if issubclass(record_type.model, MediaRecord):
         remaining_rows = all_rows.exclude(record_id__in=record_ids).exclude(media=None)
-        Media.objects.filter(id__in=deleted_rows.values("media")).exclude(
-            id__in=remaining_rows.values("media")
-        ).delete()
+        uploads = Media.objects.filter(
+            Q(id__in=deleted_rows.values("media")) | Q(record_id__in=record_ids), owner=user
+        )
+        uploads.exclude(id__in=remaining_rows.values("media")).delete()
     deleted_rows.delete()

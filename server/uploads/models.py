@@ -17,6 +17,9 @@ class Media(models.Model):
     id = models.UUIDField(primary_key=True, default=uuid.uuid4)
     owner = models.ForeignKey(User, on_delete=models.CASCADE, related_name="media", db_index=False)
     purpose = models.CharField(max_length=16, choices=MediaPurpose.choices)
+    # The id of the RoomPhoto that this is an upload of. That record's tombstone deletes the upload,
+    # even if no synced version of the record refers to it.
+    record_id = models.TextField(null=True)
     file = models.FileField(max_length=200)
     thumbnail = models.FileField(max_length=200)
     width = models.PositiveSmallIntegerField()

@@ -7,6 +7,7 @@ from rest_framework import serializers
 from core.body_limit import MAX_UPLOAD_BYTES, MEBIBYTE
 from core.errors import ApiError
 from core.serializers import CamelCaseSerializer
+from sync.record_serializers import RecordIdField
 from uploads.models import MediaPurpose
 
 
@@ -30,6 +31,14 @@ class UploadRequestSerializer(CamelCaseSerializer):
     file = UploadField()
     purpose = serializers.ChoiceField(MediaPurpose.choices, default=MediaPurpose.ROOM.value)
     blur_faces = FormBooleanField(default=True, help_text="Applies to community uploads only.")
+    room_photo_id = RecordIdField(
+        required=False, help_text="Deleting the RoomPhoto with this id also deletes the upload."
+    )
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if "room_photo_id" in attrs and attrs["purpose"] != MediaPurpose.ROOM:
+            raise serializers.ValidationError({"roomPhotoId": "Applies to room uploads only."})
+        return attrs
 
 
 class MediaSerializer(CamelCaseSerializer):

@@ -15,7 +15,12 @@ from uploads.models import Media
 
 
 def create_media(
-    *, owner: User, purpose: str, image: Image.Image, throttle: RowCountThrottle | None = None
+    *,
+    owner: User,
+    purpose: str,
+    image: Image.Image,
+    record_id: str | None = None,
+    throttle: RowCountThrottle | None = None,
 ) -> Media:
     """Store an RGB `image`, such as the result of `decode_image`, with its thumbnail."""
     content = encode_jpeg(image)
@@ -31,6 +36,7 @@ def create_media(
             id=media_id,
             owner=owner,
             purpose=purpose,
+            record_id=record_id,
             file=file_path,
             thumbnail=thumbnail_path,
             width=image.width,

@@ -18,6 +18,7 @@ from community.faces.detection import FaceDetectionError
 from core.database import release_connection
 from core.errors import ApiError
 from core.serializers import validate_data
+from sync.media_references import has_tombstone
 from uploads.images import decode_image
 from uploads.models import Media, MediaPurpose
 from uploads.serializers import MediaQuerySerializer, MediaSerializer, UploadRequestSerializer
@@ -43,7 +44,18 @@ class UploadView(APIView):
         image, blurred_face_count = decode_image(upload["file"]), 0
         if upload["purpose"] == MediaPurpose.COMMUNITY and upload["blur_faces"]:
             image, blurred_face_count = _blur_faces_or_fail(image)
-        media = create_media(owner=user, purpose=upload["purpose"], image=image, throttle=throttle)
+        record_id = upload.get("room_photo_id")
+        media = create_media(
+            owner=user,
+            purpose=upload["purpose"],
+            image=image,
+            record_id=record_id,
+            throttle=throttle,
+        )
+        # This check follows the write, because the tombstone can arrive during the upload.
+        if record_id is not None and has_tombstone(user, "roomPhoto", record_id):
+            media.delete()
+            raise ApiError("photo_deleted", "That photo has been deleted.", status_code=404)
         body = MediaSerializer({"media": media, "blurred_face_count": blurred_face_count}).data
         return Response(body, status=201)
 
