@@ -60,9 +60,14 @@ def find_fullest_side(grid: CoverageGrid) -> str | None:
     return first if coverages[first] - coverages[second] >= MIN_SIDE_DIFFERENCE else None
 
 
+def get_region_side(region: Region) -> str:
+    """Return the entry of `SIDES` that contains the centre of `region`."""
+    return SIDES[int((region.x + region.width / 2) * len(SIDES))]
+
+
 def describe_region(region: Region) -> str:
     """Return a member-facing position, such as "front left"."""
-    side = SIDES[int((region.x + region.width / 2) * len(SIDES))]
+    side = get_region_side(region)
     is_front = region.y + region.height / 2 >= FRONT_THRESHOLD
     return f"front {side}" if is_front else describe_side(side)
 

@@ -1,6 +1,6 @@
-"""The member-facing description of a severity. It names areas only, never objects."""
+"""Member-facing descriptions of a photo. They name areas only, never objects."""
 
-from rooms.planning.layout import describe_side
+from rooms.planning.layout import Region, describe_side, get_region_side
 
 OBSERVATIONS = {
     1: "This room has plenty of space to use and enjoy",
@@ -21,6 +21,12 @@ ENCOURAGEMENTS = {
 
 def build_summary(*, severity: int, fullest_side: str | None) -> str:
     observation = OBSERVATIONS[severity]
-    if fullest_side is not None and severity > 1:
+    if fullest_side is not None:
         observation += f", mostly {describe_side(fullest_side)}"
     return f"{observation}. {ENCOURAGEMENTS[severity]}"
+
+
+def build_start_advice(*, start_region: Region, fullest_side: str) -> str:
+    if get_region_side(start_region) == fullest_side:
+        return "This is the edge of the fullest part, so each bit you free will show."
+    return f"The fuller part {describe_side(fullest_side)} can wait for another day."

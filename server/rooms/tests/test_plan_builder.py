@@ -2,24 +2,30 @@ import itertools
 
 import pytest
 
+from rooms.models import MAX_STEP_DETAIL_LENGTH
 from rooms.planning.builder import build_plan
 from rooms.planning.preferences import (
     IntendedUse,
     PlanPreferences,
-    RoomContents,
     RoomType,
     infer_room_type,
 )
 
 LOWER_LEFT_GRID = [[float(row >= 6 and column < 4) for column in range(10)] for row in range(10)]
+UPPER_RIGHT_AND_LOWER_LEFT_GRID = [
+    [float(column < 4 if row >= 7 else column >= 7) for column in range(10)] for row in range(10)
+]
 
 
-def build_steps(severity, room_name="Spare room", completed_plan_count=0, **preferences):
+def build_steps(
+    severity, room_name="Spare room", coverage_grid=None, previous_step_texts=(), **preferences
+):
     return build_plan(
         severity=severity,
         room_name=room_name,
         preferences=PlanPreferences(**preferences),
-        completed_plan_count=completed_plan_count,
+        coverage_grid=coverage_grid,
+        previous_step_texts=previous_step_texts,
     ).steps
 
 
@@ -40,15 +46,15 @@ def test_steps_are_ordered_by_safety():
     assert list_texts(4, "Bedroom", is_heat_source_blocked=True, intended_use="sleeping") == [
         "Test the nearest smoke alarm",
         "Let the door open all the way",
-        "Open a path two steps long",
+        "Start a path towards the bed",
         "Give any heater or fire a metre of space",
-        "Make room on the side of the bed you sleep on",
-        "Take one bag all the way out",
+        "Make room on one side of the bed",
+        "Send one bag on its way",
         "Get your sleeping place ready for tonight",
     ]
 
 
-def test_blocked_exit_adds_exit_steps_at_severity_1():
+def test_blocked_exit_adds_an_exit_step_at_severity_1():
     assert "Free the tightest spot on your way out" in list_texts(1, is_exit_blocked=True)
 
 
@@ -56,8 +62,27 @@ def test_blocked_heat_source_in_a_kitchen_adds_the_cooker_step():
     assert "Free the top of the cooker" in list_texts(2, "Kitchen", is_heat_source_blocked=True)
 
 
-def test_contents_add_at_most_3_steps():
-    assert len(build_steps(4, contents=RoomContents.values)) == len(build_steps(4)) + 3
+def test_blocked_heat_source_precedes_sorting_at_severity_3():
+    texts = list_texts(3, is_heat_source_blocked=True)
+
+    assert texts[:2] == ["Test the nearest smoke alarm", "Give any heater or fire a metre of space"]
+
+
+def test_easier_contents_precede_keepsakes():
+    texts = list_texts(3, contents=["keepsakes", "packaging"])
+
+    assert texts.index("Flatten five empty boxes") < texts.index(
+        "Start a box for what matters most"
+    )
+
+
+def test_contents_omitted_from_one_plan_appear_in_the_next():
+    contents = ["packaging", "clothes"]
+    first_texts = list_texts(5, contents=contents)
+
+    second_texts = list_texts(5, contents=contents, previous_step_texts=first_texts)
+
+    assert "Decide on ten pieces of clothing" in set(second_texts) - set(first_texts)
 
 
 def test_session_minutes_caps_est_minutes():
@@ -74,37 +99,82 @@ def test_room_type_preference_overrides_the_room_name():
     assert list_texts(3, "Kitchen", room_type="bedroom") == list_texts(3, "Bedroom")
 
 
-def test_plan_after_a_completed_plan_has_different_steps():
-    assert not set(list_texts(4)) & set(list_texts(4, completed_plan_count=1))
+def test_consecutive_plans_share_no_step():
+    first_texts = list_texts(4)
+
+    assert not set(first_texts) & set(list_texts(4, previous_step_texts=first_texts))
 
 
-def test_no_plan_repeats_a_step():
-    for severity, room_type, intended_use, completed_plan_count in itertools.product(
-        range(1, 6), RoomType.values, IntendedUse.values, range(6)
+def test_plan_at_a_lower_severity_does_not_advance_the_safety_steps():
+    assert list_texts(4, previous_step_texts=list_texts(2)) == list_texts(4)
+
+
+@pytest.mark.parametrize(
+    ("room_name", "hazard", "expected_text"),
+    [
+        ("Lounge", "is_exit_blocked", "Free the tightest spot on your way out"),
+        ("Lounge", "is_heat_source_blocked", "Give any heater or fire a metre of space"),
+        ("Kitchen", "is_heat_source_blocked", "Free the top of the cooker"),
+    ],
+)
+def test_step_for_a_reported_hazard_recurs(room_name, hazard, expected_text):
+    texts = list_texts(4, room_name, previous_step_texts=[expected_text], **{hazard: True})
+
+    assert expected_text in texts
+
+
+@pytest.fixture(scope="module")
+def fully_tailored_plans():
+    """The steps of four consecutive plans for each severity, room type and combination of flags."""
+    plans = []
+    for severity, room_type, has_limited_mobility, is_exit_blocked in itertools.product(
+        range(1, 6), RoomType.values, [False, True], [False, True]
     ):
-        texts = list_texts(
-            severity,
-            completed_plan_count=completed_plan_count,
-            room_type=room_type,
-            intended_use=intended_use,
-            contents=["papers", "papers"],
-            is_exit_blocked=True,
-            is_heat_source_blocked=True,
-        )
+        previous_step_texts = []
+        for intended_use in IntendedUse.values[:4]:
+            steps = build_steps(
+                severity,
+                coverage_grid=LOWER_LEFT_GRID,
+                previous_step_texts=previous_step_texts,
+                room_type=room_type,
+                intended_use=intended_use,
+                contents=["papers", "papers", "clothes", "books"],
+                session_minutes=10,
+                has_limited_mobility=has_limited_mobility,
+                is_exit_blocked=is_exit_blocked,
+                is_heat_source_blocked=True,
+            )
+            previous_step_texts += [step.text for step in steps]
+            plans.append(steps)
+    return plans
 
-        assert len(texts) == len(set(texts))
+
+def test_no_plan_repeats_a_step(fully_tailored_plans):
+    for steps in fully_tailored_plans:
+        assert len({step.text for step in steps}) == len(steps)
+
+
+def test_no_plan_exceeds_10_steps(fully_tailored_plans):
+    assert max(len(steps) for steps in fully_tailored_plans) == 10
+
+
+def test_each_detail_fits_a_plan_step_record(fully_tailored_plans):
+    detail_lengths = [len(step.detail) for steps in fully_tailored_plans for step in steps]
+
+    assert max(detail_lengths) <= MAX_STEP_DETAIL_LENGTH
 
 
 @pytest.mark.parametrize("severity", [2, 3, 4, 5])
 def test_one_step_names_the_start_region(severity):
-    plan = build_plan(
-        severity=severity,
-        room_name="Lounge",
-        preferences=PlanPreferences(),
-        coverage_grid=LOWER_LEFT_GRID,
-    )
+    steps = build_steps(severity, coverage_grid=LOWER_LEFT_GRID)
 
-    assert [step.area for step in plan.steps if step.area] == ["front left"]
+    assert [step.area for step in steps if step.area] == ["front left"]
+
+
+def test_start_step_defers_the_fullest_side_when_it_is_elsewhere():
+    path_step = build_steps(4, coverage_grid=UPPER_RIGHT_AND_LOWER_LEFT_GRID)[2]
+
+    assert path_step.detail.endswith("The fuller part on the right can wait for another day.")
 
 
 def test_summary_names_the_fullest_side():

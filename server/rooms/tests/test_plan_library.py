@@ -1,31 +1,29 @@
 import itertools
 import re
 
-from rooms.planning.library import general, safety
 from rooms.planning.library.contents import CONTENTS_STEPS
-from rooms.planning.library.essentials import ESSENTIAL_STEPS
-from rooms.planning.library.surfaces import SURFACE_STEPS
-from rooms.planning.library.uses import INTENDED_USE_STEPS
-from rooms.planning.preferences import RoomContents
+from rooms.planning.outline import build_outline
+from rooms.planning.preferences import IntendedUse, PlanPreferences, RoomContents, RoomType
 from rooms.planning.summary import ENCOURAGEMENTS, OBSERVATIONS
 
 BANNED_WORDS = r"\b(hoarder|junk|mess(y|es)?\b|filth|squalor|dirty|lazy|overdue|just throw)"
 HAZARDOUS_WORK = r"\b(climb|ladder|mould|needle|syringe|droppings|evict)"
 GOAL_TITLE_MAX_LENGTH = 80
 
-TEMPLATES = list(
-    itertools.chain(
-        *(
-            value
-            for name, value in (vars(safety) | vars(general)).items()
-            if name.endswith("_STEPS")
-        ),
-        *CONTENTS_STEPS.values(),
-        *ESSENTIAL_STEPS.values(),
-        *SURFACE_STEPS.values(),
-        *INTENDED_USE_STEPS.values(),
+TEMPLATES = {
+    template
+    for severity, room_type, intended_use, is_exit_blocked in itertools.product(
+        range(1, 6), RoomType.values, IntendedUse.values, [False, True]
     )
-)
+    for section in build_outline(
+        severity,
+        room_type,
+        PlanPreferences(
+            contents=RoomContents.values, intended_use=intended_use, is_exit_blocked=is_exit_blocked
+        ),
+    )
+    for template in section.options
+}
 PLAN_TEXTS = [
     *(f"{template.text} {template.detail} {template.seated_detail}" for template in TEMPLATES),
     *OBSERVATIONS.values(),

@@ -1,8 +1,10 @@
 import pytest
 
-from rooms.models import AnalysisAttempt, Plan
+from rooms.models import AnalysisAttempt
 from tests.factories import create_test_media
+from tests.records import push_record
 
+ALARM_STEP_TEXT = "Test the nearest smoke alarm"
 COVERED_GRID = [[1.0] * 10] * 10
 
 
@@ -15,6 +17,15 @@ def create_done_attempt(media):
     AnalysisAttempt.objects.create(
         media=media, status="done", severity=5, coverage_grid=COVERED_GRID
     )
+
+
+def push_alarm_step(client, **fields):
+    push_record(client, "plan", id="plan-1", roomId="room-1")
+    push_record(client, "planStep", id="step-1", planId="plan-1", text=ALARM_STEP_TEXT, **fields)
+
+
+def list_step_texts(response):
+    return [step["text"] for step in response.json()["steps"]]
 
 
 def get_max_minutes(response):
@@ -54,18 +65,36 @@ def test_request_preferences_replace_stored_preferences(request_plan, room):
     assert get_max_minutes(request_plan(preferences={"sessionMinutes": 10})) == 10
 
 
-def test_completed_plan_changes_the_next_plan(request_plan, member, room):
-    first_steps = request_plan().json()["steps"]
-    Plan.objects.create(
-        user=member,
-        record_id="plan-1",
-        room_id=room.record_id,
-        status="completed",
-        created_at=room.created_at,
-        updated_at=room.created_at,
+def test_done_step_is_not_suggested_again(request_plan, member_client):
+    push_alarm_step(member_client)
+    push_record(
+        member_client,
+        "xpAward",
+        id="plan_step:step-1",
+        sourceType="plan_step",
+        sourceId="step-1",
+        xpAmount=5,
     )
 
-    assert request_plan().json()["steps"] != first_steps
+    assert ALARM_STEP_TEXT not in list_step_texts(request_plan())
+
+
+def test_skipped_step_is_not_suggested_again(request_plan, member_client):
+    push_alarm_step(member_client, isSkipped=True)
+
+    assert ALARM_STEP_TEXT not in list_step_texts(request_plan())
+
+
+def test_remaining_step_is_suggested_again(request_plan, member_client):
+    push_alarm_step(member_client)
+
+    assert ALARM_STEP_TEXT in list_step_texts(request_plan())
+
+
+def test_step_of_another_member_does_not_affect_the_plan(request_plan, other_client):
+    push_alarm_step(other_client, isSkipped=True)
+
+    assert ALARM_STEP_TEXT in list_step_texts(request_plan())
 
 
 @pytest.mark.parametrize("severity", [0, 6, "high", None])

@@ -3,55 +3,16 @@
 from rooms.planning.library.template import StepOptions, StepTemplate
 from rooms.planning.preferences import RoomContents
 
+# Ordered from the easiest decisions to the hardest. Every kind has the same number of steps.
 CONTENTS_STEPS: dict[str, StepOptions] = {
-    RoomContents.PAPERS: (
-        StepTemplate(
-            "Sort a stack of paper as thick as your thumb",
-            15,
-            "Make three groups: act on, keep and recycle. Read only the sender and the date. "
-            "Anything to act on goes in one bright folder.",
-        ),
-        StepTemplate(
-            "Take out envelopes and leaflets only",
-            10,
-            "Go through one stack without reading the letters. Empty envelopes, adverts and old "
-            "menus can go straight to recycling.",
-        ),
-    ),
-    RoomContents.CLOTHES: (
-        StepTemplate(
-            "Decide on ten pieces of clothing",
-            15,
-            "Ask of each: does it fit, and would I choose it this month? Yes goes to the wash or "
-            "the wardrobe, and no goes in a bag to pass on.",
-        ),
-        StepTemplate(
-            "Choose a week of favourite clothes",
-            15,
-            "Give them the easiest drawer or rail, so that getting dressed never depends on the "
-            "rest.",
-        ),
-    ),
-    RoomContents.BOOKS: (
-        StepTemplate(
-            "Go through one armful of books or magazines",
-            15,
-            "Decide by the cover, without opening them. Keep those you would start this month, "
-            "and remember that a library can hold the others for you.",
-        ),
-        StepTemplate(
-            "Choose how much shelf your reading gets",
-            10,
-            "Fill that space with your favourites first. Pick three that didn't make it in for "
-            "someone else to enjoy.",
-        ),
-    ),
     RoomContents.PACKAGING: (
         StepTemplate(
             "Flatten five empty boxes",
             10,
             "Empty packaging gives back the most room for the fewest decisions. Keep two strong "
             "boxes for sorting, and recycle the others.",
+            seated_detail="Flatten small boxes on your lap, and leave large ones for a helper. "
+            "Empty packaging gives back the most room for the fewest decisions.",
         ),
         StepTemplate(
             "Fill one bag with the bags you will reuse",
@@ -88,6 +49,48 @@ CONTENTS_STEPS: dict[str, StepOptions] = {
             "passed on now.",
         ),
     ),
+    RoomContents.GADGETS: (
+        StepTemplate(
+            "Match up five cables or spare parts",
+            10,
+            "Keep each with the thing it belongs to. Put those without a match in a bag for "
+            "electrical recycling.",
+        ),
+        StepTemplate(
+            "Decide on one thing that is waiting for repair",
+            10,
+            "Either choose a day to mend it, or let a repair group or recycling centre take it "
+            "from here.",
+        ),
+    ),
+    RoomContents.CLOTHES: (
+        StepTemplate(
+            "Decide on ten pieces of clothing",
+            15,
+            "Ask of each: does it fit, and would I choose it this month? Yes goes to the wash or "
+            "the wardrobe, and no goes in a bag to pass on.",
+        ),
+        StepTemplate(
+            "Choose a week of favourite clothes",
+            15,
+            "Give them the easiest drawer or rail, so that getting dressed never depends on the "
+            "rest.",
+        ),
+    ),
+    RoomContents.BOOKS: (
+        StepTemplate(
+            "Go through one armful of books or magazines",
+            15,
+            "Decide by the cover, without opening them. Keep those you would start this month, "
+            "and remember that a library can hold the others for you.",
+        ),
+        StepTemplate(
+            "Choose how much shelf your reading gets",
+            10,
+            "Fill that space with your favourites first. Pick three that didn't make it in for "
+            "someone else to enjoy.",
+        ),
+    ),
     RoomContents.HOBBY_SUPPLIES: (
         StepTemplate(
             "Gather one project into one box",
@@ -102,18 +105,18 @@ CONTENTS_STEPS: dict[str, StepOptions] = {
             "may be glad of the materials.",
         ),
     ),
-    RoomContents.GADGETS: (
+    RoomContents.PAPERS: (
         StepTemplate(
-            "Match five cables or parts to their owners",
-            10,
-            "Keep each with the thing it belongs to. Put those without a match in a bag for "
-            "electrical recycling.",
+            "Sort a stack of paper as thick as your thumb",
+            15,
+            "Make three groups: act on, keep and recycle. Read only the sender and the date. "
+            "Anything to act on goes in one bright folder.",
         ),
         StepTemplate(
-            "Decide on one thing that is waiting for repair",
+            "Take out envelopes and leaflets only",
             10,
-            "Either choose a day to mend it, or let a repair group or recycling centre take it "
-            "from here.",
+            "Go through one stack without reading the letters. Empty envelopes, adverts and old "
+            "menus can go straight to recycling.",
         ),
     ),
     RoomContents.KEEPSAKES: (

@@ -10,6 +10,8 @@ ESSENTIAL_STEPS: dict[str, StepOptions] = {
             15,
             "Choose the seat nearest your path. Sort what is on it from the top down, make room "
             "for your feet, then sit there for a minute.",
+            seated_detail="Choose the seat that is easiest to get up from. Take light things off "
+            "it one at a time, resting as you need. Leave the floor for a helper.",
         ),
         StepTemplate(
             "Make a safe spot beside your seat",
@@ -26,7 +28,7 @@ ESSENTIAL_STEPS: dict[str, StepOptions] = {
     ),
     RoomType.BEDROOM: (
         StepTemplate(
-            "Make room on the side of the bed you sleep on",
+            "Make room on one side of the bed",
             15,
             "Begin at the pillow and work down as far as time allows. Put what you keep in a box, "
             "away from your path.",
@@ -150,12 +152,16 @@ ESSENTIAL_STEPS: dict[str, StepOptions] = {
             15,
             "If there is a fuse box, boiler or stopcock, choose that. Move only light things that "
             "are below shoulder height.",
+            seated_detail="If there is a fuse box, boiler or stopcock, choose that. Move the light "
+            "things you can reach from a chair, and point out the rest to a helper.",
         ),
         StepTemplate(
             "Sort one box at the front",
             15,
             "Choose one that has nothing resting on it. Write what stays on the outside, with "
             "today's date.",
+            seated_detail="Sit beside one that has nothing resting on it, and take out a handful "
+            "at a time without lifting the box. Write what stays on the outside.",
         ),
     ),
     RoomType.OTHER: (

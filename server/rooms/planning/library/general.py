@@ -4,7 +4,7 @@ from rooms.planning.library.template import StepOptions, StepTemplate
 
 PILE_STEPS: StepOptions = (
     StepTemplate(
-        "Sort one low pile beside your path",
+        "Sort one low pile near where you walk",
         15,
         "Take three bags: keep, pass on and recycle. Work from the top and decide on each thing "
         "once. Keeping is a real decision too.",
@@ -54,10 +54,10 @@ SCATTERED_STEPS: StepOptions = (
 
 REMOVAL_STEPS: StepOptions = (
     StepTemplate(
-        "Take one bag all the way out",
+        "Send one bag on its way",
         5,
-        "Choose a bag that you have already decided on, and take it to the bin or the car without "
-        "a second look. Then come back and enjoy the space.",
+        "Take your recycling or pass-on bag right out of your home, even if it is half full. You "
+        "have already decided, so there is no need to look inside again.",
         seated_detail="Tie up one light bag that you have already decided on, and agree a day for "
         "someone to take it out. Then enjoy the space.",
     ),

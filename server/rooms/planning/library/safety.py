@@ -1,21 +1,22 @@
 """Steps for alarms, exits, paths and heat sources."""
 
 from rooms.planning.library.template import StepOptions, StepTemplate
+from rooms.planning.preferences import RoomType
 
 ALARM_STEPS: StepOptions = (
     StepTemplate(
         "Test the nearest smoke alarm",
         3,
-        "Press its button from the floor, using a broom handle. If it is silent or out of reach, "
-        "your fire service can advise you.",
+        "Press its button from the floor, using a broom handle. If it is silent, missing or "
+        "out of reach, your fire service can advise you.",
         seated_detail="Ask someone to press its button while you listen from this room. If it is "
-        "silent, your fire service can advise you.",
+        "silent or missing, your fire service can advise you.",
     ),
     StepTemplate(
-        "Put a torch and your keys where you could find them in the dark",
+        "Keep a torch and your keys on your way out",
         5,
-        "Choose one spot at waist height on your way out. Close your eyes and check that your "
-        "hand can find them.",
+        "Choose one spot at waist height. Close your eyes and check that your hand could find "
+        "them in the dark.",
     ),
     StepTemplate(
         "Check that you can hear the smoke alarm from here",
@@ -54,32 +55,28 @@ EXIT_STEPS: StepOptions = (
     ),
 )
 
-BLOCKED_EXIT_STEPS: StepOptions = (
-    StepTemplate(
-        "Free the tightest spot on your way out",
-        15,
-        "Follow your route from here to the outside door. Where you have to turn sideways, move "
-        "light things until you can walk through facing forwards.",
-        seated_detail="Find the tightest spot between here and the outside door. Sit and move "
-        "light things until you, and any aid you use, can pass.",
-    ),
-    StepTemplate(
-        "Keep the lock and handle of the outside door free",
-        10,
-        "Move whatever hangs on the door or leans against it, then open it once to check. Leave "
-        "anything heavy for a helper.",
-    ),
+BLOCKED_EXIT_STEP = StepTemplate(
+    "Free the tightest spot on your way out",
+    15,
+    "Follow your route from here to the outside door. Where a door sticks or you have to turn "
+    "sideways, move light things until you can walk straight through.",
+    seated_detail="Find the tightest spot between here and the outside door. Sit and move light "
+    "things until you, and any aid you use, can pass.",
 )
 
-PATH_STEPS: StepOptions = (
-    StepTemplate(
-        "Open a path two steps long",
-        15,
-        "Take three bags: keep, pass on and recycle. Work from the lowest edge, top things first, "
-        "until both feet stand on floor. Leave any pile that wobbles.",
-        seated_detail="Sit on a firm chair with three bags: keep, pass on and recycle. Take light "
-        "things from the lowest edge. Leave any pile that wobbles.",
-    ),
+PATH_DESTINATIONS = {
+    RoomType.LIVING_ROOM: "your seat",
+    RoomType.BEDROOM: "the bed",
+    RoomType.KITCHEN: "the cooker",
+    RoomType.BATHROOM: "the toilet",
+    RoomType.DINING_ROOM: "the table",
+    RoomType.HALLWAY: "the front door",
+    RoomType.OFFICE: "your desk",
+    RoomType.STORAGE: "what you use most",
+    RoomType.OTHER: "the middle of the room",
+}
+
+LATER_PATH_STEPS: StepOptions = (
     StepTemplate(
         "Widen your path to shoulder width",
         15,
@@ -97,6 +94,21 @@ PATH_STEPS: StepOptions = (
         "one box and sort it on your lap.",
     ),
 )
+
+PATH_STEPS: dict[str, StepOptions] = {
+    room_type: (
+        StepTemplate(
+            f"Start a path towards {destination}",
+            15,
+            "Take three bags: keep, pass on and recycle. Work from the lowest edge, top things "
+            "first, until both feet stand on floor. Leave any pile that wobbles.",
+            seated_detail="Sit on a firm chair with three bags: keep, pass on and recycle. Take "
+            "light things from the lowest edge. Leave any pile that wobbles.",
+        ),
+        *LATER_PATH_STEPS,
+    )
+    for room_type, destination in PATH_DESTINATIONS.items()
+}
 
 PATH_EXTENSION_STEPS: StepOptions = (
     StepTemplate(
@@ -142,6 +154,8 @@ COOKER_STEPS: StepOptions = (
         10,
         "Check that it is off and cool. Move everything from the hob, then any paper, cloth or "
         "packaging within a metre of it.",
+        seated_detail="Check that it is off and cool. From a chair, move paper, cloth and "
+        "packaging off the hob and away from it. Leave heavy pans for a helper.",
     ),
     StepTemplate(
         "Check inside the oven and grill",

@@ -6,7 +6,7 @@ from rooms.planning.preferences import RoomType
 SURFACE_STEPS: dict[str, StepOptions] = {
     RoomType.LIVING_ROOM: (
         StepTemplate(
-            "Make room on the table nearest your seat",
+            "Reset the table nearest your seat",
             10,
             "Take cups back to the kitchen and gather any post in one place. Keep out only what "
             "you use while sitting there.",

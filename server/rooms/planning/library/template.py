@@ -12,5 +12,5 @@ class StepTemplate:
     seated_detail: str | None = None
 
 
-# Alternatives for one position in a plan. Successive plans of a room take them in order.
+# Alternatives for one section of a plan, in the order in which a room is offered them.
 StepOptions = tuple[StepTemplate, ...]
