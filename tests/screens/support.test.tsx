@@ -17,8 +17,7 @@ function setDeviceRegion(regionCode) {
   jest.mocked(getLocales).mockReturnValue([{ regionCode }]);
 }
 
-function launchSignedOutOffline() {
-  const services = createTestServices();
+function launchSignedOutOffline(services = createTestServices()) {
   services.network.setOnline(false);
   return launchApp(services, '/support');
 }
@@ -36,8 +35,6 @@ beforeEach(() => {
 describe('signed out and offline', () => {
   it.each([
     ['GB', 'Call 116 123', 'tel:116123'],
-    ['GB', 'Text SHOUT to 85258', 'sms:85258'],
-    ['US', 'Text 988', 'sms:988'],
     ['CA', 'Call 911', 'tel:911'],
     ['IE', 'Call 1800 247 247', 'tel:1800247247'],
     ['AU', 'Call 000', 'tel:000'],
@@ -51,6 +48,25 @@ describe('signed out and offline', () => {
 
     expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
   });
+
+  it.each([
+    ['GB', 'Text SHOUT to 85258', '85258', 'SHOUT'],
+    ['US', 'Text 988', '988', ''],
+  ])(
+    'in region %s, "%s" composes a message to %s with body "%s"',
+    async (regionCode, buttonName, expectedNumber, expectedBody) => {
+      const services = createTestServices();
+      setDeviceRegion(regionCode);
+      await launchSignedOutOffline(services);
+
+      await pressButton(buttonName);
+
+      expect(services.textMessages.composeMessage).toHaveBeenCalledWith(
+        expectedNumber,
+        expectedBody,
+      );
+    },
+  );
 
   it.each(['FR', null])('points region %s to its local emergency number', async (regionCode) => {
     setDeviceRegion(regionCode);

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import type { ContactMethod } from '@/data/support/supportLines';
-import { useExternalLink } from '@/hooks/support/useExternalLink';
-import { buildContactUrl } from '@/logic/support/supportLines';
+import { useExternalApp } from '@/hooks/support/useExternalApp';
+import { useServices } from '@/hooks/useServices';
 
 const METHOD_APPEARANCES = {
   call: { verb: 'Call', icon: 'call' },
@@ -24,17 +25,23 @@ export function ContactButton({
   textKeyword,
   variant,
 }: ContactButtonProps): ReactElement {
-  const { openLink, hasFailed } = useExternalLink(buildContactUrl(contactMethod, phoneNumber));
+  const { textMessages } = useServices();
+  const digits = phoneNumber.replaceAll(' ', '');
+  const { openApp, hasFailed } = useExternalApp(() =>
+    contactMethod === 'call'
+      ? Linking.openURL(`tel:${digits}`)
+      : textMessages.composeMessage(digits, textKeyword ?? ''),
+  );
   const { verb, icon } = METHOD_APPEARANCES[contactMethod];
   const label = textKeyword ? `${verb} ${textKeyword} to ${phoneNumber}` : `${verb} ${phoneNumber}`;
 
   return (
     <>
-      <Button label={label} icon={icon} variant={variant} compact onPress={openLink} />
+      <Button label={label} icon={icon} variant={variant} compact onPress={openApp} />
       {hasFailed && (
         <Notice
           tone="error"
-          message={`That didn’t open on this device. ${label} from any phone.`}
+          message={`That didn’t work on this device. ${label} from any phone.`}
         />
       )}
     </>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Linking } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
@@ -6,18 +7,18 @@ import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { HELP_LINKS, HELP_SOURCES } from '@/data/support/professionalHelp';
-import { useExternalLink } from '@/hooks/support/useExternalLink';
+import { useExternalApp } from '@/hooks/support/useExternalApp';
 
 import { SupportCard } from './SupportCard';
 
 function HelpLinkRow({ title, description, url }: (typeof HELP_LINKS)[number]): ReactElement {
-  const { openLink, hasFailed } = useExternalLink(url);
+  const { openApp, hasFailed } = useExternalApp(() => Linking.openURL(url));
   return (
     <ListRow
       title={title}
       caption={hasFailed ? `That didn’t open. You can visit ${url} in a browser.` : description}
       trailing={<Icon name="open-outline" size={20} color="primary" />}
-      onPress={openLink}
+      onPress={openApp}
     />
   );
 }

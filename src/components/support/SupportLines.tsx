@@ -5,8 +5,8 @@ import { useSupportCountry } from '@/hooks/support/useSupportCountry';
 import { spacing } from '@/theme/tokens';
 
 import { ContactButton } from './ContactButton';
-import { SupportCard } from './SupportCard';
 import { CountryRow } from './CountryRow';
+import { SupportCard } from './SupportCard';
 
 /** The support and emergency numbers of the member's country. Needs no session or network. */
 export function SupportLines(): ReactElement {
@@ -46,8 +46,8 @@ export function SupportLines(): ReactElement {
         title="In an emergency"
         caption={
           country.emergencyNumbers.length > 0
-            ? 'For a fire, a bad fall or danger to life.'
-            : 'For a fire, a bad fall or danger to life, call your local emergency number.'
+            ? 'For a fire, a bad fall, or if you can’t keep yourself or someone else safe.'
+            : 'For a fire, a bad fall, or if you can’t keep yourself or someone else safe, call your local emergency number.'
         }
         icon="medkit"
         pastel="peach"

@@ -1,0 +1,12 @@
+import { sendSMSAsync } from 'expo-sms';
+
+import type { TextMessages } from '../textMessages';
+
+/** Uses the native composer, because an `sms:` URL has no portable syntax for a message body. */
+export function createExpoTextMessages(): TextMessages {
+  return {
+    async composeMessage(phoneNumber, body) {
+      await sendSMSAsync(phoneNumber, body);
+    },
+  };
+}
