@@ -40,6 +40,12 @@ test('an empty journal', async ({ page }) => {
   await clickButton(page, 'Save');
   await captureScreen(page, 'journal/new-error');
 
+  await page.getByRole('radio', { name: 'Hard' }).click();
+  await captureScreen(page, 'journal/new-hard-mood');
+
+  await clickButton(page, 'Back');
+  await captureScreen(page, 'journal/empty-with-draft');
+
   await loadRoute(page, '/journal/unknown');
   await captureScreen(page, 'journal/not-found');
 });
@@ -71,4 +77,18 @@ test('a journal with entries', async ({ page }) => {
   await clickButton(page, 'Back');
   await clickButton(page, 'Delete entry');
   await captureScreen(page, 'journal/deleted');
+});
+
+test('an unsaved edit of an entry that another phone deleted', async ({ page }) => {
+  const account = await createAccount();
+  await seedAccount(account, (store) => {
+    seedJournalEntry(store, { id: 'edited' });
+    seedJournalEntry(store, { text: 'Opened three letters.' });
+  });
+  await openApp(page, '/journal/edited/edit', account);
+  await page.getByRole('textbox').fill('Rang the plumber.');
+  await seedAccount(account, (store) => store.deleteRecord('journalEntry', 'edited'));
+  await loadRoute(page, '/journal');
+  await page.getByText('was deleted on another phone').waitFor();
+  await captureScreen(page, 'journal/list-with-draft');
 });

@@ -3,7 +3,7 @@ import { test } from '@playwright/test';
 import { createAccount } from '../../tests/support/accounts';
 import { clickButton, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { lowerNewRating } from '../support/exerciseSteps';
+import { lowerNewRating, selectMiddleRating } from '../support/exerciseSteps';
 
 const LONGEST_ITEM_NAME =
   'A blue and white teapot with a chipped spout, like the one Nan had on her shelf.';
@@ -18,6 +18,7 @@ test('sorting practice', async ({ page }) => {
   await captureScreen(page, 'practice/sorting-setup');
 
   await clickButton(page, 'Next');
+  await selectMiddleRating(page);
   await clickButton(page, 'Start sorting');
   for (const name of [/^Keep/, /^Recycle/, /^Recycle/, /^Not sure yet/, /^Keep/, /^Give away/])
     await clickButton(page, name);
@@ -27,7 +28,13 @@ test('sorting practice', async ({ page }) => {
   await captureScreen(page, 'practice/sorting-help');
 
   await clickButton(page, 'Back to sorting');
+  await page.clock.setSystemTime(Date.now() + 10 * 60_000);
+  await page.getByText('That’s your 10 minutes').waitFor();
+  await captureScreen(page, 'practice/sorting-timer-finished');
+
   await clickButton(page, 'Finish');
+  await captureScreen(page, 'practice/sorting-rating-unset');
+
   await lowerNewRating(page);
   await captureScreen(page, 'practice/sorting-rating');
 
@@ -52,7 +59,13 @@ test('pause before acquiring', async ({ page }) => {
   await clickButton(page, 'Next');
   await captureScreen(page, 'practice/pause-wait');
 
-  await clickButton(page, /^(I’m ready now|Next)$/);
+  await clickButton(page, 'Stop for now');
+  await clickButton(page, 'Keep it for later');
+  await clickButton(page, 'Pause before acquiring');
+  await captureScreen(page, 'practice/pause-resume');
+
+  await clickButton(page, 'Carry on');
+  await clickButton(page, 'I’m ready now');
   await lowerNewRating(page);
   await clickButton(page, 'Next');
   await page.getByRole('radio', { name: 'I’ll take it home' }).click();

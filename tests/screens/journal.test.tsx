@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getProgress, grantXp } from '@/services/xpAwards';
 import { countDrafts } from '@/storage/drafts';
 
-import { seedAccount } from '../support/accounts';
+import { openHeadlessSession, seedAccount } from '../support/accounts';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import {
   getExampleAnswers,
@@ -87,6 +87,23 @@ describe('new entry', () => {
     expect(app.store.listRecords('journalEntry')).toMatchObject([{ mood: 5, text: '' }]);
   });
 
+  it('offers Support for the lowest mood', async () => {
+    await renderApp({ route: '/journal/new?mood=1' });
+
+    expect(await screen.findByRole('button', { name: 'Open Support' })).toBeOnTheScreen();
+  });
+
+  it('links to its draft from the list', async () => {
+    await renderJournal([{ text: 'An earlier note' }]);
+    await pressButton('Write');
+    await fillField(TEXT_LABEL, 'Half a thought');
+    await pressButton('Back');
+
+    await pressButton('Open my draft');
+
+    expect(await screen.findByLabelText(TEXT_LABEL)).toHaveDisplayValue('Half a thought');
+  });
+
   it('leaves no draft after saving', async () => {
     const app = await renderApp({ route: '/journal/new?mood=2' });
     await fillField(TEXT_LABEL, 'Done');
@@ -140,6 +157,50 @@ describe('edit', () => {
     await saveEntry();
 
     expect(app.store.getRecord('journalEntry', ENTRY_ID).text).toBe('Edited');
+  });
+});
+
+describe('unsaved edit of an entry that another phone deleted', () => {
+  async function openDraftAfterDeletion() {
+    const entry = {
+      id: ENTRY_ID,
+      exerciseId: REFLECTION_ID,
+      answers: { my_hope: 'Bake' },
+      entryDate: '2027-01-02',
+    };
+    const app = await renderJournal([entry], `/journal/${ENTRY_ID}/edit`);
+    await app.syncRecords();
+    await fillField('Anything to add?', 'Edited');
+    await seedAccount(app.account, (store) => store.deleteRecord('journalEntry', ENTRY_ID));
+    await app.syncRecords();
+    const restartedApp = await app.restart('/journal');
+    await screen.findByText(/was deleted on another phone/);
+    await pressButton('Open my draft');
+    return { ...restartedApp, account: app.account };
+  }
+
+  it('restores the whole entry on every phone when saved', async () => {
+    const app = await openDraftAfterDeletion();
+
+    await saveEntry();
+    await app.syncRecords();
+
+    const otherPhone = await openHeadlessSession(app.account);
+    expect(otherPhone.store.getRecord('journalEntry', ENTRY_ID)).toMatchObject({
+      exerciseId: REFLECTION_ID,
+      answers: { my_hope: 'Bake' },
+      entryDate: '2027-01-02',
+      text: 'Edited',
+    });
+  });
+
+  it('keeps the draft when a further change is reverted', async () => {
+    const app = await openDraftAfterDeletion();
+
+    await fillField('Anything to add?', 'Edited again');
+    await fillField('Anything to add?', 'Edited');
+
+    expect(countDrafts(app.store)).toBe(1);
   });
 });
 

@@ -5,7 +5,7 @@ import { getToday } from '@/services/profile';
 import { grantXp } from '@/services/xpAwards';
 
 import { openHeadlessSession, seedAccount } from '../support/accounts';
-import { answerPrompts, chooseMoodAndSave, completeExercise } from '../support/exerciseSteps';
+import { answerPrompts, completeExercise, setRating } from '../support/exerciseSteps';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import {
   BELIEF_RATING_ID,
@@ -199,16 +199,28 @@ describe('exercise', () => {
   });
 
   it('shows the distress change after a hands-on exercise', async () => {
-    const { prompts } = getExercise(HANDS_ON_ID);
     await renderExercise(HANDS_ON_ID, { seed: (store) => seedCompletedModules(store, 1) });
+
+    await completeExercise(HANDS_ON_ID);
+
+    expect(screen.getByText('The unease fell from 55 to 35')).toBeOnTheScreen();
+  });
+
+  it('disables Next until a rating is given', async () => {
+    await renderExercise(BELIEF_RATING_ID);
+
     await pressButton('Start');
-    await answerPrompts(prompts.slice(0, 3));
 
-    await pressButton('Decrease new rating');
-    await answerPrompts(prompts.slice(3));
-    await chooseMoodAndSave();
+    expect(screen.getByRole('button', { name: 'Next' })).toBeDisabled();
+  });
 
-    expect(screen.getByText('The unease fell from 50 to 45')).toBeOnTheScreen();
+  it.each([0, 50])('enables Next for a rating of %i', async (rating) => {
+    await renderExercise(BELIEF_RATING_ID);
+    await pressButton('Start');
+
+    await setRating(rating);
+
+    expect(screen.getByRole('button', { name: 'Next' })).toBeEnabled();
   });
 
   it('shows the module 1 rating when module 10 repeats the belief', async () => {

@@ -4,6 +4,7 @@ import { OWN_PAUSE_QUESTIONS_EXERCISE_ID, pauseQuestions, sortingQuestions } fro
 import { getProgress } from '@/services/xpAwards';
 
 import { openHeadlessSession } from '../support/accounts';
+import { setRating } from '../support/exerciseSteps';
 import { fillField, pressButton, pressControl, setSystemDate } from '../support/interactions';
 import { seedJournalEntry } from '../support/learnFixtures';
 import { renderApp } from '../support/renderApp';
@@ -18,7 +19,15 @@ describe('sorting practice', () => {
 
   async function startSorting() {
     await pressButton('Next');
+    await setRating(50);
     await pressButton('Start sorting');
+  }
+
+  async function runTimerToEnd() {
+    await pressControl('radio', '5 min');
+    await startSorting();
+    setSystemDate(Date.now() + 5 * 60_000);
+    await screen.findByText('That’s your 5 minutes');
   }
 
   async function finishSorting() {
@@ -57,6 +66,34 @@ describe('sorting practice', () => {
     expect(getProgress(app.store).totalXp).toBe(0);
   });
 
+  it('requires distressBefore', async () => {
+    await renderApp({ route });
+
+    await pressButton('Next');
+
+    expect(screen.getByRole('button', { name: 'Start sorting' })).toBeDisabled();
+  });
+
+  it('requires distressAfter', async () => {
+    await renderApp({ route });
+    await startSorting();
+
+    await pressButton('Finish');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('saves an unchanged rating that the member confirms', async () => {
+    const app = await renderApp({ route });
+    await startSorting();
+    await pressButton('Finish');
+
+    await pressButton('Same as before: 50');
+    await pressButton('Save');
+
+    expect(app.store.listRecords('sortingSession')).toMatchObject([{ distressAfter: 50 }]);
+  });
+
   it('undoes only the last decision', async () => {
     await renderApp({ route });
     await startSorting();
@@ -75,18 +112,27 @@ describe('sorting practice', () => {
     await pressButton(/^Give away/);
 
     await app.restart(route);
+    await pressButton('Carry on');
 
     expect(await screen.findByRole('button', { name: 'Give away, 1 so far' })).toBeOnTheScreen();
   });
 
-  it('ends the timer by the clock', async () => {
-    await renderApp({ route });
-    await pressControl('radio', '5 min');
-    await startSorting();
+  it('plays the chime when the clock reaches the end of the timer', async () => {
+    const { services } = await renderApp({ route });
 
-    setSystemDate(Date.now() + 5 * 60_000);
+    await runTimerToEnd();
 
-    expect(await screen.findByText('That’s your 5 minutes')).toBeOnTheScreen();
+    expect(services.audio.getChimeCount()).toBe(1);
+  });
+
+  it('does not repeat the chime on return to a finished timer', async () => {
+    const { services } = await renderApp({ route });
+    await runTimerToEnd();
+
+    await pressButton('Finish');
+    await pressButton('Back');
+
+    expect(services.audio.getChimeCount()).toBe(1);
   });
 
   it('offers another question on request', async () => {
@@ -197,6 +243,34 @@ describe('pause before acquiring', () => {
     expect(getProgress(app.store).totalXp).toBe(0);
   });
 
+  it('requires urgeBefore', async () => {
+    await renderApp({ route });
+    await fillField('Name the thing', 'Teapot');
+
+    await pressButton('Next');
+
+    expect(await screen.findByRole('button', { name: 'Next', disabled: true })).toBeOnTheScreen();
+  });
+
+  it('requires urgeAfter', async () => {
+    await renderApp({ route });
+    await advanceToWait();
+
+    await pressButton('I’m ready now');
+
+    expect(await screen.findByRole('button', { name: 'Next', disabled: true })).toBeOnTheScreen();
+  });
+
+  it('starts with an empty itemName when an earlier draft is cleared', async () => {
+    const app = await renderApp({ route });
+    await advanceToQuestions();
+    await app.restart(route);
+
+    await pressButton('Clear it and start afresh');
+
+    expect(screen.getByLabelText('Name the thing')).toHaveDisplayValue('');
+  });
+
   it('requires itemName', async () => {
     await renderApp({ route });
 
@@ -243,6 +317,7 @@ describe('pause before acquiring', () => {
     await advanceToWait();
 
     await app.restart(route);
+    await pressButton('Carry on');
 
     expect(await screen.findByText('Give it a minute')).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import { FormTextField } from '@/components/common/FormTextField';
 import { RatingInput } from '@/components/learn/RatingInput';
 import type { Question } from '@/data/modules';
 import type { EntryValues } from '@/logic/journal/entryForm';
-import { getBaselineRating, getRating } from '@/logic/learn/ratings';
+import { getBaselineRating, parseRating } from '@/logic/learn/ratings';
 
 interface AnswerFieldProps {
   question: Question;
@@ -39,7 +39,7 @@ export function AnswerField({ question, hideLabel = false }: AnswerFieldProps): 
       {!hideLabel && <AppText variant="bodyStrong">{question.question}</AppText>}
       <RatingInput
         scale={question.scale}
-        value={getRating(question, answers)}
+        value={parseRating(answers[question.answerKey])}
         baseline={getBaselineRating(question, answers)}
         onChange={(rating) => setValue(name, String(rating))}
       />

@@ -11,6 +11,7 @@ interface DatedListProps<Item> {
   items: Item[];
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactElement;
+  header?: ReactElement;
 }
 
 /**
@@ -21,6 +22,7 @@ export function DatedList<Item extends { id: string; entryDate: LocalDate }>({
   items,
   renderItem,
   emptyState,
+  header,
 }: DatedListProps<Item>): ReactElement {
   const today = useToday();
   return (
@@ -36,6 +38,7 @@ export function DatedList<Item extends { id: string; entryDate: LocalDate }>({
           {renderItem(item)}
         </>
       )}
+      ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       initialNumToRender={8}
       windowSize={7}

@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { Icon } from '@/components/common/Icon';
-import { useHasDraft } from '@/hooks/learn/useHasDraft';
+import { useHasDraft } from '@/hooks/useHasDraft';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
 export function DraftStatus({

@@ -48,7 +48,7 @@ export function EntryDetails({ entry }: { entry: JournalEntry }): ReactElement {
       {entry.text === '' && answers.length === 0 && (
         <Card>
           <AppText color="onSurfaceVariant">
-            You checked in with just a face. You can add some words whenever you like.
+            This was a quick check-in. You can add some words whenever you like.
           </AppText>
         </Card>
       )}

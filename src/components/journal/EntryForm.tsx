@@ -15,6 +15,7 @@ import { listQuestions } from '@/logic/learn/exercises';
 import { AnswerField } from './AnswerField';
 import { DraftStatus } from './DraftStatus';
 import { EntryTextField } from './EntryTextField';
+import { HardMoodNotice } from './HardMoodNotice';
 import { MoodField } from './MoodField';
 
 interface EntryFormProps {
@@ -37,7 +38,7 @@ export function EntryForm({
 }: EntryFormProps): ReactElement {
   const { showToast } = useToast();
   const scrollRef = useRef<ScrollViewInstance>(null);
-  const { form, clearDraft } = useDraftForm<EntryValues>({
+  const { form, handleSubmit, clearDraft } = useDraftForm<EntryValues>({
     draftKey,
     schema: createEntrySchema(exercise),
     initialValues,
@@ -77,7 +78,7 @@ export function EntryForm({
           <Button
             label="Save"
             loading={isSubmitting || isSubmitSuccessful}
-            onPress={() => form.handleSubmit(saveValues, scrollToMoodError)()}
+            onPress={() => handleSubmit(saveValues, scrollToMoodError)()}
           />
         }
       >
@@ -89,6 +90,7 @@ export function EntryForm({
           <AnswerField key={question.answerKey} question={question} />
         ))}
         <EntryTextField isFreeEntry={!exercise} />
+        <HardMoodNotice />
         <DraftStatus draftKey={draftKey} onDiscard={closeForm} />
       </Screen>
     </FormProvider>

@@ -14,7 +14,7 @@ export function EntryTextField({ isFreeEntry }: { isFreeEntry: boolean }): React
       name="text"
       label={isFreeEntry ? 'What’s on your mind?' : 'Anything to add?'}
       placeholder={
-        isFreeEntry ? 'Write as much as you like, or just save the face' : 'Only if you want to'
+        isFreeEntry ? 'Write as much as you like, or leave this blank' : 'Only if you want to'
       }
       multiline
       style={isFreeEntry && styles.tallInput}

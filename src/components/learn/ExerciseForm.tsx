@@ -4,6 +4,7 @@ import { FormProvider } from 'react-hook-form';
 import { QuestionPage } from '@/components/common/QuestionPage';
 import { AnswerField } from '@/components/journal/AnswerField';
 import { EntryTextField } from '@/components/journal/EntryTextField';
+import { HardMoodNotice } from '@/components/journal/HardMoodNotice';
 import { MoodField } from '@/components/journal/MoodField';
 import type { Exercise, Prompt } from '@/data/modules';
 import { useExerciseForm } from '@/hooks/learn/useExerciseForm';
@@ -29,7 +30,7 @@ function getStepText(prompt: Prompt | undefined): {
   if (prompt.kind === 'task') {
     return {
       title: prompt.title,
-      description: 'You can put your phone down. We’ll keep your place.',
+      description: 'Do only as much as feels safe. We’ll keep your place while you try.',
       nextLabel: 'I’ve had a go',
     };
   }
@@ -48,6 +49,7 @@ function StepContent({
       <>
         <MoodField />
         <EntryTextField isFreeEntry={false} />
+        <HardMoodNotice />
       </>
     );
   }
@@ -77,10 +79,8 @@ interface ExerciseFormProps {
 }
 
 export function ExerciseForm({ exercise, onShowIntro, onSaved }: ExerciseFormProps): ReactElement {
-  const { form, stepIndex, prompt, goToPreviousStep, submitStep } = useExerciseForm(
-    exercise,
-    onSaved,
-  );
+  const { form, stepIndex, prompt, isRatingMissing, goToPreviousStep, submitStep } =
+    useExerciseForm(exercise, onSaved);
   return (
     <FormProvider {...form}>
       <QuestionPage
@@ -89,6 +89,7 @@ export function ExerciseForm({ exercise, onShowIntro, onSaved }: ExerciseFormPro
         stepCount={exercise.prompts.length + 1}
         onBack={stepIndex === 0 ? onShowIntro : goToPreviousStep}
         onNext={submitStep}
+        nextDisabled={isRatingMissing}
         nextLoading={form.formState.isSubmitting}
         headerAction={<LeaveDraftButton draftKey={getExerciseDraftKey(exercise.id)} />}
       >

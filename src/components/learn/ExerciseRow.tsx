@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { IconName } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import type { Exercise, ExerciseType } from '@/data/modules';
-import { useHasDraft } from '@/hooks/learn/useHasDraft';
+import { useHasDraft } from '@/hooks/useHasDraft';
 import { formatExerciseCaption, isHandsOn } from '@/logic/learn/exercises';
 import { getExerciseDraftKey } from '@/services/learn/programme';
 

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { navigateBack } from '@/components/common/navigateBack';
 import { OptionSheet } from '@/components/common/OptionSheet';
 import { useToast } from '@/components/common/ToastProvider';
-import { useHasDraft } from '@/hooks/learn/useHasDraft';
+import { useHasDraft } from '@/hooks/useHasDraft';
 import { useRecordStore } from '@/hooks/useRecords';
 import { defineDraft, removeDraft } from '@/storage/drafts';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { SupportNotice } from '@/components/support/SupportNotice';
 import type { RatingChange } from '@/logic/learn/ratings';
 
-import { SupportNotice } from './SupportNotice';
 import { ValueBar } from './ValueBar';
 
 const SUPPORT_RATING_THRESHOLD = 85;

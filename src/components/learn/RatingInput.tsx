@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { Chip } from '@/components/common/Chip';
 import { Slider } from '@/components/common/Slider';
 import type { RatingScale } from '@/data/modules';
 import { MAX_RATING } from '@/logic/learn/ratings';
@@ -10,7 +11,8 @@ import { spacing } from '@/theme/tokens';
 
 interface RatingInputProps {
   scale: RatingScale;
-  value: number;
+  /** Null until the member gives a rating. */
+  value: number | null;
   onChange: (value: number) => void;
   /** The earlier rating that `value` is compared with. */
   baseline?: number | null;
@@ -22,20 +24,27 @@ export function RatingInput({
   onChange,
   baseline = null,
 }: RatingInputProps): ReactElement {
+  const isUnset = value === null;
   return (
     <Card>
       <View>
-        <AppText variant="display" color="primary" align="center">
-          {value}
+        <AppText
+          variant="display"
+          color={isUnset ? 'onSurfaceVariant' : 'primary'}
+          align="center"
+          aria-hidden={isUnset}
+        >
+          {value ?? '?'}
         </AppText>
         <AppText variant="caption" color="onSurfaceVariant" align="center">
-          {baseline === null ? `out of ${MAX_RATING}` : `Before, you said ${baseline}`}
+          {isUnset ? `Choose from 0 to ${MAX_RATING}` : `out of ${MAX_RATING}`}
         </AppText>
       </View>
       <Slider
         label={baseline === null ? 'rating' : 'new rating'}
-        value={value}
-        valueText={`${value} out of ${MAX_RATING}`}
+        value={value ?? baseline ?? MAX_RATING / 2}
+        isUnset={isUnset}
+        valueText={isUnset ? 'Not chosen yet' : `${value} out of ${MAX_RATING}`}
         onChange={onChange}
         showButtons
       />
@@ -47,6 +56,16 @@ export function RatingInput({
           {scale.maximumLabel}
         </AppText>
       </View>
+      {baseline !== null && (
+        <View style={styles.baseline}>
+          <Chip
+            label={`Same as before: ${baseline}`}
+            role="button"
+            selected={value === baseline}
+            onPress={() => onChange(baseline)}
+          />
+        </View>
+      )}
     </Card>
   );
 }
@@ -54,4 +73,5 @@ export function RatingInput({
 const styles = StyleSheet.create({
   scale: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
   scaleLabel: { flexShrink: 1 },
+  baseline: { alignItems: 'center' },
 });

@@ -3,22 +3,26 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { NarrationButton } from '@/components/narration/NarrationButton';
+import { SupportNotice } from '@/components/support/SupportNotice';
 import type { PracticeTask } from '@/data/modules';
 import { spacing } from '@/theme/tokens';
 
-import { SupportNotice } from './SupportNotice';
-
 export function TaskInstructions({ task }: { task: PracticeTask }): ReactElement {
-  const { instructions, safetyNote = '' } = task;
+  const { instructions, isUnordered, safetyNote = '' } = task;
   return (
     <>
       {safetyNote ? <SupportNotice message={safetyNote} /> : null}
       <Card style={styles.card}>
         {instructions.map((instruction, index) => (
           <View key={instruction} style={styles.row}>
-            <Pill label={String(index + 1)} tone="primary" />
+            {isUnordered ? (
+              <Icon name="arrow-forward-circle" size={26} color="primary" />
+            ) : (
+              <Pill label={String(index + 1)} tone="primary" />
+            )}
             <AppText style={styles.instruction}>{instruction}</AppText>
           </View>
         ))}

@@ -68,7 +68,11 @@ export function PauseForm({
       );
     case 'urgeBefore':
       return (
-        <QuestionPage {...stepProps} title="How strong is the urge to have it?">
+        <QuestionPage
+          {...stepProps}
+          title="How strong is the urge to have it?"
+          nextDisabled={urgeBefore === null}
+        >
           <RatingInput
             scale={ratingScales.urge}
             value={urgeBefore}
@@ -86,10 +90,14 @@ export function PauseForm({
       return <PauseWait {...stepProps} />;
     case 'urgeAfter':
       return (
-        <QuestionPage {...stepProps} title="How strong is the urge now?">
+        <QuestionPage
+          {...stepProps}
+          title="How strong is the urge now?"
+          nextDisabled={urgeAfter === null}
+        >
           <RatingInput
             scale={ratingScales.urge}
-            value={urgeAfter ?? urgeBefore}
+            value={urgeAfter}
             baseline={urgeBefore}
             onChange={(rating) => form.setValue('urgeAfter', rating)}
           />
@@ -100,7 +108,6 @@ export function PauseForm({
         <QuestionPage
           {...stepProps}
           title="What would you like to do?"
-
           nextLabel="Save"
           nextDisabled={choice === null}
           nextLoading={form.formState.isSubmitting}

@@ -51,7 +51,7 @@ export function SortingForm({ planStepId, onSaved }: SortingFormProps): ReactEle
         <QuestionPage
           {...stepProps}
           title="Sorting practice"
-          description="Choose one small patch. Pick things up one at a time, and tap what you decide. Keeping counts too."
+          description="Choose one small patch that’s easy to reach. Pick things up one at a time, and tap what you decide. Keeping counts too."
           illustration={!isNarrow && <SpotIllustration name="sorting" />}
           onBack={navigateBack}
           onNext={() => updateDraft({ step: 'distressBefore', planStepId: planStep?.id ?? null })}
@@ -64,6 +64,11 @@ export function SortingForm({ planStepId, onSaved }: SortingFormProps): ReactEle
             value={draft.timerMinutes}
             onChange={(timerMinutes) => updateDraft({ timerMinutes })}
           />
+          {draft.timerMinutes > 0 && (
+            <AppText variant="caption" color="onSurfaceVariant">
+              Keep Sunpatch open and you’ll hear a soft chime at the end.
+            </AppText>
+          )}
         </QuestionPage>
       );
     case 'distressBefore':
@@ -73,6 +78,7 @@ export function SortingForm({ planStepId, onSaved }: SortingFormProps): ReactEle
           title="How uneasy do you feel about starting?"
           description="Any number is fine. You’ll rate it again afterwards."
           nextLabel="Start sorting"
+          nextDisabled={draft.distressBefore === null}
           onBack={() => updateDraft({ step: 'setup' })}
           onNext={actions.startSorting}
         >
@@ -101,12 +107,13 @@ export function SortingForm({ planStepId, onSaved }: SortingFormProps): ReactEle
           title="How uneasy do you feel now?"
           description="First take each pile to where it’s going, then have one slow breath."
           nextLabel="Save"
+          nextDisabled={draft.distressAfter === null}
           onBack={() => updateDraft({ step: 'sorting' })}
           onNext={saveSession}
         >
           <RatingInput
             scale={ratingScales.distress}
-            value={draft.distressAfter ?? draft.distressBefore}
+            value={draft.distressAfter}
             baseline={draft.distressBefore}
             onChange={(distressAfter) => updateDraft({ distressAfter })}
           />

@@ -18,6 +18,8 @@ interface ExerciseFormControls {
   stepIndex: number;
   /** Undefined on the last step, which asks for the mood. */
   prompt: Prompt | undefined;
+  /** True on a rating step that has no rating yet. */
+  isRatingMissing: boolean;
   goToPreviousStep: () => void;
   submitStep: () => Promise<void>;
 }
@@ -28,7 +30,7 @@ export function useExerciseForm(
 ): ExerciseFormControls {
   const store = useRecordStore();
   const playCompletionFeedback = useCompletionFeedback();
-  const { form, clearDraft } = useDraftForm<ExerciseValues>({
+  const { form, handleSubmit, clearDraft } = useDraftForm<ExerciseValues>({
     draftKey: getExerciseDraftKey(exercise.id),
     schema: createExerciseSchema(exercise),
     initialValues: {
@@ -38,7 +40,7 @@ export function useExerciseForm(
       text: '',
     },
   });
-  const stepIndex = useWatch({ control: form.control, name: 'stepIndex' });
+  const [stepIndex, answers] = useWatch({ control: form.control, name: ['stepIndex', 'answers'] });
   const prompt = exercise.prompts[stepIndex];
 
   function saveValues(values: ExerciseValues): void {
@@ -62,7 +64,7 @@ export function useExerciseForm(
 
   async function submitStep(): Promise<void> {
     if (!prompt) {
-      await form.handleSubmit(saveValues, goToFirstInvalidStep)();
+      await handleSubmit(saveValues, goToFirstInvalidStep)();
     } else if (prompt.kind !== 'text' || (await form.trigger(`answers.${prompt.answerKey}`))) {
       form.setValue('stepIndex', stepIndex + 1);
     }
@@ -72,6 +74,7 @@ export function useExerciseForm(
     form,
     stepIndex,
     prompt,
+    isRatingMissing: prompt?.kind === 'rating' && !answers[prompt.answerKey],
     goToPreviousStep: () => form.setValue('stepIndex', stepIndex - 1),
     submitStep,
   };

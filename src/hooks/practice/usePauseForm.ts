@@ -25,7 +25,7 @@ export function usePauseForm(
   onSaved: (pause: RecordOf<'acquiringPause'>) => void,
 ): PauseFormControls {
   const store = useRecordStore();
-  const { form, clearDraft } = useDraftForm({
+  const { form, handleSubmit, clearDraft } = useDraftForm({
     draftKey: PAUSE_DRAFT_KEY,
     schema: pauseSchema,
     initialValues: INITIAL_PAUSE_VALUES,
@@ -34,10 +34,7 @@ export function usePauseForm(
   const step = PAUSE_STEPS[stepIndex] ?? PAUSE_STEPS[0];
 
   function saveValues(values: PauseValues): void {
-    if (values.choice === null) {
-      throw new Error('choice must be selected before the AcquiringPause is saved');
-    }
-    onSaved(saveAcquiringPause(store, values, values.choice));
+    onSaved(saveAcquiringPause(store, values));
     clearDraft();
   }
 
@@ -50,7 +47,7 @@ export function usePauseForm(
 
   async function submitStep(): Promise<void> {
     if (step.kind === 'choice') {
-      await form.handleSubmit(saveValues)();
+      await handleSubmit(saveValues)();
     } else if (await validateStep()) {
       form.setValue('stepIndex', stepIndex + 1);
     }

@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import type { Exercise, Question } from '@/data/modules';
 import { listQuestions } from '@/logic/learn/exercises';
-import { getRating, type Answers } from '@/logic/learn/ratings';
+import type { Answers } from '@/logic/learn/ratings';
 import { createTextSchema } from '@/logic/text';
 
-export const MAX_ENTRY_TEXT_LENGTH = 20_000;
+const MAX_ENTRY_TEXT_LENGTH = 20_000;
 export const MAX_ANSWER_LENGTH = 2_000;
 export const UNSELECTED_MOOD = 0;
 
@@ -57,12 +57,4 @@ export function createEmptyAnswers(questions: readonly { answerKey: string }[]):
 
 export function omitEmptyAnswers(answers: Answers): Answers {
   return Object.fromEntries(Object.entries(answers).filter(([, answer]) => answer !== ''));
-}
-
-/** Returns `answers` with each unchanged rating set to the value that its slider displayed. */
-export function applyDefaultRatings(exercise: Exercise, answers: Answers): Answers {
-  const ratings = listQuestions(exercise)
-    .filter((question) => question.kind === 'rating')
-    .map((question) => [question.answerKey, String(getRating(question, answers))]);
-  return { ...answers, ...Object.fromEntries(ratings) };
 }

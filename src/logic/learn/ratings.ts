@@ -8,7 +8,6 @@ export interface RatingChange {
 }
 
 export const MAX_RATING = 100;
-export const DEFAULT_RATING = 50;
 
 /** Returns null unless `answer` is an integer from 0 to 100. */
 export function parseRating(answer: string | undefined): number | null {
@@ -20,19 +19,7 @@ export function parseRating(answer: string | undefined): number | null {
 }
 
 export function getBaselineRating(question: RatingQuestion, answers: Answers): number | null {
-  if (!question.baselineKey) {
-    return null;
-  }
-  return parseRating(answers[question.baselineKey]) ?? DEFAULT_RATING;
-}
-
-/** An unanswered repeated rating equals its baseline, so that it never records a false change. */
-export function getRating(question: RatingQuestion, answers: Answers): number {
-  return (
-    parseRating(answers[question.answerKey]) ??
-    getBaselineRating(question, answers) ??
-    DEFAULT_RATING
-  );
+  return question.baselineKey ? parseRating(answers[question.baselineKey]) : null;
 }
 
 function getChange(answers: Answers, beforeKey: string, afterKey: string): RatingChange | null {

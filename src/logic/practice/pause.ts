@@ -7,11 +7,10 @@ import {
 } from '@/data/practice';
 import { findLatestEntry, listEntryAnswers, type JournalEntry } from '@/logic/journal/entries';
 import { createEmptyAnswers, MAX_ANSWER_LENGTH } from '@/logic/journal/entryForm';
-import { DEFAULT_RATING } from '@/logic/learn/ratings';
 import type { RecordOf } from '@/logic/records';
 import { createTextSchema } from '@/logic/text';
 
-export const MAX_ITEM_NAME_LENGTH = 80;
+const MAX_ITEM_NAME_LENGTH = 80;
 export const PAUSE_WAIT_MS = 60_000;
 
 export type PauseChoice = RecordOf<'acquiringPause'>['choice'];
@@ -29,6 +28,7 @@ export const PAUSE_STEPS: [PauseStep, ...PauseStep[]] = [
   { kind: 'choice' },
 ];
 
+/** A nullable field is null until the member answers its step. */
 export const pauseSchema = z.object({
   stepIndex: z.number(),
   itemName: createTextSchema({
@@ -36,9 +36,8 @@ export const pauseSchema = z.object({
     maxLength: MAX_ITEM_NAME_LENGTH,
     tooShortMessage: 'Give it a name. One word will do.',
   }),
-  urgeBefore: z.number(),
+  urgeBefore: z.number().nullable(),
   answers: z.record(z.string(), createTextSchema({ maxLength: MAX_ANSWER_LENGTH })),
-  /** Null until the member changes it from `urgeBefore`. */
   urgeAfter: z.number().nullable(),
   choice: z.enum(['left', 'acquired']).nullable(),
 });
@@ -48,11 +47,16 @@ export type PauseValues = z.infer<typeof pauseSchema>;
 export const INITIAL_PAUSE_VALUES: PauseValues = {
   stepIndex: 0,
   itemName: '',
-  urgeBefore: DEFAULT_RATING,
+  urgeBefore: null,
   answers: createEmptyAnswers(pauseQuestions),
   urgeAfter: null,
   choice: null,
 };
+
+/** Returns null on the first step. */
+export function describePauseDraft({ stepIndex, itemName }: PauseValues): string | null {
+  return stepIndex === 0 ? null : `You were thinking about: ${itemName.trim()}`;
+}
 
 /** Returns the pause questions that the member wrote most recently in the programme. */
 export function listOwnPauseQuestions(entries: readonly JournalEntry[]): string[] {

@@ -17,6 +17,10 @@ it('measures an uninterrupted session from start to finish', () => {
   expect(calculateDurationSeconds(createDraft([1, 4], 5))).toBe(300);
 });
 
+it('measures a session without decisions that outlasts the 15-minute timer', () => {
+  expect(calculateDurationSeconds(createDraft([], 16))).toBe(960);
+});
+
 it('excludes an overnight break from durationSeconds', () => {
   expect(calculateDurationSeconds(createDraft([2, 600], 601))).toBe(180);
 });

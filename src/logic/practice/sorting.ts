@@ -1,5 +1,4 @@
 import { SORTING_CHOICES, type SortingChoice } from '@/data/practice';
-import { DEFAULT_RATING } from '@/logic/learn/ratings';
 import { formatCount } from '@/logic/text';
 
 export type SortingCounts = Record<`${SortingChoice}Count`, number>;
@@ -17,8 +16,8 @@ export interface SortingDraft {
   planStepId: string | null;
   /** 0 means no timer. */
   timerMinutes: number;
-  distressBefore: number;
-  /** Null until the member changes it from `distressBefore`. */
+  /** Each rating is null until the member gives it. */
+  distressBefore: number | null;
   distressAfter: number | null;
   decisions: SortingDecision[];
   startedAtMs: number;
@@ -29,14 +28,15 @@ export const INITIAL_SORTING_DRAFT: SortingDraft = {
   step: 'setup',
   planStepId: null,
   timerMinutes: 0,
-  distressBefore: DEFAULT_RATING,
+  distressBefore: null,
   distressAfter: null,
   decisions: [],
   startedAtMs: 0,
   finishedAtMs: 0,
 };
 
-const MAX_ACTIVE_INTERVAL_MS = 15 * 60_000;
+// Longer than the longest timer, so that a timed session without a tap keeps its duration.
+const MAX_ACTIVE_INTERVAL_MS = 20 * 60_000;
 
 export function countChoices(decisions: SortingDecision[]): SortingCounts {
   const counts = {
@@ -56,7 +56,7 @@ export function countSortedItems(counts: SortingCounts): number {
   return SORTING_CHOICES.reduce((total, choice) => total + counts[`${choice}Count`], 0);
 }
 
-/** Sums the intervals between actions. An interval over 15 minutes is a break and is excluded. */
+/** Sums the intervals between actions. An interval over 20 minutes is a break and is excluded. */
 export function calculateDurationSeconds(draft: SortingDraft): number {
   const actionTimesMs = [
     ...draft.decisions.map(({ decidedAtMs }) => decidedAtMs),
@@ -80,4 +80,14 @@ export function formatSessionSummary(session: SortingCounts & { durationSeconds:
   return itemCount === 0
     ? `${minuteCount} min of practice`
     : `${formatCount(itemCount, 'thing')} in ${minuteCount} min`;
+}
+
+/** Returns null on the first step. */
+export function describeSortingDraft({ step, decisions }: SortingDraft): string | null {
+  if (step === 'setup') {
+    return null;
+  }
+  return decisions.length === 0
+    ? 'You were just getting started.'
+    : `You’ve sorted ${formatCount(decisions.length, 'thing')} so far.`;
 }

@@ -5,15 +5,30 @@ import { EntryForm } from '@/components/journal/EntryForm';
 import { EntryNotFound } from '@/components/journal/EntryNotFound';
 import { findExercise } from '@/data/modules';
 import { useRecordStore } from '@/hooks/useRecords';
-import { createEmptyAnswers } from '@/logic/journal/entryForm';
+import { createEmptyAnswers, UNSELECTED_MOOD } from '@/logic/journal/entryForm';
 import { listQuestions } from '@/logic/learn/exercises';
-import { editJournalEntry, getEntryDraftKey } from '@/services/journal/entries';
+import {
+  editJournalEntry,
+  getEditDraft,
+  getEditDraftKey,
+  type EditDraft,
+} from '@/services/journal/entries';
+import type { RecordStore } from '@/storage/recordStore';
+
+/** Returns the saved entry. If only its draft remains, the saved content is empty. */
+function findOriginalEntry(store: RecordStore, entryId: string): EditDraft | undefined {
+  const draft = getEditDraft(store, entryId);
+  return (
+    store.getRecord('journalEntry', entryId) ??
+    (draft && { ...draft, mood: UNSELECTED_MOOD, answers: {}, text: '' })
+  );
+}
 
 export function EditJournalEntryPage(): ReactElement {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
   const store = useRecordStore();
   // Read once, so that a deletion that arrives by sync does not close the form.
-  const [entry] = useState(() => store.getRecord('journalEntry', entryId));
+  const [entry] = useState(() => findOriginalEntry(store, entryId));
 
   if (!entry) {
     return <EntryNotFound />;
@@ -23,8 +38,8 @@ export function EditJournalEntryPage(): ReactElement {
   return (
     <EntryForm
       title="Edit entry"
-      draftKey={getEntryDraftKey(entry.id)}
-      initialValues={{ mood: entry.mood, answers, text: entry.text }}
+      draftKey={getEditDraftKey(entry.id)}
+      initialValues={{ ...entry, answers } satisfies EditDraft}
       exercise={exercise}
       onSave={(values) => editJournalEntry(store, entry, values)}
     />

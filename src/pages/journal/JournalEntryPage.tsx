@@ -7,18 +7,18 @@ import { navigateBack } from '@/components/common/navigateBack';
 import { Screen } from '@/components/common/Screen';
 import { EntryDetails } from '@/components/journal/EntryDetails';
 import { EntryNotFound } from '@/components/journal/EntryNotFound';
-import { useHasDraft } from '@/hooks/learn/useHasDraft';
+import { useHasDraft } from '@/hooks/useHasDraft';
 import { useRecord, useRecordStore } from '@/hooks/useRecords';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import type { JournalEntry } from '@/logic/journal/entries';
-import { getEntryDraftKey } from '@/services/journal/entries';
+import { getEditDraftKey } from '@/services/journal/entries';
 import { removeDraft } from '@/storage/drafts';
 
 export function JournalEntryPage(): ReactElement {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
   const store = useRecordStore();
   const deleteWithUndo = useUndoableDelete();
-  const draftKey = getEntryDraftKey(entryId);
+  const draftKey = getEditDraftKey(entryId);
   const hasDraft = useHasDraft(draftKey);
   // Keeps the deleted entry on screen during the back transition.
   const [deletedEntry, setDeletedEntry] = useState<JournalEntry>();

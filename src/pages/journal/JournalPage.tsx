@@ -9,6 +9,7 @@ import { Screen } from '@/components/common/Screen';
 import { TextField } from '@/components/common/TextField';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { DatedList } from '@/components/journal/DatedList';
+import { DraftNotice } from '@/components/journal/DraftNotice';
 import { EntryCard } from '@/components/journal/EntryCard';
 import { useJournalSearch } from '@/hooks/journal/useJournalSearch';
 import { createExcerpt } from '@/logic/journal/search';
@@ -45,6 +46,7 @@ export function JournalPage(): ReactElement {
   if (entryCount === 0) {
     return (
       <Screen title="Journal">
+        <DraftNotice />
         <EmptyState
           illustration="journal"
           title="Your reflections will appear here"
@@ -84,6 +86,7 @@ export function JournalPage(): ReactElement {
         // A new search starts at the top of its results.
         key={searchTerms.join(' ')}
         items={matchingEntries}
+        header={searchTerms.length === 0 ? <DraftNotice /> : undefined}
         renderItem={(entry) => (
           <EntryCard entry={entry} excerpt={createExcerpt(entry, searchTerms)} />
         )}

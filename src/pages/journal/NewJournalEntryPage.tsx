@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { EntryForm } from '@/components/journal/EntryForm';
 import { useRecordStore } from '@/hooks/useRecords';
 import { parseMoodParameter } from '@/logic/journal/entryForm';
-import { addJournalEntry, getEntryDraftKey } from '@/services/journal/entries';
+import { addJournalEntry, NEW_ENTRY_DRAFT_KEY } from '@/services/journal/entries';
 
 export function NewJournalEntryPage(): ReactElement {
   const store = useRecordStore();
@@ -12,7 +12,7 @@ export function NewJournalEntryPage(): ReactElement {
   return (
     <EntryForm
       title="New entry"
-      draftKey={getEntryDraftKey()}
+      draftKey={NEW_ENTRY_DRAFT_KEY}
       initialValues={{ mood, answers: {}, text: '' }}
       selectedMood={mood}
       onSave={(values) => addJournalEntry(store, values)}

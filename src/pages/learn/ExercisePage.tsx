@@ -6,7 +6,7 @@ import { ExerciseIntro } from '@/components/learn/ExerciseIntro';
 import { ExerciseSummary } from '@/components/learn/ExerciseSummary';
 import { ContentNotFound, ModuleGuard } from '@/components/learn/ModuleGuard';
 import { findExercise, findModule, type CbtModule, type Exercise } from '@/data/modules';
-import { useHasDraft } from '@/hooks/learn/useHasDraft';
+import { useHasDraft } from '@/hooks/useHasDraft';
 import { getExerciseDraftKey, type ExerciseResult } from '@/services/learn/programme';
 
 function ExerciseFlow({

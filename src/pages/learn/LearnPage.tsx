@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
+import { SectionHeader } from '@/components/common/SectionHeader';
 import { ContinueCard, ProgrammeCompleteCard } from '@/components/learn/ContinueCard';
 import { LearnSections } from '@/components/learn/LearnSections';
 import { ModuleCard } from '@/components/learn/ModuleCard';
@@ -19,6 +19,7 @@ export function LearnPage(): ReactElement {
     <Screen title="Learn" largeTitle header={<LearnSections />}>
       {currentProgress ? <ContinueCard progress={currentProgress} /> : <ProgrammeCompleteCard />}
       <PracticeTools />
+      <SectionHeader title="Your modules" caption="Self-help based on CBT, at your own pace." />
       {programmeProgress.map((progress) => (
         <ModuleCard key={progress.cbtModule.id} progress={progress} />
       ))}
@@ -27,9 +28,6 @@ export function LearnPage(): ReactElement {
         variant="text"
         onPress={() => router.push('/practice/history')}
       />
-      <AppText variant="caption" color="onSurfaceVariant" align="center">
-        Self-help based on CBT, to take at your own pace.
-      </AppText>
     </Screen>
   );
 }

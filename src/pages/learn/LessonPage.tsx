@@ -39,11 +39,7 @@ export function LessonPage(): ReactElement {
 
   return (
     <ModuleGuard cbtModule={cbtModule}>
-      <Screen
-        title={`Lesson ${cbtModule.order}`}
-
-        footer={footer}
-      >
+      <Screen title={`Lesson ${cbtModule.order}`} footer={footer}>
         <LessonIllustration moduleId={cbtModule.id} />
         <AppText variant="title" role="heading">
           {cbtModule.title}

@@ -4,7 +4,9 @@ import { RatingChangeCard } from '@/components/learn/RatingChangeCard';
 import { RelatedGoalCard } from '@/components/learn/RelatedGoalCard';
 import { PauseForm } from '@/components/practice/PauseForm';
 import { PracticeSummary } from '@/components/practice/PracticeSummary';
-import type { PauseChoice } from '@/logic/practice/pause';
+import { ResumePrompt } from '@/components/practice/ResumePrompt';
+import { PAUSE_DRAFT_KEY } from '@/hooks/practice/usePauseForm';
+import { describePauseDraft, type PauseChoice } from '@/logic/practice/pause';
 import type { RecordOf } from '@/logic/records';
 
 const SUMMARY_TEXTS: Record<PauseChoice, { title: string; message: string }> = {
@@ -23,7 +25,15 @@ export function AcquiringPausePage(): ReactElement {
   const [pause, setPause] = useState<RecordOf<'acquiringPause'>>();
 
   if (!pause) {
-    return <PauseForm onSaved={setPause} />;
+    return (
+      <ResumePrompt
+        title="Pause before acquiring"
+        draftKey={PAUSE_DRAFT_KEY}
+        describeDraft={describePauseDraft}
+      >
+        <PauseForm onSaved={setPause} />
+      </ResumePrompt>
+    );
   }
   return (
     <PracticeSummary {...SUMMARY_TEXTS[pause.choice]}>

@@ -6,8 +6,14 @@ import { Card } from '@/components/common/Card';
 import { RatingChangeCard } from '@/components/learn/RatingChangeCard';
 import { ChoiceCounts } from '@/components/practice/ChoiceCounts';
 import { PracticeSummary } from '@/components/practice/PracticeSummary';
+import { ResumePrompt } from '@/components/practice/ResumePrompt';
 import { SortingForm } from '@/components/practice/SortingForm';
-import { countSortedItems, formatSessionSummary } from '@/logic/practice/sorting';
+import { SORTING_DRAFT_KEY } from '@/hooks/practice/useSortingDraft';
+import {
+  countSortedItems,
+  describeSortingDraft,
+  formatSessionSummary,
+} from '@/logic/practice/sorting';
 import type { RecordOf } from '@/logic/records';
 
 export function SortingPracticePage(): ReactElement {
@@ -15,7 +21,15 @@ export function SortingPracticePage(): ReactElement {
   const [session, setSession] = useState<RecordOf<'sortingSession'>>();
 
   if (!session) {
-    return <SortingForm planStepId={planStepId} onSaved={setSession} />;
+    return (
+      <ResumePrompt
+        title="Sorting practice"
+        draftKey={SORTING_DRAFT_KEY}
+        describeDraft={describeSortingDraft}
+      >
+        <SortingForm planStepId={planStepId} onSaved={setSession} />
+      </ResumePrompt>
+    );
   }
   const hasDecidedItems = countSortedItems(session) > session.undecidedCount;
   return (

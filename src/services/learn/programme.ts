@@ -1,6 +1,6 @@
 import { cbtModules, type CbtModule, type Exercise } from '@/data/modules';
 import type { JournalEntry } from '@/logic/journal/entries';
-import { applyDefaultRatings, type EntryValues } from '@/logic/journal/entryForm';
+import type { EntryValues } from '@/logic/journal/entryForm';
 import type { ModuleProgress } from '@/logic/learn/moduleProgress';
 import { addJournalEntry } from '@/services/journal/entries';
 import { grantXp, isCompleted } from '@/services/xpAwards';
@@ -57,8 +57,7 @@ export function saveExercise(
   exercise: Exercise,
   values: EntryValues,
 ): ExerciseResult {
-  const answers = applyDefaultRatings(exercise, values.answers);
-  const entry = addJournalEntry(store, { ...values, answers }, exercise.id);
+  const entry = addJournalEntry(store, values, exercise.id);
   const isFirstCompletion = grantXp(store, 'exercise', exercise.id);
   const completedModule = grantModuleBonuses(store).find(({ id }) => id === exercise.moduleId);
   return { entry, isFirstCompletion, completedModule };

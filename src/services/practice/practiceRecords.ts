@@ -1,5 +1,5 @@
 import { omitEmptyAnswers } from '@/logic/journal/entryForm';
-import type { PauseChoice, PauseValues } from '@/logic/practice/pause';
+import type { PauseValues } from '@/logic/practice/pause';
 import {
   calculateDurationSeconds,
   countChoices,
@@ -14,11 +14,17 @@ export function saveSortingSession(
   store: RecordStore,
   draft: SortingDraft,
 ): RecordOf<'sortingSession'> {
+  const { distressBefore, distressAfter } = draft;
+  if (distressBefore === null || distressAfter === null) {
+    throw new Error(
+      `distressBefore and distressAfter must not be null, got ${distressBefore} and ${distressAfter}`,
+    );
+  }
   return store.saveRecord('sortingSession', {
     id: createId(),
     planStepId: draft.planStepId,
-    distressBefore: draft.distressBefore,
-    distressAfter: draft.distressAfter ?? draft.distressBefore,
+    distressBefore,
+    distressAfter,
     ...countChoices(draft.decisions),
     durationSeconds: calculateDurationSeconds(draft),
     ...createEntryTimestamps(store),
@@ -27,15 +33,19 @@ export function saveSortingSession(
 
 export function saveAcquiringPause(
   store: RecordStore,
-  values: PauseValues,
-  choice: PauseChoice,
+  { itemName, urgeBefore, urgeAfter, answers, choice }: PauseValues,
 ): RecordOf<'acquiringPause'> {
+  if (urgeBefore === null || urgeAfter === null || choice === null) {
+    throw new Error(
+      `urgeBefore, urgeAfter and choice must not be null, got ${urgeBefore}, ${urgeAfter} and ${choice}`,
+    );
+  }
   return store.saveRecord('acquiringPause', {
     id: createId(),
-    itemName: values.itemName,
-    urgeBefore: values.urgeBefore,
-    urgeAfter: values.urgeAfter ?? values.urgeBefore,
-    answers: omitEmptyAnswers(values.answers),
+    itemName,
+    urgeBefore,
+    urgeAfter,
+    answers: omitEmptyAnswers(answers),
     choice,
     ...createEntryTimestamps(store),
   });
