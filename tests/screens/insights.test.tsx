@@ -85,6 +85,16 @@ describe('mood', () => {
     expect(screen.getByRole('img', { name: '4 March: Good' })).toBeOnTheScreen();
   });
 
+  it('offers Support after three recorded days of low mood', async () => {
+    await openProgress((store) =>
+      ['2026-03-07', '2026-03-08', '2026-03-09'].forEach((date) => seedMood(store, date, 2)),
+    );
+
+    await pressButton('Open Support');
+
+    expect(await screen.findByText('You’re not alone')).toBeOnTheScreen();
+  });
+
   it('describes the trend from three recorded days', async () => {
     await openProgress((store) =>
       [2, 3, 4].forEach((mood) => seedMood(store, `2026-03-0${mood}`, mood)),

@@ -31,13 +31,15 @@ function describeMoods(dailyMoods: readonly DailyMood[], monthName: string): str
   if (dailyMoods.length === 0) return 'A face appears on each day that you record your mood.';
   const moodLabel = getMoodLabel(Math.round(calculateMean(dailyMoods.map((day) => day.meanMood))));
   const dayCount = formatCount(dailyMoods.length, 'day');
-  return `You recorded your mood on ${dayCount} in ${monthName}. On average it was “${moodLabel}”.`;
+  return `You recorded your mood on ${dayCount} in ${monthName}. Overall it was “${moodLabel}”.`;
 }
 
 export function CalendarCard({ dailyMoods }: { dailyMoods: readonly DailyMood[] }): ReactElement {
   const today = useToday();
   const { activeDates } = useProgress();
-  const [mode, setMode] = useState<CalendarMode>('activity');
+  const [mode, setMode] = useState<CalendarMode>(
+    activeDates.size === 0 && dailyMoods.length > 0 ? 'mood' : 'activity',
+  );
   const [month, setMonth] = useState(getMonth(today));
 
   const monthName = formatLocalDate(month, 'MMMM');

@@ -35,7 +35,7 @@ export function DecisionsCard(): ReactElement {
     >
       {choiceCounts.map(({ choice, count }) => (
         <View key={choice} style={styles.choice}>
-          <IconTile icon={choiceAppearance[choice].icon} size={38} />
+          <IconTile {...choiceAppearance[choice]} size={38} />
           <View style={styles.bar}>
             <View accessible style={styles.labels}>
               <AppText>{sortingChoiceLabels[choice]}</AppText>

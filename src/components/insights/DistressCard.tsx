@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
 import { useRecords } from '@/hooks/useRecords';
@@ -21,12 +22,16 @@ export function DistressCard(): ReactElement {
     return (
       <InsightCard
         {...HEADER}
-        summary="When you sort or do a hands-on exercise, you rate your distress before and after. You’ll see the two side by side here."
+        summary="When you sort or do a hands-on exercise, you rate how uneasy you feel before and after. You’ll see the two side by side here."
       />
     );
   }
   return (
-    <InsightCard {...HEADER} summary={describeDistress(ratings)}>
+    <InsightCard
+      {...HEADER}
+      summary={describeDistress(ratings)}
+      action={{ label: 'See my past practice', onPress: () => router.push('/practice/history') }}
+    >
       <DistressChart ratings={ratings} />
     </InsightCard>
   );

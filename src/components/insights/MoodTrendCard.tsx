@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { TrendChart } from '@/components/common/TrendChart';
+import { SUPPORT_ACTION } from '@/components/support/SupportNotice';
 import { formatLocalDate } from '@/logic/dates';
 import {
   describeMoodTrend,
+  isRecentMoodLow,
   MAX_TREND_DAY_COUNT,
   MIN_TREND_DAY_COUNT,
   type DailyMood,
@@ -30,7 +32,7 @@ export function MoodTrendCard({ dailyMoods }: { dailyMoods: readonly DailyMood[]
     );
   }
   return (
-    <InsightCard {...HEADER}>
+    <InsightCard {...HEADER} action={isRecentMoodLow(recentMoods) ? SUPPORT_ACTION : undefined}>
       <TrendChart
         label="Mood by day"
         points={recentMoods.map(({ date, meanMood }) => ({

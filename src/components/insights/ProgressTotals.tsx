@@ -5,7 +5,8 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { useProgress } from '@/hooks/useProgress';
 
-export function ProgressTotals(): ReactElement {
+/** Renders nothing until the first XpAward, when every total would be 0. */
+export function ProgressTotals(): ReactElement | null {
   const { activeDates, longestStreak, totalXp } = useProgress();
   const totals = [
     { label: 'Active days', value: activeDates.size },
@@ -13,6 +14,7 @@ export function ProgressTotals(): ReactElement {
     { label: 'XP earned', value: totalXp },
   ];
 
+  if (totalXp === 0) return null;
   return (
     <Card variant="accent" style={styles.card}>
       {totals.map(({ label, value }) => (

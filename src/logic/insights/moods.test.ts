@@ -22,6 +22,8 @@ describe('describeMoodTrend', () => {
     [[2, 3, 4], 'has lifted'],
     [[4, 4, 3, 4], 'has dipped'],
     [[3, 5, 3], 'about the same'],
+    [[1, 1, 1], 'were hard ones'],
+    [[5, 2, 1, 2], 'were hard ones'],
   ])('describes %j with "%s"', (moods, expectedText) => {
     const dailyMoods = moods.map((meanMood, index) => ({
       date: `2027-01-0${index + 1}`,

@@ -15,6 +15,7 @@ export const MAX_TREND_DAY_COUNT = 14;
 
 // A smaller difference between the two halves of the trend is described as no change.
 const MIN_MOOD_DIFFERENCE = 0.5;
+const MAX_LOW_MOOD = 2;
 
 /** Returns one mean per `entryDate`, oldest first. */
 export function calculateDailyMoods(entries: readonly RecordOf<'journalEntry'>[]): DailyMood[] {
@@ -25,7 +26,12 @@ export function calculateDailyMoods(entries: readonly RecordOf<'journalEntry'>[]
   return sortBy(dailyMoods, ({ date }) => date);
 }
 
-/** Compares the later half of `dailyMoods` with the earlier half. Requires at least 2 days. */
+/** Returns true if each of the last MIN_TREND_DAY_COUNT days is at or below MAX_LOW_MOOD. */
+export function isRecentMoodLow(dailyMoods: readonly DailyMood[]): boolean {
+  return dailyMoods.slice(-MIN_TREND_DAY_COUNT).every(({ meanMood }) => meanMood <= MAX_LOW_MOOD);
+}
+
+/** Compares the later half of `dailyMoods` with the earlier half. Requires at least 3 days. */
 export function describeMoodTrend(dailyMoods: readonly DailyMood[]): string {
   const moods = dailyMoods.map(({ meanMood }) => meanMood);
   const halfLength = Math.floor(moods.length / 2);
@@ -33,6 +39,9 @@ export function describeMoodTrend(dailyMoods: readonly DailyMood[]): string {
     calculateMean(moods.slice(-halfLength)) - calculateMean(moods.slice(0, halfLength));
   const period = `Over the last ${moods.length} days you recorded`;
 
+  if (isRecentMoodLow(dailyMoods)) {
+    return 'The last few days you recorded were hard ones. You don’t have to manage that alone.';
+  }
   if (difference >= MIN_MOOD_DIFFERENCE) return `${period}, your mood has lifted.`;
   if (difference <= -MIN_MOOD_DIFFERENCE) {
     return `${period}, your mood has dipped. Go gently, and talk to someone if it stays low.`;

@@ -49,9 +49,9 @@ describe('listDistressRatings', () => {
 
 describe('describeDistress', () => {
   it.each([
-    [20, 'average distress eased from 50 to 35'],
-    [90, 'average distress rose from 50 to 70'],
-    [50, 'average distress stayed at 50'],
+    [20, 'average unease fell from 50 to 35'],
+    [90, 'average unease rose from 50 to 70'],
+    [50, 'average unease stayed at 50'],
   ])('describes a second practice that ends at %i with "%s"', (after, expectedText) => {
     const ratings = [
       { before: 50, after: 50 },

@@ -69,10 +69,10 @@ export function describeDistress(ratings: readonly RatingChange[]): string {
   const after = Math.round(calculateMean(ratings.map((rating) => rating.after)));
   const subject =
     ratings.length === 1
-      ? 'In your first practice, distress'
-      : `In your last ${ratings.length} practices, average distress`;
+      ? 'In your first practice, your unease'
+      : `In your last ${ratings.length} practices, your average unease`;
 
-  if (after < before) return `${subject} eased from ${before} to ${after} out of 100.`;
+  if (after < before) return `${subject} fell from ${before} to ${after} out of 100.`;
   if (after > before) {
     return `${subject} rose from ${before} to ${after} out of 100. An easier spot may help next time.`;
   }
