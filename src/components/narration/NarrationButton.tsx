@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { useNarration } from '@/hooks/narration/useNarration';
 import { useNarrationVoices } from '@/hooks/narration/useNarrationVoices';
+
+// Rendered inline, because an open sheet would cover a toast.
+const FAILURE_MESSAGE = 'We couldn’t read that aloud. You could try another voice in Settings.';
 
 interface NarrationButtonProps {
   text: string;
@@ -19,18 +24,26 @@ export function NarrationButton({
   variant = 'tonal',
 }: NarrationButtonProps): ReactNode {
   const { data: voices = [] } = useNarrationVoices();
-  const { isSpeaking, toggleNarration } = useNarration(text);
+  const { isSpeaking, hasFailed, toggleNarration } = useNarration(text);
+  useAnnouncement(hasFailed ? FAILURE_MESSAGE : undefined);
 
   if (voices.length === 0) return null;
   return (
-    <Button
-      label={isSpeaking ? 'Stop' : label}
-      icon={isSpeaking ? 'stop' : 'volume-medium'}
-      variant={variant}
-      compact
-      onPress={toggleNarration}
-      style={styles.button}
-    />
+    <>
+      <Button
+        label={isSpeaking ? 'Stop' : label}
+        icon={isSpeaking ? 'stop' : 'volume-medium'}
+        variant={variant}
+        compact
+        onPress={toggleNarration}
+        style={styles.button}
+      />
+      {hasFailed && (
+        <AppText variant="caption" color="error" role="alert">
+          {FAILURE_MESSAGE}
+        </AppText>
+      )}
+    </>
   );
 }
 

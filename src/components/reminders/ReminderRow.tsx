@@ -46,7 +46,7 @@ export function ReminderRow(): ReactElement {
       >
         <ReminderTimePicker value={draftTime} onChange={setDraftTime} />
         <AppText variant="caption" color="onSurfaceVariant" align="center">
-          It never says what Sunpatch is for.
+          The reminder never says what Sunpatch is for.
         </AppText>
         {reminderTime !== null && (
           <Button label="Turn reminder off" variant="text" onPress={() => saveReminderTime(null)} />

@@ -1,9 +1,8 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useId } from 'react';
+import { useCallback, useId, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useToast } from '@/components/common/ToastProvider';
 import { useServices } from '@/hooks/useServices';
 import { narrationStore, startNarration, stopNarration } from '@/services/narration/narrator';
 
@@ -11,13 +10,15 @@ import { useNarrationSettings } from './useNarrationSettings';
 
 interface NarrationControls {
   isSpeaking: boolean;
+  /** True if the engine reported an error for the latest narration. */
+  hasFailed: boolean;
   toggleNarration: () => void;
 }
 
 /** Narrates `text` until it ends or changes, the screen loses focus or the app is backgrounded. */
 export function useNarration(text: string): NarrationControls {
   const { speech } = useServices();
-  const { showToast } = useToast();
+  const [hasFailed, setHasFailed] = useState(false);
   const { voice, rate } = useNarrationSettings();
   // Including `text` makes a change of text run the effect's cleanup.
   const ownerId = `${useId()}:${text}`;
@@ -43,10 +44,11 @@ export function useNarration(text: string): NarrationControls {
       void stopNarration(speech, ownerId);
       return;
     }
+    setHasFailed(false);
     startNarration(speech, { ownerId, text, voiceId: voice?.id ?? null, rate }).catch(() =>
-      showToast('We couldn’t read that aloud. You could try another voice in Settings.'),
+      setHasFailed(true),
     );
   }
 
-  return { isSpeaking, toggleNarration };
+  return { isSpeaking, hasFailed, toggleNarration };
 }
