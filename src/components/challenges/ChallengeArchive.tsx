@@ -32,6 +32,7 @@ function ArchiveRow({ date, today, onOpen }: ArchiveRowProps): ReactElement {
     <ContentRow
       title={challenge.title}
       caption={isCompleted ? `${dayLabel} · Done` : dayLabel}
+      icon="sunny-outline"
       isCompleted={isCompleted}
       onPress={() => onOpen(challenge)}
     />

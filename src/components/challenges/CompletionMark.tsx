@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/common/Icon';
+import { Icon, type IconName } from '@/components/common/Icon';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii } from '@/theme/tokens';
 
-/** Decorative. The incomplete state is a plain disc, so it never reads as a missed task. */
-export function CompletionMark({ isCompleted }: { isCompleted: boolean }): ReactElement {
+interface CompletionMarkProps {
+  isCompleted: boolean;
+  incompleteIcon?: IconName;
+}
+
+/** Decorative. The incomplete state is a neutral disc, so it never reads as a missed task. */
+export function CompletionMark({ isCompleted, incompleteIcon }: CompletionMarkProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.mark, isCompleted && styles.completedMark]}>
       {isCompleted && <Icon name="checkmark" size={20} color="onPastel" />}
+      {!isCompleted && incompleteIcon && <Icon name={incompleteIcon} size={17} color="primary" />}
     </View>
   );
 }

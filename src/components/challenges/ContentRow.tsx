@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
+import { Icon, type IconName } from '@/components/common/Icon';
 import { RowText } from '@/components/common/RowText';
 import { spacing } from '@/theme/tokens';
 
@@ -11,7 +11,9 @@ import { CompletionMark } from './CompletionMark';
 interface ContentRowProps {
   title: string;
   /** Must state the completion in words, because the mark is decorative. */
-  caption?: string;
+  caption: string;
+  /** Displayed until `isCompleted` is true. */
+  icon: IconName;
   isCompleted: boolean;
   onPress: () => void;
 }
@@ -20,16 +22,13 @@ interface ContentRowProps {
 export function ContentRow({
   title,
   caption,
+  icon,
   isCompleted,
   onPress,
 }: ContentRowProps): ReactElement {
   return (
-    <Card
-      aria-label={caption ? `${title}, ${caption}` : title}
-      onPress={onPress}
-      style={styles.row}
-    >
-      <CompletionMark isCompleted={isCompleted} />
+    <Card aria-label={`${title}, ${caption}`} onPress={onPress} style={styles.row}>
+      <CompletionMark isCompleted={isCompleted} incompleteIcon={icon} />
       <RowText title={title} caption={caption} />
       <Icon name="chevron-forward" size={20} color="onSurfaceVariant" />
     </Card>

@@ -37,7 +37,12 @@ export function TodayChallengeDetail(): ReactElement {
             <Button label="Undo" variant="outlined" onPress={uncompleteChallenge} />
           </View>
         ) : (
-          <Button label="Mark done" onPress={completeChallenge} />
+          <>
+            <Button label="Mark done" onPress={completeChallenge} />
+            <AppText variant="caption" color="onSurfaceVariant" align="center">
+              Doesn’t suit today? Your own version counts too.
+            </AppText>
+          </>
         )}
       </View>
     </Card>

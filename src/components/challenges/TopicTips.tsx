@@ -21,6 +21,7 @@ function TipRow({ tip, onPress }: { tip: Tip; onPress: () => void }): ReactEleme
     <ContentRow
       title={tip.title}
       caption={isRead ? 'Read' : 'New'}
+      icon="bulb-outline"
       isCompleted={isRead}
       onPress={onPress}
     />

@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
-import { AnimatedPet } from '@/components/pet/AnimatedPet';
+import { MemberPet } from '@/components/pet/MemberPet';
 import type { TopicId } from '@/data/daily/topics';
-import { usePet } from '@/hooks/useProfile';
-import { useProgress } from '@/hooks/useProgress';
 import { createStyleHook } from '@/theme/createStyleHook';
 
 import { FLOOR_HEIGHT, SCENE_HEIGHT, SCENE_WIDTH } from './scene';
@@ -36,8 +34,6 @@ function SceneLayer({ children }: { children: ReactNode }): ReactElement {
 /** A decorative looping animation of the topic, with the member's pet beside it. */
 export function TopicScene({ topicId, celebrationCount }: TopicSceneProps): ReactElement {
   const styles = useStyles();
-  const { species, accessories } = usePet();
-  const { stage } = useProgress();
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const { background, subject, foreground, keyframes } = TOPIC_SCENES[topicId];
@@ -58,13 +54,7 @@ export function TopicScene({ topicId, celebrationCount }: TopicSceneProps): Reac
         <SceneLayer>{foreground}</SceneLayer>
       </View>
       <View style={styles.pet}>
-        <AnimatedPet
-          species={species}
-          stage={stage}
-          accessories={accessories}
-          size={118}
-          celebrationCount={celebrationCount}
-        />
+        <MemberPet size={118} celebrationCount={celebrationCount} />
       </View>
     </View>
   );
