@@ -1,11 +1,19 @@
 import { test } from '@playwright/test';
 
+import { PET_ID } from '@/logic/records';
 import { getToday } from '@/services/profile';
 
 import { createAccount, seedAccount, signInAccount } from '../../tests/support/accounts';
 import { seedXp } from '../../tests/support/stores';
 import { clickButton, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+
+const PET_STAGES = [
+  { stage: 'egg', totalXp: 0, accessories: [] },
+  { stage: 'baby', totalXp: 400, accessories: ['scarf'] },
+  { stage: 'young', totalXp: 900, accessories: ['flower-crown'] },
+  { stage: 'adult', totalXp: 4400, accessories: ['wings', 'bow-tie', 'glasses', 'sun-hat'] },
+];
 
 async function completeGoalAtXp(page, totalXp, pet) {
   const account = await createAccount({ pet });
@@ -63,3 +71,22 @@ test('hatching with the longest name', async ({ page }) => {
   await page.getByText('has hatched!').waitFor();
   await captureScreen(page, 'rewards/hatching');
 });
+
+for (const species of ['cat', 'dog', 'plant']) {
+  test(`each stage of the ${species}`, async ({ page }) => {
+    for (const { stage, totalXp, accessories } of PET_STAGES) {
+      const account = await createAccount({ pet: { name: 'Miso', species } });
+      await seedAccount(account, (store) => {
+        seedXp(store, totalXp);
+        store.updateRecord('pet', PET_ID, { accessories });
+      });
+      await openApp(page, '/', account);
+      for (const colorScheme of ['light', 'dark']) {
+        await page.emulateMedia({ colorScheme });
+        await page
+          .getByRole('button', { name: 'Say hello' })
+          .screenshot({ path: `screenshots/rewards/pets/${species}-${stage}.${colorScheme}.png` });
+      }
+    }
+  });
+}

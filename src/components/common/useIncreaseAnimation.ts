@@ -1,18 +1,28 @@
 import { useEffect, useRef } from 'react';
-import { Easing, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+import {
+  Easing,
+  ReduceMotion,
+  type SharedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 
 /** Returns a shared value that rests at 1 and runs from 0 to 1 each time `count` increases. */
-export function useIncreaseAnimation(count: number, durationMs: number): SharedValue<number> {
+export function useIncreaseAnimation(
+  count: number,
+  durationMs: number,
+  reduceMotion = ReduceMotion.System,
+): SharedValue<number> {
   const progress = useSharedValue(1);
   const previousCount = useRef(count);
 
   useEffect(() => {
     if (count > previousCount.current) {
       progress.set(0);
-      progress.set(withTiming(1, { duration: durationMs, easing: Easing.linear }));
+      progress.set(withTiming(1, { duration: durationMs, easing: Easing.linear, reduceMotion }));
     }
     previousCount.current = count;
-  }, [count, durationMs, progress]);
+  }, [count, durationMs, progress, reduceMotion]);
 
   return progress;
 }

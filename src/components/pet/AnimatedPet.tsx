@@ -1,7 +1,12 @@
 import { useIsFocused } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Animated, { css, useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import Animated, {
+  css,
+  ReduceMotion,
+  useAnimatedStyle,
+  useReducedMotion,
+} from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { useIncreaseAnimation } from '@/components/common/useIncreaseAnimation';
@@ -33,7 +38,12 @@ export function AnimatedPet({
   const isMotionReduced = useReducedMotion();
   const isIdleAnimated = isFocused && !isMotionReduced;
   const [tapCount, setTapCount] = useState(0);
-  const reaction = useIncreaseAnimation(celebrationCount + tapCount, REACTION_DURATION_MS);
+  // With reduced motion the reaction still runs, but it changes only the expression.
+  const reaction = useIncreaseAnimation(
+    celebrationCount + tapCount,
+    REACTION_DURATION_MS,
+    ReduceMotion.Never,
+  );
 
   // Two hops of decreasing height, leaning to one side and then the other.
   const hopStyle = useAnimatedStyle(() => {
@@ -53,7 +63,7 @@ export function AnimatedPet({
       <Svg width={size} height={size} viewBox={PET_VIEW_BOX} aria-hidden>
         <PetShadow />
       </Svg>
-      <Animated.View style={[StyleSheet.absoluteFill, hopStyle]}>
+      <Animated.View style={[StyleSheet.absoluteFill, !isMotionReduced && hopStyle]}>
         <Animated.View
           style={isIdleAnimated && [animations.breathing, resting && animations.slowBreathing]}
         >
@@ -63,12 +73,12 @@ export function AnimatedPet({
               <PetFigure {...figureProps} hasShadow={false} expression="asleep" />
             </Animated.View>
           )}
-          <Animated.View style={[StyleSheet.absoluteFill, happyStyle]}>
+          <Animated.View testID="happy-expression" style={[StyleSheet.absoluteFill, happyStyle]}>
             <PetFigure {...figureProps} hasShadow={false} expression="happy" />
           </Animated.View>
         </Animated.View>
       </Animated.View>
-      <ParticleBurst progress={reaction} />
+      {!isMotionReduced && <ParticleBurst progress={reaction} />}
     </View>
   );
 
