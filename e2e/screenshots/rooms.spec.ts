@@ -40,10 +40,10 @@ async function createAccountWithRooms() {
       const takenAt = new Date(Date.now() - ageInDays * DAY_MS).toISOString();
       seedPhoto(store, { ...photo, takenAt, mediaId: await uploadPicture(account, pictureName) });
     }
-    store.updateRecord('roomPhoto', 'photo-2', {
+    store.updateRecord('roomPhoto', 'photo-3', {
       retakeReason: 'dark',
-      summary: 'Things have gathered in a few places. One patch at a time will give you room back.',
-      suggestedSteps: createSuggestedSteps(['Sort one low pile', 'Take one bag all the way out']),
+      summary: 'This room has plenty of space to use and enjoy.',
+      suggestedSteps: createSuggestedSteps(['Reset one table', 'Choose one surface to keep free']),
     });
     seedRoom(store, {
       id: 'room-2',
@@ -150,15 +150,24 @@ test('room history', async ({ page }) => {
   await clickButton(page, /^Living room/);
   await captureScreen(page, 'rooms/room');
 
-  await clickButton(page, /^3 · Moderate/);
+  await page.getByText('Before', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'rooms/timeline');
+
+  await clickButton(page, 'Room options');
+  await clickButton(page, 'Delete room');
+  await page.getByText('Delete this room?').waitFor();
+  await captureScreen(page, 'rooms/delete');
+
+  await clickButton(page, 'Cancel');
+  await clickButton(page, /^1 · Clear/);
   await captureScreen(page, 'analyse/retake');
 
   await page.getByText('Keep my current plan').scrollIntoViewIfNeeded();
   await captureScreen(page, 'analyse/suggested-plan');
 
   await clickButton(page, 'View photo full screen');
-  await dragHorizontally(page, page.getByRole('dialog'), 40);
-  await page.getByText('3 of 3').waitFor();
+  await dragHorizontally(page, page.getByRole('dialog'), 350);
+  await page.getByText('2 of 3').waitFor();
   await clickButton(page, 'Zoom in or out');
   await captureScreen(page, 'rooms/viewer');
 
@@ -193,6 +202,15 @@ test('finished plan', async ({ page }) => {
   await clickButton(page, 'See before and after');
   await dragHorizontally(page, page.getByRole('slider'), 110);
   await captureScreen(page, 'rooms/comparison');
+
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Back');
+  await captureScreen(page, 'plan/finished-with-photo');
+
+  await clickButton(page, 'Plan options');
+  await clickButton(page, 'Set this plan aside');
+  await page.getByText('Set this plan aside?').waitFor();
+  await captureScreen(page, 'plan/set-aside');
 });
 
 test('portrait photo', async ({ page }) => {
@@ -202,11 +220,36 @@ test('portrait photo', async ({ page }) => {
   await clickButton(page, 'Yes, analyse it');
   await page.getByText('Start here').waitFor();
   await captureScreen(page, 'analyse/result-portrait');
+
+  await clickButton(page, 'Adjust');
+  await page.getByRole('radio', { name: 'Severe' }).click();
+  await setOnline(page, false);
+  await clickButton(page, 'Save rating');
+  await page.getByText('Your steps will arrive').waitFor();
+  await captureScreen(page, 'analyse/plan-offline');
+
+  await setOnline(page, true);
+  await page.getByText('Start a path towards your seat').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'analyse/severity-5');
 });
 
-test('camera permission', async ({ page }) => {
-  await page.addInitScript(() => localStorage.setItem('cameraPermission', 'denied'));
+test('failed download', async ({ page }) => {
+  await page.route('**/media/*', (request) => request.abort());
+  await openApp(page, `${ROOM_ROUTE}/photos/photo-1`, await createAccountWithRooms());
+  await page.getByText('We couldn’t load this photo').waitFor();
+  await captureScreen(page, 'rooms/download-failed');
+});
+
+test('permissions', async ({ page }) => {
+  await page.addInitScript(() => {
+    localStorage.setItem('cameraPermission', 'denied');
+    localStorage.setItem('galleryPermission', 'denied');
+  });
   await openCamera(page);
   await page.getByText('Camera access is off').waitFor();
   await captureScreen(page, 'analyse/camera-denied');
+
+  await clickButton(page, 'Choose from gallery');
+  await page.getByText('Photo access is off').waitFor();
+  await captureScreen(page, 'analyse/gallery-denied');
 });

@@ -2,13 +2,23 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { Linking } from 'react-native';
 
+import { uploadPhoto } from '@/services/photos/uploadPhoto';
+import { setPlanStepDone } from '@/services/rooms/planSteps';
+
+import { createAccount, seedAccount } from '../support/accounts';
 import { pressButton, pressControl, setAppState } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { ROOM_ROUTE, seedPhoto, seedRoom, seedRoomWithPlan } from '../support/roomFixtures';
 import { renderCamera, submitPhoto } from '../support/roomSteps';
-import { createHttpError, createTestServices, sendRequest } from '../support/testServices';
+import {
+  createHttpError,
+  createNetworkError,
+  createTestServices,
+  sendRequest,
+} from '../support/testServices';
 
 const RESULT_TITLE = '4 of 5 · Heavy';
+const LATER_TIMESTAMP = '2026-02-01T10:00:00.000Z';
 const OFFLINE_MESSAGE = 'Analysis needs a connection; photo saved to try later';
 
 function interceptRequests(app, pathSuffix, handleRequest) {
@@ -62,6 +72,21 @@ describe('consent', () => {
 
     expect(getPhoto(app)).toMatchObject({ width: 922, height: 691 });
     await waitFor(() => expect(app.services.photoFiles.listUris()).toHaveLength(1));
+  });
+
+  it('keeps the crop after going back from the consent question', async () => {
+    const app = await renderCamera();
+    await pressButton('Choose from gallery');
+    await pressButton('Smaller frame');
+    await pressButton('Use this photo');
+    await screen.findByText('Send this photo for analysis?');
+
+    await pressButton('Back');
+    await pressButton('Use this photo');
+    await pressButton('No, keep it on my phone');
+    await screen.findByText('Kept on your phone');
+
+    expect(getPhoto(app)).toMatchObject({ width: 922, height: 691 });
   });
 });
 
@@ -125,6 +150,77 @@ describe('result', () => {
     await screen.findByText(RESULT_TITLE);
 
     expect(app.store.listRecords('roomPhoto')).toMatchObject([{ kind: 'before', severity: 4 }]);
+  });
+
+  it('offers no retake of a photo that a later photo follows', async () => {
+    await renderApp({
+      route: `${ROOM_ROUTE}/photos/photo-1`,
+      seed: (store) => {
+        seedRoom(store);
+        seedPhoto(store, { retakeReason: 'dark' });
+        seedPhoto(store, { id: 'photo-2', kind: 'progress', takenAt: LATER_TIMESTAMP });
+      },
+    });
+
+    await screen.findByText(RESULT_TITLE);
+
+    expect(screen.queryByText('Retake and replace it')).not.toBeOnTheScreen();
+  });
+
+  it('builds the next plan from an after photo on request', async () => {
+    await renderApp({
+      route: ROOM_ROUTE,
+      seed: (store) => {
+        for (const step of seedRoomWithPlan(store)) setPlanStepDone(store, step.id, true);
+        seedPhoto(store, { id: 'photo-2', kind: 'after', takenAt: LATER_TIMESTAMP });
+      },
+    });
+
+    await pressButton(/^Get a new plan/);
+
+    expect(await screen.findByRole('button', { name: 'Start with step 1' })).toBeOnTheScreen();
+  });
+});
+
+describe('deletion', () => {
+  it('removes an upload whose response was lost', async () => {
+    const app = await renderCamera();
+    const mediaPaths = [];
+    interceptRequests(app, '/media', async (config) => {
+      mediaPaths.push(JSON.parse((await sendRequest(config)).data).url);
+      throw createNetworkError(config);
+    });
+    await submitPhoto();
+    await screen.findByText(OFFLINE_MESSAGE);
+
+    await pressButton('Photo options');
+    await pressButton('Delete photo');
+    await pressButton('Delete');
+    await app.syncRecords();
+
+    await expect(app.account.api.get(mediaPaths[0])).rejects.toMatchObject({ status: 404 });
+  });
+
+  it('removes the file that a second phone downloaded', async () => {
+    const account = await createAccount();
+    const firstPhone = createTestServices();
+    const [uri] = await firstPhone.photoPicker.pickPhotos(1);
+    const media = await uploadPhoto(account.api, firstPhone, { uri, width: 1024, height: 768 }, {});
+    const app = await renderApp({
+      account,
+      route: '/rooms',
+      seed: (store) => {
+        seedRoom(store);
+        seedPhoto(store, { mediaId: media.mediaId });
+      },
+    });
+    await waitFor(() => expect(app.services.photoFiles.listUris()).toHaveLength(1));
+    await app.syncRecords();
+
+    await seedAccount(account, (store) => store.deleteRecord('roomPhoto', 'photo-1'));
+    await app.syncRecords();
+
+    await waitFor(() => expect(app.services.photoFiles.listUris()).toEqual([]));
   });
 
   it.each([

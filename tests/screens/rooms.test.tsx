@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { setPlanStepSkipped } from '@/services/rooms/planSteps';
 import { getProgress, isCompleted } from '@/services/xpAwards';
 
 import { fillField, pressButton, pressControl } from '../support/interactions';
@@ -81,6 +82,46 @@ describe('plan, offline', () => {
     await pressControl('checkbox', 'Free one seat');
 
     expect(getProgress(app.store).totalXp).toBe(5);
+  });
+
+  it('completes one step on a double tap of "Mark done"', async () => {
+    const app = await renderPlan();
+    const button = await screen.findByRole('button', { name: 'Mark done' });
+
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+
+    expect(getProgress(app.store).totalXp).toBe(5);
+  });
+
+  it('offers a new plan when every step is skipped', async () => {
+    await renderApp({
+      route: `${ROOM_ROUTE}/plan`,
+      isOnline: false,
+      seed: (store) => {
+        for (const step of seedRoomWithPlan(store)) setPlanStepSkipped(store, step, true);
+      },
+    });
+
+    expect(await screen.findByRole('button', { name: /^Get a new plan/ })).toBeOnTheScreen();
+  });
+
+  it('removes the start marker from the photo when its step is done', async () => {
+    await renderApp({
+      route: `${ROOM_ROUTE}/photos/photo-1`,
+      isOnline: false,
+      seed: async (store, { photoFiles, photoPicker }) => {
+        seedRoomWithPlan(store);
+        seedPhoto(store, { startRegion: { x: 0, y: 0.7, width: 0.4, height: 0.3 } });
+        store.updateRecord('planStep', 'step-1', { area: 'front left' });
+        await photoFiles.savePhoto('photo-1', ...(await photoPicker.pickPhotos(1)));
+      },
+    });
+    await screen.findByText('Start here');
+
+    await pressControl('checkbox', 'Free one seat');
+
+    expect(screen.queryByText('Start here')).not.toBeOnTheScreen();
   });
 
   it('asks for an after photo when every step is done or skipped', async () => {

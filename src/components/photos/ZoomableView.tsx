@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
@@ -10,10 +10,10 @@ import {
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { IconButton } from '@/components/common/IconButton';
-import { clampValue } from '@/logic/photos/geometry';
+import type { Size } from '@/logic/photos/geometry';
+import { INITIAL_ZOOM, panZoom, scaleZoom } from '@/logic/photos/zoom';
 import { spacing } from '@/theme/tokens';
 
-const MAX_SCALE = 5;
 const TOGGLED_SCALE = 2.5;
 const MIN_SWIPE_DISTANCE = 60;
 
@@ -23,43 +23,36 @@ interface ZoomableViewProps {
   onSwipe: (indexDelta: number) => void;
 }
 
-function clampOffset(offset: number, extent: number, scale: number): number {
-  'worklet';
-  const maxOffset = (extent * (scale - 1)) / 2;
-  return clampValue(offset, -maxOffset, maxOffset);
-}
-
 export function ZoomableView({ children, onSwipe }: ZoomableViewProps): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const scale = useSharedValue(1);
-  const offsetX = useSharedValue(0);
-  const offsetY = useSharedValue(0);
+  const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
+  const zoom = useSharedValue(INITIAL_ZOOM);
 
-  function toggleZoom(): void {
+  function toggleZoom({ x, y }: { x: number; y: number }): void {
     'worklet';
-    scale.set(withTiming(scale.get() > 1 ? 1 : TOGGLED_SCALE));
-    offsetX.set(withTiming(0));
-    offsetY.set(withTiming(0));
+    const change = { scaleChange: TOGGLED_SCALE, focalX: x, focalY: y };
+    const isZoomed = zoom.get().scale > 1;
+    zoom.set(withTiming(isZoomed ? INITIAL_ZOOM : scaleZoom(INITIAL_ZOOM, viewport, change)));
   }
 
   const pinchGesture = usePinchGesture({
-    onUpdate: ({ scaleChange }) => {
+    onUpdate: (event) => {
       'worklet';
-      scale.set(clampValue(scale.get() * scaleChange, 1, MAX_SCALE));
+      zoom.set(scaleZoom(zoom.get(), viewport, event));
     },
   });
   const panGesture = usePanGesture({
+    // Android otherwise follows only one finger of a pinch.
+    averageTouches: true,
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
-      offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
-      offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()));
+      zoom.set(panZoom(zoom.get(), viewport, changeX, changeY));
     },
   });
   const swipeGesture = usePanGesture({
     runOnJS: true,
     maxPointers: 1,
-    onDeactivate: ({ translationX }) => {
-      if (scale.get() === 1 && Math.abs(translationX) > MIN_SWIPE_DISTANCE) {
+    onDeactivate: ({ canceled, translationX }) => {
+      if (!canceled && zoom.get().scale === 1 && Math.abs(translationX) > MIN_SWIPE_DISTANCE) {
         onSwipe(-Math.sign(translationX));
       }
     },
@@ -71,23 +64,25 @@ export function ZoomableView({ children, onSwipe }: ZoomableViewProps): ReactEle
   });
   const gesture = useSimultaneousGestures(pinchGesture, panGesture, swipeGesture, doubleTapGesture);
 
-  const zoomStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: clampOffset(offsetX.get(), width, scale.get()) },
-      { translateY: clampOffset(offsetY.get(), height, scale.get()) },
-      { scale: scale.get() },
-    ],
-  }));
+  const zoomStyle = useAnimatedStyle(() => {
+    const { scale, offsetX, offsetY } = zoom.get();
+    return { transform: [{ translateX: offsetX }, { translateY: offsetY }, { scale }] };
+  });
 
   return (
-    <View style={styles.viewport}>
+    <View style={styles.viewport} onLayout={(event) => setViewport(event.nativeEvent.layout)}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View style={[styles.content, zoomStyle]}>{children}</Animated.View>
         </View>
       </GestureDetector>
       <View style={styles.zoomButton}>
-        <IconButton icon="search" label="Zoom in or out" variant="overlay" onPress={toggleZoom} />
+        <IconButton
+          icon="search"
+          label="Zoom in or out"
+          variant="overlay"
+          onPress={() => toggleZoom({ x: viewport.width / 2, y: viewport.height / 2 })}
+        />
       </View>
     </View>
   );

@@ -14,13 +14,14 @@ interface HeaderMenuProps {
     title: string;
     message: string;
     confirmLabel: string;
+    destructive: boolean;
     onConfirm: () => void;
   };
 }
 
 export function HeaderMenu({ label, options, removal }: HeaderMenuProps): ReactElement {
   const [openModal, setOpenModal] = useState<'menu' | 'confirmation' | null>(null);
-  const { label: removalLabel, onConfirm, ...dialogTexts } = removal;
+  const { label: removalLabel, onConfirm, ...dialogProps } = removal;
   const closeModal = (): void => setOpenModal(null);
 
   function confirmRemoval(): void {
@@ -40,16 +41,15 @@ export function HeaderMenu({ label, options, removal }: HeaderMenuProps): ReactE
           ...options,
           {
             label: removalLabel,
-            icon: 'trash-outline',
-            destructive: true,
+            icon: removal.destructive ? 'trash-outline' : 'archive-outline',
+            destructive: removal.destructive,
             onPress: () => setOpenModal('confirmation'),
           },
         ]}
       />
       <ConfirmDialog
-        {...dialogTexts}
+        {...dialogProps}
         visible={openModal === 'confirmation'}
-        destructive
         onConfirm={confirmRemoval}
         onCancel={closeModal}
       />

@@ -25,6 +25,7 @@ export function RoomMenu({ room }: { room: Room }): ReactElement {
           message:
             'Its photos and plans will be removed from your phones and from Sunpatch. You keep the XP and badges you earned.',
           confirmLabel: 'Delete',
+          destructive: true,
           onConfirm: () => {
             deleteRoom(store, room.id);
             showToast('Room deleted');

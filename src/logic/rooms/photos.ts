@@ -1,6 +1,8 @@
 import { groupBy, memoizeByReference, sortBy } from '@/logic/collections';
 import type { RecordOf } from '@/logic/records';
 
+import { describeSeverityChange } from './severity';
+
 export type RoomPhoto = RecordOf<'roomPhoto'>;
 export type PhotoKind = RoomPhoto['kind'];
 export type RatedPhoto = RoomPhoto & { severity: number };
@@ -46,6 +48,18 @@ export function findComparison(
   if (!after || after.kind === 'before') return undefined;
   const before = findBeforePhoto(timeline.slice(0, timeline.indexOf(after)));
   return before && { before, after };
+}
+
+/** Returns undefined unless both photos are rated. */
+export function describeComparison({ before, after }: PhotoComparison): string | undefined {
+  if (!isRated(before) || !isRated(after)) return undefined;
+  return describeSeverityChange(before.severity, after.severity);
+}
+
+/** Returns the change since the before photo for an after photo, and otherwise `photo.summary`. */
+export function getPhotoSummary(timeline: readonly RoomPhoto[], photo: RoomPhoto): string | null {
+  const comparison = photo.kind === 'after' ? findComparison(timeline, photo.id) : undefined;
+  return (comparison && describeComparison(comparison)) ?? photo.summary;
 }
 
 /** Returns the latest after photo that was taken at or after `earliestTakenAt`. */

@@ -4,6 +4,8 @@ import { groupBy, memoizeByReference, sortBy } from '@/logic/collections';
 import type { RecordOf, Schemas } from '@/logic/records';
 import { createTextSchema, formatCount } from '@/logic/text';
 
+import type { RoomPhoto } from './photos';
+
 export type Plan = RecordOf<'plan'>;
 export type PlanStep = RecordOf<'planStep'>;
 export type SuggestedStep = Schemas['SuggestedStep'];
@@ -23,7 +25,11 @@ export interface PlanProgress {
 export const STEP_TEXT_MAX_LENGTH = 80;
 
 export const stepFormSchema = z.object({
-  text: createTextSchema({ minLength: 1, maxLength: STEP_TEXT_MAX_LENGTH }),
+  text: createTextSchema({
+    minLength: 1,
+    maxLength: STEP_TEXT_MAX_LENGTH,
+    tooShortMessage: 'Name one small area, like a shelf or a drawer.',
+  }),
   estMinutes: z.number(),
 });
 
@@ -65,6 +71,15 @@ export function isPlanUnmodified({ steps, remainingSteps }: PlanProgress): boole
   return remainingSteps.length === steps.length && steps.every((step) => !step.isEdited);
 }
 
+/** Returns the steps from `photo` that are suggested, or that remain in the room's current plan. */
+export function listRemainingPhotoSteps(
+  photo: RoomPhoto,
+  progress: PlanProgress | undefined,
+): readonly SuggestedStep[] {
+  if (photo.suggestedSteps.length > 0) return photo.suggestedSteps;
+  return progress?.plan.sourcePhotoId === photo.id ? progress.remainingSteps : [];
+}
+
 export function describeStep({ estMinutes, area }: SuggestedStep): string {
   return area ? `${estMinutes} min · ${area}` : `${estMinutes} min`;
 }
@@ -77,5 +92,6 @@ export function describeSteps(steps: readonly SuggestedStep[]): string {
 
 export function describePlanProgress({ doneCount, totalCount }: PlanProgress): string {
   if (totalCount === 0) return 'Every step is skipped';
+  if (doneCount === 0) return `${formatCount(totalCount, 'small step')} ready`;
   return `${doneCount} of ${formatCount(totalCount, 'step')} done`;
 }

@@ -28,7 +28,7 @@ export function describeSeverityChange(earlierSeverity: number, laterSeverity: n
   const change = `From ${earlierSeverity} to ${laterSeverity}.`;
   if (laterSeverity < earlierSeverity) return `${change} You’ve made real room here.`;
   if (laterSeverity > earlierSeverity) {
-    return `${change} Rooms ebb and flow, and one small step starts things again.`;
+    return `${change} A room can look fuller mid-sort, or from another angle. Every step still counts.`;
   }
   return `Steady at ${laterSeverity}. Small steps count long before a rating moves.`;
 }

@@ -11,6 +11,7 @@ import { useTemporaryImage } from '@/hooks/photos/useTemporaryImage';
 import { useTimeline } from '@/hooks/rooms/useRoomQueries';
 import { useRecord, useRecordStore } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
+import { FULL_REGION } from '@/logic/photos/geometry';
 import { getPhotoPath } from '@/logic/rooms/paths';
 import { findBeforePhoto, parsePhotoKind } from '@/logic/rooms/photos';
 import type { LocalImage } from '@/services/device/imageProcessor';
@@ -30,6 +31,7 @@ export function AnalysePage(): ReactElement {
   const retakenPhoto = timeline.find(({ id }) => id === retakenPhotoId);
   const [capturedImage, setCapturedImage] = useTemporaryImage();
   const [croppedImage, setCroppedImage] = useTemporaryImage();
+  const [cropRegion, setCropRegion] = useState(FULL_REGION);
   const [isCropConfirmed, setIsCropConfirmed] = useState(false);
 
   // A fixed id makes a double tap save one photo.
@@ -64,6 +66,7 @@ export function AnalysePage(): ReactElement {
         <ConsentStep
           room={room}
           image={croppedImage ?? capturedImage}
+          kind={parsePhotoKind(kind)}
           isSaving={save.isPending || save.isSuccess}
           onDecide={(hasConsent) =>
             save.mutate({ image: croppedImage ?? capturedImage, hasConsent })
@@ -73,11 +76,16 @@ export function AnalysePage(): ReactElement {
       ) : (
         <CropStep
           image={capturedImage}
-          onConfirm={(image) => {
+          initialRegion={cropRegion}
+          onConfirm={(region, image) => {
+            setCropRegion(region);
             setCroppedImage(image);
             setIsCropConfirmed(true);
           }}
-          onBack={() => setCapturedImage(null)}
+          onBack={() => {
+            setCropRegion(FULL_REGION);
+            setCapturedImage(null);
+          }}
         />
       )}
     </>

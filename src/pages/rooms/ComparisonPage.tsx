@@ -10,8 +10,7 @@ import { ComparisonSlider } from '@/components/rooms/comparison/ComparisonSlider
 import { SideBySide } from '@/components/rooms/comparison/SideBySide';
 import { MissingRecordScreen } from '@/components/rooms/MissingRecordScreen';
 import { useTimeline } from '@/hooks/rooms/useRoomQueries';
-import { findComparison, isRated } from '@/logic/rooms/photos';
-import { describeSeverityChange } from '@/logic/rooms/severity';
+import { describeComparison, findComparison } from '@/logic/rooms/photos';
 
 export function ComparisonPage(): ReactElement {
   const { roomId, afterPhotoId } = useLocalSearchParams<{
@@ -21,8 +20,8 @@ export function ComparisonPage(): ReactElement {
   const comparison = findComparison(useTimeline(roomId), afterPhotoId);
   if (!comparison) return <MissingRecordScreen noun="photo" />;
 
-  const { before, after } = comparison;
-  const params = { beforePhotoId: before.id, afterPhotoId: after.id };
+  const description = describeComparison(comparison);
+  const params = { beforePhotoId: comparison.before.id, afterPhotoId: comparison.after.id };
 
   return (
     <Screen
@@ -37,9 +36,7 @@ export function ComparisonPage(): ReactElement {
       }
     >
       <SideBySide comparison={comparison} />
-      {isRated(before) && isRated(after) && (
-        <Notice icon="sunny" message={describeSeverityChange(before.severity, after.severity)} />
-      )}
+      {description !== undefined && <Notice icon="sunny" message={description} />}
       <SectionHeader
         title="Slide to compare"
         caption="Drag the handle, or tap anywhere on the photo"

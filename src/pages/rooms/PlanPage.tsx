@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { HeaderMenu } from '@/components/rooms/HeaderMenu';
 import { MissingRecordScreen } from '@/components/rooms/MissingRecordScreen';
+import { NextPlanRow } from '@/components/rooms/plan/NextPlanRow';
 import { NextStepCard } from '@/components/rooms/plan/NextStepCard';
 import { PlanFinishedCard } from '@/components/rooms/plan/PlanFinishedCard';
 import { PlanStepList } from '@/components/rooms/plan/PlanStepList';
@@ -67,6 +68,7 @@ export function PlanPage(): ReactElement {
             message:
               'That’s always fine. You keep your XP, and you can get a new plan whenever you like.',
             confirmLabel: 'Set aside',
+            destructive: false,
             onConfirm: () => store.updateRecord('plan', progress.plan.id, { status: 'abandoned' }),
           }}
         />
@@ -74,6 +76,7 @@ export function PlanPage(): ReactElement {
     >
       {nextStep && <NextStepCard step={nextStep} sourcePhoto={sourcePhoto} />}
       {progress.isFinished && <PlanFinishedCard plan={progress.plan} />}
+      {!nextStep && <NextPlanRow roomId={roomId} />}
       <PlanStepList progress={progress} />
       {nextStep && <SafetyNotice severity={sourcePhoto?.severity ?? null} />}
     </Screen>

@@ -79,9 +79,7 @@ export function RoomPage(): ReactElement {
         </View>
       )}
       {progress && <PlanSummaryCard progress={progress} />}
-      {latestPhoto && isRated(latestPhoto) && (!progress || progress.isFinished) && (
-        <NextPlanRow photo={latestPhoto} />
-      )}
+      {(!progress || progress.remainingSteps.length === 0) && <NextPlanRow roomId={roomId} />}
       <SeverityChartCard timeline={timeline} />
       {latestPhoto && <PhotoTimeline timeline={timeline} />}
     </Screen>

@@ -12,7 +12,7 @@ import { MissingRecordScreen } from '@/components/rooms/MissingRecordScreen';
 import { RoomPhotoViewer } from '@/components/rooms/RoomPhotoViewer';
 import { usePlanProgress, useTimeline } from '@/hooks/rooms/useRoomQueries';
 import { useRecord } from '@/hooks/useRecords';
-import { findComparison } from '@/logic/rooms/photos';
+import { findComparison, isRated } from '@/logic/rooms/photos';
 
 /** One photo with its analysis, and the plan or comparison that follows from it. */
 export function RoomPhotoPage(): ReactElement {
@@ -24,14 +24,21 @@ export function RoomPhotoPage(): ReactElement {
   const photo = timeline.find(({ id }) => id === photoId);
   if (!room || !photo) return <MissingRecordScreen noun="photo" />;
 
-  const comparison = photo.kind === 'after' ? findComparison(timeline, photo.id) : undefined;
+  const comparison = findComparison(timeline, photo.id);
+  // A retake deletes this photo, so it is offered only while the room can still look the same.
+  const isPlanStarted = progress?.plan.sourcePhotoId === photo.id && progress.doneCount > 0;
+  const canRetake = photo === timeline.at(-1) && !isPlanStarted;
 
   return (
     <Screen
       title={room.name}
       actions={<PhotoMenu photo={photo} />}
       footer={
-        <PhotoActions photo={photo} progress={progress} hasComparison={comparison !== undefined} />
+        <PhotoActions
+          photo={photo}
+          progress={progress}
+          hasComparison={comparison !== undefined && isRated(photo)}
+        />
       }
     >
       <PhotoCard
@@ -39,9 +46,9 @@ export function RoomPhotoPage(): ReactElement {
         pressLabel="View photo full screen"
         onPress={() => setViewerIndex(timeline.indexOf(photo))}
       />
-      <RetakeNotice photo={photo} />
-      {comparison && <SideBySide comparison={comparison} />}
-      {photo.kind !== 'after' && <PhotoPlanSection room={room} photo={photo} progress={progress} />}
+      {canRetake && <RetakeNotice photo={photo} />}
+      {comparison && photo.kind === 'after' && <SideBySide comparison={comparison} />}
+      <PhotoPlanSection room={room} photo={photo} progress={progress} />
       <RoomPhotoViewer photos={timeline} index={viewerIndex} onIndexChange={setViewerIndex} />
     </Screen>
   );

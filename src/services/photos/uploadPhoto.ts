@@ -21,10 +21,11 @@ export async function uploadPhoto(
   image: LocalImage,
   options: UploadOptions,
 ): Promise<Schemas['Media']> {
-  const { purpose = 'room', blurFaces, onProgress, signal } = options;
+  const { purpose = 'room', blurFaces, roomPhotoId, onProgress, signal } = options;
   const form = await services.photoFiles.createUploadForm(image.uri);
   form.append('purpose', purpose);
   if (blurFaces !== undefined) form.append('blurFaces', String(blurFaces));
+  if (roomPhotoId !== undefined) form.append('roomPhotoId', roomPhotoId);
 
   try {
     const response = await api.post<Schemas['Media']>('/media', form, {

@@ -48,7 +48,7 @@ function handleAnalysisError(context: JobContext, photo: RoomPhoto, error: unkno
 
 /** Resolves to the new mediaId, or to null if the file is on another phone. */
 async function uploadRoomPhoto(context: JobContext, photo: RoomPhoto): Promise<string | null> {
-  const { api, store, sync, services, signal } = context;
+  const { api, store, services, signal } = context;
   const { id: photoId, width, height } = photo;
   const uri = await services.photoFiles.getPhotoUri(photoId);
   if (uri === null) return null;
@@ -62,7 +62,7 @@ async function uploadRoomPhoto(context: JobContext, photo: RoomPhoto): Promise<s
     if (!getAwaitingPhoto(store, photo)) abortUpload();
   });
   const { mediaId } = await uploadPhoto(api, services, image, {
-    purpose: 'room',
+    roomPhotoId: photoId,
     signal: abortController.signal,
     onProgress: (progress) => photoQueueStatus.setState({ upload: { photoId, progress } }),
   }).finally(() => {
@@ -70,8 +70,6 @@ async function uploadRoomPhoto(context: JobContext, photo: RoomPhoto): Promise<s
     unsubscribe();
   });
   store.updateRecord('roomPhoto', photoId, { mediaId });
-  // The server deletes an upload with its RoomPhoto only once it has received this reference.
-  void sync.syncRecords();
   return mediaId;
 }
 

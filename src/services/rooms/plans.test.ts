@@ -57,6 +57,14 @@ it('creates no plan from an after photo', () => {
   expect(store.listRecords('plan')).toEqual([]);
 });
 
+it('creates a plan from an after photo when the member requested one', () => {
+  const afterPhoto = seedPhoto(store, { ...LATER_PHOTO, kind: 'after', isPlanRequested: true });
+
+  saveSuggestedPlan(store, afterPhoto, SUGGESTION);
+
+  expect(getPlanProgress(store, ROOM_ID).plan.sourcePhotoId).toBe(afterPhoto.id);
+});
+
 it('creates no plan from a photo that is not the latest', () => {
   seedPhoto(store, LATER_PHOTO);
 

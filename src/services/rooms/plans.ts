@@ -44,22 +44,22 @@ function canAdoptWithoutConfirmation(store: RecordStore, photo: RoomPhoto): bool
   return isLatestPhoto && (!progress || progress.isFinished);
 }
 
-/** Stores the server's suggestion for `photo`. An after photo gets no steps. */
+/** Stores the server's suggestion for `photo`. An after photo gets steps only on request. */
 export function saveSuggestedPlan(
   store: RecordStore,
   photo: RoomPhoto,
   { severity, summary, startRegion, steps }: Schemas['SuggestedPlan'],
 ): void {
-  const isAfterPhoto = photo.kind === 'after';
+  const shouldKeepSteps = photo.kind !== 'after' || photo.isPlanRequested;
   const savedPhoto = store.saveRecord('roomPhoto', {
     ...photo,
     severity,
     summary,
-    startRegion: isAfterPhoto ? null : startRegion,
-    suggestedSteps: isAfterPhoto ? [] : steps,
+    startRegion,
+    suggestedSteps: shouldKeepSteps ? steps : [],
     isPlanRequested: false,
   });
-  if (!isAfterPhoto && canAdoptWithoutConfirmation(store, savedPhoto)) {
+  if (shouldKeepSteps && canAdoptWithoutConfirmation(store, savedPhoto)) {
     adoptSuggestedSteps(store, savedPhoto);
   }
 }

@@ -19,3 +19,11 @@ it('keeps severitySource when the member confirms the same severity', () => {
 
   expect(store.getRecord('roomPhoto', 'photo-1').severitySource).toBe('analyser');
 });
+
+it('requests no plan when the member rates an after photo', () => {
+  const store = createOnboardedStore();
+
+  ratePhoto(store, seedPhoto(store, { kind: 'after' }), 2);
+
+  expect(store.getRecord('roomPhoto', 'photo-1').isPlanRequested).toBe(false);
+});

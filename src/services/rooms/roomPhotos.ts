@@ -71,7 +71,7 @@ export function ratePhoto(store: RecordStore, photo: RoomPhoto, severity: number
     analysisStatus: photo.analysisStatus === 'done' ? 'done' : 'not_requested',
     analysisErrorCode: null,
   });
-  requestPlan(store, photo.id);
+  if (photo.kind !== 'after' || hasUnmodifiedPlan(store, photo)) requestPlan(store, photo.id);
 }
 
 export function setPhotoKind(store: RecordStore, photo: RoomPhoto, kind: PhotoKind): void {

@@ -25,6 +25,9 @@ const FAILURE_MESSAGES: Record<string, string> = {
     'Sunpatch isn’t available right now. Your photo is saved, so you can try again.',
   analysis_timeout: 'That took longer than it should. Your photo is saved, so you can try again.',
   analysis_limit_reached: 'That’s all the analyses for today. Your photo is saved for tomorrow.',
+  corrupt_image: 'The photo was incomplete when it reached us. Try again, or take a new one.',
+  unsupported_image: 'We couldn’t open that file as a photo. A new photo should work.',
+  payload_too_large: 'The photo is too large to send. It’s saved, and you can rate it yourself.',
   upload_limit_reached: 'That’s all the uploads for today. Your photo is saved for tomorrow.',
 };
 const DEFAULT_FAILURE_MESSAGE =
@@ -98,7 +101,11 @@ export function AnalysisStatus({
           icon="cloud-offline"
           pastel="sky"
           title="Analysis needs a connection; photo saved to try later"
-          caption="It will start by itself when you’re back online."
+          caption={
+            isOnline
+              ? 'We can’t reach Sunpatch just now, and will keep trying for you.'
+              : 'It will start by itself when you’re back online.'
+          }
         />
         <Button label="Rate it myself" variant="text" onPress={onRate} />
       </>

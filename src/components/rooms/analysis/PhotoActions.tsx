@@ -29,11 +29,6 @@ export function PhotoActions({ photo, progress, hasComparison }: PhotoActionsPro
     showToast('Saved as your before photo');
   }
 
-  if (hasComparison) {
-    return (
-      <Button label="See before and after" onPress={() => router.push(getComparisonPath(photo))} />
-    );
-  }
   return (
     <>
       {nextStep && (
@@ -42,6 +37,12 @@ export function PhotoActions({ photo, progress, hasComparison }: PhotoActionsPro
             nextStep.order === 1 ? 'Start with step 1' : `Carry on with step ${nextStep.order}`
           }
           onPress={() => router.push(getPlanPath(photo.roomId))}
+        />
+      )}
+      {!nextStep && hasComparison && (
+        <Button
+          label="See before and after"
+          onPress={() => router.push(getComparisonPath(photo))}
         />
       )}
       {photo.kind === 'progress' && isRated(photo) && (

@@ -6,8 +6,10 @@ import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { Touchable } from '@/components/common/Touchable';
 import { usePhotoLabels } from '@/hooks/rooms/usePhotoLabels';
+import { usePlanProgress } from '@/hooks/rooms/useRoomQueries';
 import { useSheetState } from '@/hooks/useSheetState';
 import { isRated, type RoomPhoto } from '@/logic/rooms/photos';
+import { listRemainingPhotoSteps } from '@/logic/rooms/plans';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -28,10 +30,13 @@ export function PhotoCard({ photo, pressLabel, onPress }: PhotoCardProps): React
   const styles = useStyles();
   const { formatPhotoDate, formatPhotoTitle } = usePhotoLabels();
   const severitySheet = useSheetState<void>();
+  const remainingSteps = listRemainingPhotoSteps(photo, usePlanProgress(photo.roomId));
+  const hasStartStep = remainingSteps.some((step) => step.area !== null);
+
   return (
     <Card padded={false}>
       <View>
-        <PhotoFrame photo={photo} />
+        <PhotoFrame photo={photo} startRegion={hasStartStep ? photo.startRegion : null} />
         <Pill
           tone="overlay"
           label={photo.kind === 'progress' ? formatPhotoDate(photo) : formatPhotoTitle(photo)}

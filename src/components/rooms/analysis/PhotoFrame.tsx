@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AspectFitView } from '@/components/photos/AspectFitView';
 import { RoomPhotoImage } from '@/components/rooms/RoomPhotoImage';
 import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
-import { clampValue } from '@/logic/photos/geometry';
+import { clampValue, type Region } from '@/logic/photos/geometry';
 import type { RoomPhoto } from '@/logic/rooms/photos';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { spacing } from '@/theme/tokens';
@@ -15,8 +15,14 @@ const MAX_FRAME_ASPECT_RATIO = 2.4;
 const MAX_WINDOW_HEIGHT_FRACTION = 0.38;
 const BACKDROP_BLUR_RADIUS = 24;
 
-/** Shows the whole of `photo` with its start region, over a blurred copy that fills the frame. */
-export function PhotoFrame({ photo }: { photo: RoomPhoto }): ReactElement {
+interface PhotoFrameProps {
+  photo: RoomPhoto;
+  /** The region to mark, if any. */
+  startRegion: Region | null;
+}
+
+/** Shows the whole of `photo`, over a blurred copy that fills the frame. */
+export function PhotoFrame({ photo, startRegion }: PhotoFrameProps): ReactElement {
   const styles = useStyles();
   const window = useWindowDimensions();
   const hasImage = usePhotoUri(photo.id) !== null || photo.mediaId !== null;
@@ -44,7 +50,7 @@ export function PhotoFrame({ photo }: { photo: RoomPhoto }): ReactElement {
         {(size) => (
           <>
             <RoomPhotoImage photo={photo} />
-            {photo.startRegion && <StartMarker region={photo.startRegion} size={size} />}
+            {startRegion && <StartMarker region={startRegion} size={size} />}
           </>
         )}
       </AspectFitView>

@@ -32,6 +32,7 @@ export function PhotoMenu({ photo }: { photo: RoomPhoto }): ReactElement {
         message:
           'The photo and its rating will be removed from your phones and from Sunpatch. Your plan stays.',
         confirmLabel: 'Delete',
+        destructive: true,
         onConfirm: () => {
           store.deleteRecord('roomPhoto', photo.id);
           showToast('Photo deleted');

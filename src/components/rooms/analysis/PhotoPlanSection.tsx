@@ -1,73 +1,41 @@
-import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
+import type { ReactElement } from 'react';
 
-import { Button } from '@/components/common/Button';
-import { Notice } from '@/components/common/Notice';
-import { SectionHeader } from '@/components/common/SectionHeader';
-import { Skeleton } from '@/components/common/Skeleton';
 import { PreferencesRow } from '@/components/rooms/plan/PreferencesRow';
 import { SafetyNotice } from '@/components/rooms/plan/SafetyNotice';
-import { StepCard } from '@/components/rooms/plan/StepCard';
 import { useRecordStore } from '@/hooks/useRecords';
 import { isRated, type RoomPhoto } from '@/logic/rooms/photos';
-import { describeSteps, type PlanProgress } from '@/logic/rooms/plans';
+import { listRemainingPhotoSteps, type PlanProgress } from '@/logic/rooms/plans';
 import type { Room } from '@/logic/rooms/rooms';
-import { photoQueueStatus } from '@/services/rooms/photoQueueStatus';
+import { MAX_SEVERITY } from '@/logic/rooms/severity';
 import { requestPlan } from '@/services/rooms/roomPhotos';
 
-import { SuggestedSteps } from './SuggestedSteps';
+import { PhotoSteps } from './PhotoSteps';
 
 interface PhotoPlanSectionProps {
   room: Room;
   photo: RoomPhoto;
-  /** The room's current plan, which may come from another photo. */
   progress: PlanProgress | undefined;
 }
 
-/** The steps that `photo` led to: loading, suggested or adopted. */
-export function PhotoPlanSection({ room, photo, progress }: PhotoPlanSectionProps): ReactNode {
+export function PhotoPlanSection({ room, photo, progress }: PhotoPlanSectionProps): ReactElement {
   const store = useRecordStore();
-  const isWaitingToRetry = useStore(photoQueueStatus, (status) => status.isWaitingToRetry);
-  const adoptedSteps = progress?.plan.sourcePhotoId === photo.id ? progress.steps : [];
+  const hasSteps = listRemainingPhotoSteps(photo, progress).length > 0;
+  const safetyNotice = hasSteps && <SafetyNotice severity={photo.severity} />;
+  // Piles at the highest severity can fall, so the notice then precedes the steps.
+  const isNoticeFirst = photo.severity === MAX_SEVERITY;
 
-  if (photo.isPlanRequested && isWaitingToRetry) {
-    return (
-      <Notice
-        tone="offline"
-        message="Your answers are saved. Your steps will arrive when we can reach the server."
-      />
-    );
-  }
-  if (photo.isPlanRequested || photo.analysisStatus === 'pending') {
-    return <Skeleton label="Preparing your plan" cardCount={2} />;
-  }
-  if (photo.suggestedSteps.length === 0 && adoptedSteps.length === 0) {
-    return (
-      isRated(photo) && (
-        <Button
-          variant="secondary"
-          icon="list"
-          label="Suggest a plan from this photo"
-          onPress={() => requestPlan(store, photo.id)}
-        />
-      )
-    );
+  function refreshSteps(): void {
+    if (isRated(photo)) requestPlan(store, photo.id);
   }
 
   return (
     <>
-      {photo.suggestedSteps.length > 0 ? (
-        <SuggestedSteps photo={photo} progress={progress} />
-      ) : (
-        <>
-          <SectionHeader title="Your plan" caption={describeSteps(adoptedSteps)} />
-          {adoptedSteps.map((step) => (
-            <StepCard key={step.id} step={step} />
-          ))}
-        </>
+      {isNoticeFirst && safetyNotice}
+      <PhotoSteps photo={photo} progress={progress} />
+      {(photo.kind !== 'after' || photo.isPlanRequested || hasSteps) && (
+        <PreferencesRow room={room} onSaved={refreshSteps} />
       )}
-      <PreferencesRow room={room} onSaved={() => requestPlan(store, photo.id)} />
-      <SafetyNotice severity={photo.severity} />
+      {!isNoticeFirst && safetyNotice}
     </>
   );
 }

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
-import type { RatedPhoto } from '@/logic/rooms/photos';
+import { useTimeline } from '@/hooks/rooms/useRoomQueries';
+import { getPhotoSummary, type RatedPhoto } from '@/logic/rooms/photos';
 import { getSeverityWord, MAX_SEVERITY, SEVERITY_LEVELS } from '@/logic/rooms/severity';
 import { getSeverityColor } from '@/theme/colors';
 import { createStyleHook } from '@/theme/createStyleHook';
@@ -25,6 +26,7 @@ export function SeveritySummary({
 }): ReactElement {
   const styles = useStyles();
   const title = `${photo.severity} of ${MAX_SEVERITY} · ${getSeverityWord(photo.severity)}`;
+  const summary = getPhotoSummary(useTimeline(photo.roomId), photo);
   const filledStyle = { backgroundColor: getSeverityColor(photo.severity) };
   // An upload whose response was lost leaves mediaId null, but has an analysisAttemptId.
   const isNeverSent = photo.mediaId === null && photo.analysisAttemptId === null;
@@ -46,7 +48,7 @@ export function SeveritySummary({
           />
         ))}
       </View>
-      {photo.summary !== null && <AppText>{photo.summary}</AppText>}
+      {summary !== null && <AppText>{summary}</AppText>}
       <AppText variant="caption" color="onSurfaceVariant">
         {SOURCE_CAPTIONS[photo.severitySource ?? 'member']}
         {isNeverSent && ' The photo was not sent to Sunpatch.'}

@@ -9,7 +9,7 @@ import { radii } from '@/theme/tokens';
 
 const LABEL_ALIGNMENTS = ['flex-start', 'center', 'flex-end'] as const;
 const OUTLINE_INSET = 5;
-const SCRIM_OPACITY = 0.38;
+const SCRIM_OPACITY = 0.25;
 
 interface StartMarkerProps {
   region: Region;

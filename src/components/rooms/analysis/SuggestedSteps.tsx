@@ -20,7 +20,7 @@ interface SuggestedStepsProps {
 export function SuggestedSteps({ photo, progress }: SuggestedStepsProps): ReactElement {
   const store = useRecordStore();
   const [isConfirming, setIsConfirming] = useState(false);
-  const hasActivePlan = progress !== undefined && !progress.isFinished;
+  const hasActivePlan = progress !== undefined && progress.remainingSteps.length > 0;
 
   function adoptSteps(): void {
     setIsConfirming(false);
@@ -45,6 +45,7 @@ export function SuggestedSteps({ photo, progress }: SuggestedStepsProps): ReactE
       </ListGroup>
       <Button
         label="Use this plan"
+        variant={hasActivePlan ? 'secondary' : 'primary'}
         onPress={hasActivePlan ? () => setIsConfirming(true) : adoptSteps}
       />
       {hasActivePlan && (

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Linking } from 'react-native';
 
 import { ErrorState } from '@/components/common/ErrorState';
@@ -28,7 +28,7 @@ interface CameraStepProps {
 
 export function CameraStep({ title, beforePhoto, onCapture }: CameraStepProps): ReactElement {
   const services = useServices();
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
   const permission = useCameraPermission();
   const picker = usePhotoPicker(onCapture);
   const cameraRef = useRef<CameraHandle>(null);
@@ -36,6 +36,9 @@ export function CameraStep({ title, beforePhoto, onCapture }: CameraStepProps): 
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isOverlayVisible, setIsOverlayVisible] = useState(true);
   const galleryAction = { label: 'Choose from gallery', onPress: () => picker.pickPhotos(1) };
+
+  // A toast from the previous screen would cover the framing hint.
+  useEffect(() => hideToast(), [hideToast]);
 
   const capture = useMutation({
     async mutationFn() {

@@ -10,6 +10,7 @@ import { useAndroidBack } from '@/components/common/useAndroidBack';
 import { AspectFitView } from '@/components/photos/AspectFitView';
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { PreferencesRow } from '@/components/rooms/plan/PreferencesRow';
+import type { PhotoKind } from '@/logic/rooms/photos';
 import type { Room } from '@/logic/rooms/rooms';
 import type { LocalImage } from '@/services/device/imageProcessor';
 import { radii, spacing } from '@/theme/tokens';
@@ -19,6 +20,7 @@ import { CONSENT_MESSAGE, CONSENT_TITLE } from './consentText';
 interface ConsentStepProps {
   room: Room;
   image: LocalImage;
+  kind: PhotoKind;
   isSaving: boolean;
   onDecide: (hasConsent: boolean) => void;
   onBack: () => void;
@@ -27,6 +29,7 @@ interface ConsentStepProps {
 export function ConsentStep({
   room,
   image,
+  kind,
   isSaving,
   onDecide,
   onBack,
@@ -66,7 +69,7 @@ export function ConsentStep({
         </View>
         <AppText color="onSurfaceVariant">{CONSENT_MESSAGE}</AppText>
       </Card>
-      <PreferencesRow room={room} />
+      {kind !== 'after' && <PreferencesRow room={room} />}
     </Screen>
   );
 }

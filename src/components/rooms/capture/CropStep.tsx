@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { AppText } from '@/components/common/AppText';
@@ -13,28 +13,32 @@ import { CropButtons } from '@/components/photos/CropButtons';
 import { CropOverlay } from '@/components/photos/CropOverlay';
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { useServices } from '@/hooks/useServices';
-import { FULL_REGION, type Region } from '@/logic/photos/geometry';
+import type { Region } from '@/logic/photos/geometry';
 import type { LocalImage } from '@/services/device/imageProcessor';
 import { preparePhoto } from '@/services/photos/preparePhoto';
 import { screenContentStyle, spacing } from '@/theme/tokens';
 
 interface CropStepProps {
   image: LocalImage;
-  /** Receives a new temporary file, or null if the whole of `image` is selected. */
-  onConfirm: (croppedImage: LocalImage | null) => void;
+  initialRegion: Region;
+  /** `croppedImage` is a new temporary file, or null if the whole of `image` is selected. */
+  onConfirm: (cropRegion: Region, croppedImage: LocalImage | null) => void;
   onBack: () => void;
 }
 
-export function CropStep({ image, onConfirm, onBack }: CropStepProps): ReactElement {
+export function CropStep({ image, initialRegion, onConfirm, onBack }: CropStepProps): ReactElement {
   const services = useServices();
   const { showToast } = useToast();
-  const region = useSharedValue(FULL_REGION);
+  const region = useSharedValue(initialRegion);
   useAndroidBack(onBack);
 
   const crop = useMutation({
     async mutationFn(cropRegion: Region) {
       const isWholeImage = cropRegion.width === 1 && cropRegion.height === 1;
-      onConfirm(isWholeImage ? null : await preparePhoto(services, image.uri, { cropRegion }));
+      onConfirm(
+        cropRegion,
+        isWholeImage ? null : await preparePhoto(services, image.uri, { cropRegion }),
+      );
     },
     onError: () =>
       showToast('We couldn’t crop that photo. Check your phone has free space, then try again.'),
@@ -54,14 +58,16 @@ export function CropStep({ image, onConfirm, onBack }: CropStepProps): ReactElem
         />
       }
     >
-      <AspectFitView contentSize={image}>
-        {(size) => (
-          <>
-            <PhotoImage source={image.uri} label="Your photo" />
-            <CropOverlay region={region} size={size} />
-          </>
-        )}
-      </AspectFitView>
+      <View style={styles.photoArea}>
+        <AspectFitView contentSize={image}>
+          {(size) => (
+            <>
+              <PhotoImage source={image.uri} label="Your photo" />
+              <CropOverlay region={region} size={size} />
+            </>
+          )}
+        </AspectFitView>
+      </View>
       <AppText color="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.4}>
         Drag the corners, or use the buttons, to leave out anything private.
       </AppText>
@@ -70,4 +76,8 @@ export function CropStep({ image, onConfirm, onBack }: CropStepProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.sm },
+  // The margin keeps the corner handles out of the edge zone of Android's back gesture.
+  photoArea: { flex: 1, marginHorizontal: spacing.lg },
+});

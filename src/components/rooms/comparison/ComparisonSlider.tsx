@@ -67,7 +67,6 @@ export function ComparisonSlider({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
         accessibilityRole="adjustable"
         aria-label="How much of the before photo shows"
         aria-valuemin={0}

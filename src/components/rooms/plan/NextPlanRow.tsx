@@ -1,26 +1,19 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
+import { useTimeline } from '@/hooks/rooms/useRoomQueries';
 import { useRecordStore } from '@/hooks/useRecords';
-import { getAnalysePath, getPhotoPath } from '@/logic/rooms/paths';
-import type { RoomPhoto } from '@/logic/rooms/photos';
+import { getPhotoPath } from '@/logic/rooms/paths';
+import { isRated } from '@/logic/rooms/photos';
 import { requestPlan } from '@/services/rooms/roomPhotos';
 
-/** Leads to a new plan for a room that has no active one. An after photo cannot be its source. */
-export function NextPlanRow({ photo }: { photo: RoomPhoto }): ReactElement {
+/** Requests a plan from the room's latest photo. Renders nothing unless that photo is rated. */
+export function NextPlanRow({ roomId }: { roomId: string }): ReactNode {
   const store = useRecordStore();
-  const needsNewPhoto = photo.kind === 'after';
-
-  function startNextPlan(): void {
-    if (needsNewPhoto) {
-      router.push(getAnalysePath(photo.roomId));
-    } else {
-      requestPlan(store, photo.id);
-      router.push(getPhotoPath(photo));
-    }
-  }
+  const latestPhoto = useTimeline(roomId).at(-1);
+  if (!latestPhoto || !isRated(latestPhoto)) return null;
 
   return (
     <ListGroup>
@@ -28,12 +21,11 @@ export function NextPlanRow({ photo }: { photo: RoomPhoto }): ReactElement {
         icon="list"
         pastel="butter"
         title="Get a new plan"
-        caption={
-          needsNewPhoto
-            ? 'From a fresh photo, whenever you’re ready'
-            : 'A few small steps from your latest photo'
-        }
-        onPress={startNextPlan}
+        caption="Small steps, when you’re ready"
+        onPress={() => {
+          requestPlan(store, latestPhoto.id);
+          router.push(getPhotoPath(latestPhoto));
+        }}
       />
     </ListGroup>
   );

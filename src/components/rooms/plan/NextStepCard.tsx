@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -14,6 +14,9 @@ import { describeStep, type PlanStep } from '@/logic/rooms/plans';
 import { XP_AMOUNTS } from '@/logic/xp';
 import { spacing } from '@/theme/tokens';
 
+// The next step replaces this one under the finger, so a double tap would complete both.
+const COMPLETION_COOLDOWN_MS = 700;
+
 interface NextStepCardProps {
   step: PlanStep;
   sourcePhoto: RoomPhoto | undefined;
@@ -23,8 +26,16 @@ export function NextStepCard({ step, sourcePhoto }: NextStepCardProps): ReactEle
   const setStepDone = useStepCompletion();
   const { showToast } = useToast();
   const [isPhotoVisible, setIsPhotoVisible] = useState(false);
+  const [isCooldownActive, setIsCooldownActive] = useState(false);
+
+  useEffect(() => {
+    if (!isCooldownActive) return undefined;
+    const timeoutId = setTimeout(() => setIsCooldownActive(false), COMPLETION_COOLDOWN_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isCooldownActive]);
 
   function completeStep(): void {
+    setIsCooldownActive(true);
     setStepDone(step, true);
     showToast(`Step ${step.order} done. +${XP_AMOUNTS.plan_step} XP`, {
       label: 'Undo',
@@ -55,7 +66,13 @@ export function NextStepCard({ step, sourcePhoto }: NextStepCardProps): ReactEle
               onPress={() => setIsPhotoVisible(true)}
             />
           )}
-          <Button compact label="Mark done" onPress={completeStep} style={styles.doneButton} />
+          <Button
+            compact
+            label="Mark done"
+            disabled={isCooldownActive}
+            onPress={completeStep}
+            style={styles.doneButton}
+          />
         </View>
       </Card>
       {sourcePhoto && (
@@ -65,7 +82,7 @@ export function NextStepCard({ step, sourcePhoto }: NextStepCardProps): ReactEle
           title={step.text}
         >
           <Card padded={false}>
-            <PhotoFrame photo={sourcePhoto} />
+            <PhotoFrame photo={sourcePhoto} startRegion={sourcePhoto.startRegion} />
           </Card>
           <AppText color="onSurfaceVariant">
             This is only a suggestion. Any low, steady spot that you can reach is a good one.

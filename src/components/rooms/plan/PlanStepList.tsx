@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { useSheetState } from '@/hooks/useSheetState';
@@ -33,6 +34,9 @@ export function PlanStepList({ progress }: { progress: PlanProgress }): ReactEle
       {steps.map((step) => (
         <StepCard key={step.id} step={step} onMenuPress={() => menuSheet.openSheet(step)} />
       ))}
+      <AppText variant="caption" color="onSurfaceVariant" align="center">
+        These steps are for your own things. Other people’s are theirs to decide.
+      </AppText>
       {menuSheet.target && (
         <StepMenuSheet
           visible={menuSheet.isVisible}

@@ -11,7 +11,7 @@ export function SafetyNotice({ severity }: { severity: number | null }): ReactNo
     <Notice
       icon="heart"
       title="Some things need a second person"
-      message="Leave tall or unsteady piles, mould, waste and anything sharp, and don’t climb. Help is there for those."
+      message="Leave tall or unsteady piles, mould, waste and anything sharp, and don’t climb. Help is there for those, and for worries about a person, a pet or keeping your home."
       action={{ label: 'Find support', onPress: () => router.push('/support') }}
     />
   );

@@ -16,13 +16,16 @@ export function StepCard({
   const isDone = useIsCompleted('plan_step', step.id);
   const setStepDone = useStepCompletion();
   const isSkipped = step.isSkipped && !isDone;
+  // The reward pill and the menu button together leave the title too little width.
+  const hasRewardPill = !isSkipped && !onMenuPress;
+  const rewardCaption = hasRewardPill ? '' : ` · +${XP_AMOUNTS.plan_step} XP`;
+
   return (
     <TaskCard
       title={step.text}
-      caption={isSkipped ? 'Skipped' : describeStep(step)}
+      caption={isSkipped ? 'Skipped for now' : describeStep(step) + rewardCaption}
       checked={isDone}
-
-      xpAmount={isSkipped ? undefined : XP_AMOUNTS.plan_step}
+      xpAmount={hasRewardPill ? XP_AMOUNTS.plan_step : undefined}
       onToggle={(shouldComplete) => setStepDone(step, shouldComplete)}
       onMenuPress={onMenuPress}
     />
