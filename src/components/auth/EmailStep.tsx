@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { FormTextField } from '@/components/common/FormTextField';
@@ -39,7 +39,11 @@ export function EmailStep({
         message: getErrorMessage(error, { validation_error: INVALID_EMAIL_MESSAGE }),
       }),
   });
-  const submitForm = form.handleSubmit(({ email }) => codeRequest.mutate(email));
+  const submitForm = form.handleSubmit(({ email }) => {
+    // The code step's KeyboardAvoidingView ignores a keyboard that is already open when it mounts.
+    Keyboard.dismiss();
+    codeRequest.mutate(email);
+  });
 
   return (
     <Screen contentStyle={styles.content}>

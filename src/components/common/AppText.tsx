@@ -16,6 +16,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.5,
   heading: 1.8,
+  button: 1.7,
 };
 
 export function AppText({

@@ -20,6 +20,7 @@ import {
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useHasLargeText } from './useHasLargeText';
 
 type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'tonal' | 'outlined' | 'text';
 
@@ -63,6 +64,9 @@ export function Button({
   const { content, face, border, edge } = VARIANT_COLORS[variant];
   const isRaised = edge !== undefined;
   const isLarge = isRaised && !compact;
+  // With large text, the largest label needs the icon's width.
+  const hasLargeText = useHasLargeText();
+  const isIconVisible = !loading && !(isLarge && hasLargeText);
 
   return (
     <Pressable
@@ -88,7 +92,7 @@ export function Button({
             ]}
           >
             {loading && <ActivityIndicator aria-hidden color={colors[content]} />}
-            {icon && !loading && <Icon name={icon} size={isLarge ? 22 : 18} color={content} />}
+            {icon && isIconVisible && <Icon name={icon} size={isLarge ? 22 : 18} color={content} />}
             <AppText
               variant={isLarge ? 'button' : 'label'}
               color={content}

@@ -10,6 +10,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { RowText } from './RowText';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 export type ListRowContent = {
   title: string;
@@ -40,12 +41,19 @@ export function ListRow({
   destructive = false,
   disabled,
 }: ListRowProps): ReactElement {
+  // With large text, the title takes the width of the icon and of the value, which moves below it.
+  const hasLargeText = useHasLargeText();
+  const captionText = hasLargeText ? [value, caption].filter(Boolean).join('\n') : caption;
   const content = (
     <>
       {leading}
-      {icon && <IconTile icon={icon} pastel={pastel} size={40} />}
-      <RowText title={title} caption={caption} titleColor={destructive ? 'error' : 'onSurface'} />
-      {value ? (
+      {icon && !hasLargeText && <IconTile icon={icon} pastel={pastel} size={40} />}
+      <RowText
+        title={title}
+        caption={captionText}
+        titleColor={destructive ? 'error' : 'onSurface'}
+      />
+      {value && !hasLargeText ? (
         <AppText color="onSurfaceVariant" align="right" style={styles.value}>
           {value}
         </AppText>
@@ -60,7 +68,6 @@ export function ListRow({
   return (
     <Touchable
       aria-label={[title, caption, value].filter(Boolean).join(', ')}
-
       disabled={disabled}
       onPress={onPress}
       style={styles.row}

@@ -2,13 +2,19 @@
 import 'expo-router/testing-library';
 
 import { cleanup, render, screen } from '@testing-library/react-native';
-import { Text } from 'react-native';
+import { useIsFocused } from 'expo-router';
+import { Keyboard, Text } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { ModalLayer } from './ModalLayer';
 import { ModalsSuspendedContext } from './modalQueue';
 
-beforeEach(() => jest.useFakeTimers());
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  useIsFocused.mockReturnValue(true);
+});
 
 // The root queue is shared, so each test completes its dismissals.
 afterEach(async () => {
@@ -67,4 +73,20 @@ it('presents nothing while modals are suspended', async () => {
   );
 
   expect(listPresentedLabels()).toEqual([]);
+});
+
+it('presents nothing while its route is not focused', async () => {
+  useIsFocused.mockReturnValue(false);
+
+  await renderModals(<OpenModal label="First" />);
+
+  expect(listPresentedLabels()).toEqual([]);
+});
+
+it('dismisses the keyboard when it opens', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+  await renderModals(<OpenModal label="First" />);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

@@ -1,31 +1,15 @@
-import {
-  createContext,
-  memo,
-  type ReactElement,
-  type ReactNode,
-  use,
-  useEffect,
-  useId,
-  useState,
-} from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useStore } from 'zustand';
 
 import { ModalPanel, type ModalPanelProps } from './ModalPanel';
-import {
-  createModalQueue,
-  enqueueModal,
-  getPresentedModalId,
-  ModalsSuspendedContext,
-} from './modalQueue';
+import { createModalQueue } from './modalQueue';
+import { ModalQueueContext, useModalPresentation } from './useModalPresentation';
 
 type ModalLayerProps = ModalPanelProps & {
   /** The accessible name. */
   label: string;
 };
-
-const ModalQueueContext = createContext(createModalQueue());
 
 /** Keeps the last visible children during the exit animation, when callers have cleared their state. */
 const RetainedContent = memo(
@@ -43,20 +27,15 @@ export function ModalLayer({
   placement,
   children,
 }: ModalLayerProps): ReactElement | null {
-  const modalId = useId();
-  const queue = use(ModalQueueContext);
-  const isSuspended = use(ModalsSuspendedContext);
+  const { isOpen, isPresented } = useModalPresentation(visible);
   const [nestedQueue] = useState(createModalQueue);
-  const isPresented = useStore(queue, (state) => getPresentedModalId(state) === modalId);
-
-  useEffect(() => (visible ? enqueueModal(queue, modalId) : undefined), [visible, queue, modalId]);
 
   function handleClose(): void {
     // The Android back action still arrives during the exit animation.
-    if (visible) onClose();
+    if (isOpen) onClose();
   }
 
-  if (!isPresented || isSuspended) {
+  if (!isPresented) {
     return null;
   }
   return (
@@ -69,9 +48,9 @@ export function ModalLayer({
     >
       {/* An Android modal is a separate window, so it needs its own gesture root. */}
       <GestureHandlerRootView>
-        <ModalPanel visible={visible} onClose={handleClose} placement={placement}>
+        <ModalPanel visible={isOpen} onClose={handleClose} placement={placement}>
           <ModalQueueContext value={nestedQueue}>
-            <RetainedContent visible={visible}>{children}</RetainedContent>
+            <RetainedContent visible={isOpen}>{children}</RetainedContent>
           </ModalQueueContext>
         </ModalPanel>
       </GestureHandlerRootView>

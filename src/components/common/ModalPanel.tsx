@@ -56,6 +56,8 @@ export function ModalPanel({
       keyboardVerticalOffset={-insets.bottom}
       aria-hidden={!visible}
       onAccessibilityEscape={onClose}
+      // Focus events bubble through a Modal, and would scroll the screen behind it.
+      onFocus={(event) => event.stopPropagation()}
       style={[
         styles.container,
         isSheet && styles.sheetContainer,

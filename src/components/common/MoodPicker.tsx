@@ -40,6 +40,7 @@ export function MoodPicker({
             <AppText
               variant={isSelected ? 'captionStrong' : 'caption'}
               color={isSelected ? 'primary' : 'onSurfaceVariant'}
+              maxFontSizeMultiplier={1.6}
             >
               {getMoodLabel(mood)}
             </AppText>

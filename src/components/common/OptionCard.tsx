@@ -9,6 +9,7 @@ import { IconTile } from './IconTile';
 import type { ListRowContent } from './ListRow';
 import { RowText } from './RowText';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 type OptionCardProps = ListRowContent & {
   selected: boolean;
@@ -28,6 +29,7 @@ export function OptionCard({
   role = 'radio',
 }: OptionCardProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       role={role}
@@ -38,7 +40,7 @@ export function OptionCard({
       style={[styles.card, selected && styles.selectedCard]}
     >
       {leading}
-      {icon && <IconTile icon={icon} pastel={pastel} />}
+      {icon && !hasLargeText && <IconTile icon={icon} pastel={pastel} />}
       <RowText title={title} caption={caption} />
       {role === 'checkbox' ? (
         <Checkmark checked={selected} />

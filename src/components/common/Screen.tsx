@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { type ReactElement, type ReactNode, type Ref, use } from 'react';
+import { createContext, type ReactElement, type ReactNode, type Ref, use } from 'react';
 import {
   KeyboardAvoidingView,
   type ScrollViewInstance,
@@ -15,6 +15,7 @@ import { MAX_CONTENT_WIDTH, screenContentStyle, spacing } from '@/theme/tokens';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ToastOutlet } from './ToastOutlet';
+import { useIsCoveredByModal } from './useModalPresentation';
 
 type ScreenProps = Partial<ScreenHeaderProps> & {
   children: ReactNode;
@@ -27,6 +28,9 @@ type ScreenProps = Partial<ScreenHeaderProps> & {
   scrollRef?: Ref<ScrollViewInstance | null>;
   contentStyle?: StyleProp<ViewStyle>;
 };
+
+/** True when a bar below the screen already pads for the bottom inset, as the tab bar does. */
+export const BottomBarContext = createContext(false);
 
 export function Screen({
   children,
@@ -41,12 +45,15 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const bottomInset = use(BottomBarContext) || isAboveTabBar ? 0 : insets.bottom;
+  // Android detaches the list rows that a keyboard clips, which closes a modal rendered by one.
+  const isCoveredByModal = useIsCoveredByModal();
 
   return (
     // The keyboard covers the bottom inset, so the negative offset subtracts it from the padding.
     <KeyboardAvoidingView
       behavior="padding"
+      enabled={!isCoveredByModal}
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
     >

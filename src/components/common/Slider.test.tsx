@@ -24,7 +24,7 @@ async function renderSlider(value) {
 }
 
 function incrementSlider() {
-  return fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  return fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
 }

@@ -62,8 +62,7 @@ export function Slider({
         isUnset={isUnset}
         onSeek={(seekFraction) => changeValue(min + seekFraction * (max - min))}
         accessible
-        role="slider"
-        // iOS derives the adjustable trait only from accessibilityRole.
+        // On iOS, role="slider" maps to no trait and overrides accessibilityRole.
         accessibilityRole="adjustable"
         aria-label={label}
         // Native accessibility values are integers, so the position is reported as a percentage.

@@ -34,7 +34,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
     >
       <View role="tablist" style={styles.tabList}>
-        {TABS.map(({ routeName, label, icon }) => {
+        {TABS.map(({ routeName, label, icon }, tabIndex) => {
           const route = state.routes.find(({ name }) => name === routeName);
           if (!route) {
             return null;
@@ -46,6 +46,11 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
               role="tab"
               aria-label={label}
               aria-selected={isSelected}
+              // iOS has no trait for the tab role.
+              accessibilityHint={`Tab ${tabIndex + 1} of ${TABS.length}`}
+              // The label's size is capped, so iOS enlarges it on a long press instead.
+              accessibilityShowsLargeContentViewer
+              accessibilityLargeContentTitle={label}
               onPress={() => selectTab(route.key)}
               style={styles.tab}
             >

@@ -49,3 +49,15 @@ it('never presents a modal that was dismissed while queued', () => {
 
   expect(getPresentedModalId(queue.getState())).toBeUndefined();
 });
+
+it('presents the next modal on time when a modal reopens and closes during its exit', () => {
+  const { queue, dismissSheet } = createQueueOfTwo();
+  dismissSheet();
+  jest.advanceTimersByTime(50);
+
+  const dismissReopenedSheet = enqueueModal(queue, 'sheet');
+  dismissReopenedSheet();
+  jest.advanceTimersByTime(MODAL_DISMISSAL_DURATION_MS - 50);
+
+  expect(getPresentedModalId(queue.getState())).toBe('dialog');
+});

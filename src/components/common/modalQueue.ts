@@ -40,7 +40,9 @@ export function enqueueModal(queue: ModalQueue, modalId: string): () => void {
   }
 
   return function dismissModal(): void {
-    if (getPresentedModalId(queue.getState()) !== modalId) {
+    const { requests, isDismissing } = queue.getState();
+    // A modal that reopens during its exit animation has two requests with the same modalId.
+    if (isDismissing || requests[0] !== request) {
       queue.setState({ requests: getOtherRequests() });
       return;
     }
