@@ -66,6 +66,10 @@ test('running timer', async ({ page }) => {
 
   await page.getByRole('tab', { name: 'Home' }).click();
   await captureScreen(page, 'relax/now-playing');
+
+  await loadRoute(page, '/relax/mixes');
+  await page.getByRole('region', { name: 'Now playing' }).waitFor();
+  await captureScreen(page, 'relax/now-playing-restored');
 });
 
 test('plan step', async ({ page }) => {

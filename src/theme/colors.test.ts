@@ -1,4 +1,5 @@
 import { accentColors, darkColors, getMoodColor, getSeverityColor, lightColors } from './colors';
+import { darkSceneColors, lightSceneColors } from './sceneColors';
 
 const MIN_TEXT_CONTRAST = 4.5;
 
@@ -49,6 +50,17 @@ it('has a text contrast of at least 4.5 on every severity and mood colour', () =
   const contrasts = [1, 2, 3, 4, 5]
     .flatMap((rating) => [getSeverityColor(rating), getMoodColor(rating)])
     .map((color) => calculateContrast(lightColors.onPastel, color));
+
+  expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+});
+
+it.each([
+  ['light', lightColors, lightSceneColors],
+  ['dark', darkColors, darkSceneColors],
+])('has a countdown contrast of at least 4.5 in every %s scene', (_name, colors, sceneColors) => {
+  const contrasts = Object.values(sceneColors).map(({ ground, onGround }) =>
+    calculateContrast(colors[onGround], ground),
+  );
 
   expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
 });

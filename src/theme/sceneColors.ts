@@ -1,6 +1,7 @@
 import type { SceneId } from '@/data/scenes';
 
 import type { ColorName } from './colors';
+import { useTheme } from './ThemeProvider';
 
 interface ScenePalette extends Record<string, string> {
   backdrop: string;
@@ -9,8 +10,7 @@ interface ScenePalette extends Record<string, string> {
   onGround: ColorName;
 }
 
-/** Palettes of the Relax scenes. They are identical in both themes. */
-export const sceneColors = {
+export const lightSceneColors = {
   sunny_room: {
     backdrop: '#FFE3D6',
     ground: '#F6C3B4',
@@ -86,3 +86,60 @@ export const sceneColors = {
     nearHill: '#423876',
   },
 } as const satisfies Record<SceneId, ScenePalette>;
+
+/** Shows the daylight scenes at dusk. The others are dark in both themes. */
+export const darkSceneColors = {
+  ...lightSceneColors,
+  sunny_room: {
+    ...lightSceneColors.sunny_room,
+    backdrop: '#5A3C5C',
+    ground: '#412C46',
+    onGround: 'onPhotoOverlay',
+    frame: '#96709A',
+    sky: '#F2A27E',
+    sun: '#FFD98A',
+    beam: '#8A5A66',
+    shelf: '#B07F78',
+  },
+  rainy_window: {
+    ...lightSceneColors.rainy_window,
+    backdrop: '#3D4770',
+    ground: '#2B3252',
+    frame: '#8F9BC4',
+    sky: '#465A8C',
+    cloud: '#6679AB',
+    rain: '#B4C4EA',
+    hill: '#374A78',
+    curtain: '#8E6AA3',
+    fold: '#77568C',
+  },
+  seaside: {
+    backdrop: '#5C4272',
+    ground: '#54424E',
+    onGround: 'onPhotoOverlay',
+    glow: '#96597C',
+    sun: '#FFB06B',
+    foam: '#B9A3CF',
+    farSea: '#36508A',
+    nearSea: '#4A6BA3',
+    boat: '#E58CC0',
+  },
+  woodland: {
+    backdrop: '#2F4A5C',
+    ground: '#1C3833',
+    onGround: 'onPhotoOverlay',
+    sun: '#FFE7A8',
+    cloud: '#7891A3',
+    farHill: '#375E66',
+    nearHill: '#2A524E',
+    farTree: '#467A70',
+    nearTree: '#569A80',
+    trunk: '#7A5A48',
+    mushroom: '#E08A84',
+  },
+} as const satisfies Record<SceneId, ScenePalette>;
+
+/** Returns the palettes of the Relax scenes for the current theme. */
+export function useSceneColors(): typeof lightSceneColors | typeof darkSceneColors {
+  return useTheme().isDark ? darkSceneColors : lightSceneColors;
+}

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { MemberPet } from '@/components/pet/MemberPet';
 import { useFocusState } from '@/hooks/relax/useFocusSession';
-import { sceneColors } from '@/theme/sceneColors';
+import { useSceneColors } from '@/theme/sceneColors';
 
 import { Countdown } from './Countdown';
 import { SceneBackdrop } from './scenes/SceneBackdrop';
@@ -13,7 +13,7 @@ type FocusSceneProps = { petSize: number; style: StyleProp<ViewStyle> };
 /** The chosen scene with the resting pet on its ground line and the countdown below. */
 export function FocusScene({ petSize, style }: FocusSceneProps): ReactElement {
   const sceneId = useFocusState((state) => state.sceneId);
-  const { ground, onGround } = sceneColors[sceneId];
+  const { ground, onGround } = useSceneColors()[sceneId];
   const petOverlap = petSize * 0.12;
 
   return (

@@ -14,8 +14,17 @@ import { spacing } from '@/theme/tokens';
 
 import { SceneThumbnail } from './scenes/SceneThumbnail';
 
+type NowPlayingBarProps = {
+  /** The route that a press opens. The bar is hidden on that route. */
+  href?: '/relax' | '/relax/focus';
+  bottomInset?: number;
+};
+
+const VERTICAL_PADDING = 6;
+const MAX_FONT_SCALE = 1.4;
+
 /** Returns member-facing status text, or null when the session is idle. */
-function describeStatus({
+export function describeStatus({
   playbackStatus,
   playbackError,
   timer,
@@ -28,7 +37,10 @@ function describeStatus({
   return timer ? `${formatCountdown(getRemainingSeconds(timer))} left` : 'Playing';
 }
 
-export function NowPlayingBar(): ReactElement | null {
+export function NowPlayingBar({
+  href = '/relax',
+  bottomInset = 0,
+}: NowPlayingBarProps): ReactElement | null {
   const styles = useStyles();
   const pathname = usePathname();
   const session = useFocusSession();
@@ -40,20 +52,28 @@ export function NowPlayingBar(): ReactElement | null {
     isFinished: state.finishedMinutes !== null,
   }));
 
-  if (statusText === null || pathname.startsWith('/relax')) return null;
+  if (statusText === null || pathname === href) return null;
   return (
-    <View role="region" aria-label="Now playing" style={styles.bar}>
+    <View
+      role="region"
+      aria-label="Now playing"
+      style={[styles.bar, { paddingBottom: Math.max(bottomInset, VERTICAL_PADDING) }]}
+    >
       <Touchable
         accessibilityHint="Opens Relax"
-        onPress={() => router.navigate('/relax')}
+        onPress={() => router.navigate(href)}
         style={styles.summary}
       >
         <SceneThumbnail sceneId={sceneId} style={styles.thumbnail} />
         <View style={styles.text}>
-          <AppText variant="label" numberOfLines={1}>
+          <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {title}
           </AppText>
-          <AppText variant="caption" color="onSurfaceVariant">
+          <AppText
+            variant="caption"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {statusText}
           </AppText>
         </View>
@@ -85,7 +105,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingVertical: 6,
+    paddingTop: VERTICAL_PADDING,
     paddingLeft: spacing.lg,
     paddingRight: spacing.sm,
     borderTopWidth: 1,

@@ -9,6 +9,7 @@ import { NameSheet } from '@/components/common/NameSheet';
 import { OptionSheet } from '@/components/common/OptionSheet';
 import { RowText } from '@/components/common/RowText';
 import { Touchable } from '@/components/common/Touchable';
+import { useHasLargeText } from '@/components/common/useHasLargeText';
 import { useFocusSession } from '@/hooks/relax/useFocusSession';
 import { useRecordStore } from '@/hooks/useRecords';
 import { useSheetState } from '@/hooks/useSheetState';
@@ -30,6 +31,7 @@ export function PresetCard({ preset }: { preset: RecordOf<'focusPreset'> }): Rea
   const deleteWithUndo = useUndoableDelete();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const renameSheet = useSheetState<string>();
+  const hasLargeText = useHasLargeText();
   const settings = parseFocusSettings(preset);
   const description = describeFocusSettings(settings);
 
@@ -46,8 +48,8 @@ export function PresetCard({ preset }: { preset: RecordOf<'focusPreset'> }): Rea
         style={styles.summary}
       >
         <View>
-          <SceneThumbnail sceneId={settings.sceneId} style={styles.thumbnail} />
-          <View style={styles.playIcon}>
+          {!hasLargeText && <SceneThumbnail sceneId={settings.sceneId} style={styles.thumbnail} />}
+          <View style={!hasLargeText && styles.overlaidIcon}>
             <IconTile icon="play" pastel="rose" size={26} />
           </View>
         </View>
@@ -107,5 +109,5 @@ const styles = StyleSheet.create({
     paddingRight: 0,
   },
   thumbnail: { width: 74, height: 58 },
-  playIcon: { position: 'absolute', bottom: -spacing.xs, left: -spacing.xs },
+  overlaidIcon: { position: 'absolute', bottom: -spacing.xs, left: -spacing.xs },
 });

@@ -1,25 +1,23 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { useToast } from '@/components/common/ToastProvider';
 import { Touchable } from '@/components/common/Touchable';
+import { useHasLargeText } from '@/components/common/useHasLargeText';
 import { SOUND_IDS, SOUNDS, type SoundId } from '@/data/sounds';
 import { useFocusSession, useFocusState } from '@/hooks/relax/useFocusSession';
 import { canToggleSound, hasSound, MAX_MIX_SOUND_COUNT } from '@/logic/relax/mix';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii, spacing } from '@/theme/tokens';
 
-const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
-
 export function SoundGrid(): ReactElement {
   const styles = useStyles();
   const session = useFocusSession();
   const sounds = useFocusState((state) => state.sounds);
   const { showToast } = useToast();
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '45%' : '30%';
+  const flexBasis = useHasLargeText() ? '45%' : '30%';
 
   function toggleSound(soundId: SoundId): void {
     if (canToggleSound(sounds, soundId)) session.toggleSound(soundId);
@@ -63,6 +61,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'center',
     gap: 2,
     paddingVertical: 11,
+    paddingHorizontal: 2,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.outline,

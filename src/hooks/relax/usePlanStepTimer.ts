@@ -1,5 +1,5 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useEffect } from 'react';
 
 import { useToast } from '@/components/common/ToastProvider';
 import { useRecordStore } from '@/hooks/useRecords';
@@ -13,22 +13,17 @@ export function usePlanStepTimer(): void {
   const session = useFocusSession();
   const { showToast } = useToast();
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!planStepId) return;
-      // A tab keeps its parameters, so each later visit would otherwise start the timer again.
-      router.setParams({ planStepId: undefined });
-
-      const step = store.getRecord('planStep', planStepId);
-      const { taskId, timer } = session.store.getState();
-      if (!step) {
-        showToast('That step is no longer in your plan.');
-      } else if (timer && taskId === step.id) {
-        session.startPlayback();
-      } else {
-        session.setTaskId(step.id);
-        session.startTimer(step.estMinutes);
-      }
-    }, [planStepId, store, session, showToast]),
-  );
+  useEffect(() => {
+    if (!planStepId) return;
+    const step = store.getRecord('planStep', planStepId);
+    const { taskId, timer } = session.store.getState();
+    if (!step) {
+      showToast('That step is no longer in your plan.');
+    } else if (timer && taskId === step.id) {
+      session.startPlayback();
+    } else {
+      session.setTaskId(step.id);
+      session.startTimer(step.estMinutes);
+    }
+  }, [planStepId, store, session, showToast]);
 }

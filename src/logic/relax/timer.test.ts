@@ -1,4 +1,4 @@
-import { createFocusTimer, formatCountdown, getRemainingSeconds } from './timer';
+import { createFocusTimer, formatCountdown, getRemainingSeconds, restoreTimer } from './timer';
 
 it.each([
   [2, 5],
@@ -18,4 +18,26 @@ it.each([
   [5, '0:05'],
 ])('formats %i seconds as %s', (totalSeconds, expectedText) => {
   expect(formatCountdown(totalSeconds)).toBe(expectedText);
+});
+
+describe('restoreTimer', () => {
+  const runningTimer = { durationMinutes: 5, remainingMs: 60_000, runningSinceMs: 1_000_000 };
+
+  it('subtracts the time since runningSinceMs', () => {
+    expect(restoreTimer(runningTimer, 1_020_000).remainingMs).toBe(40_000);
+  });
+
+  it('keeps remainingMs of a paused timer', () => {
+    expect(restoreTimer({ ...runningTimer, runningSinceMs: null }, 9_000_000).remainingMs).toBe(
+      60_000,
+    );
+  });
+
+  it('keeps remainingMs when the clock was set back', () => {
+    expect(restoreTimer(runningTimer, 0).remainingMs).toBe(60_000);
+  });
+
+  it('returns null when remainingMs has elapsed', () => {
+    expect(restoreTimer(runningTimer, 1_060_000)).toBeNull();
+  });
 });

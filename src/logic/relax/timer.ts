@@ -5,6 +5,11 @@ export interface FocusTimer {
   remainingMs: number;
 }
 
+export interface StoredTimer extends FocusTimer {
+  /** The wall-clock time from which `remainingMs` counts down; null while paused. */
+  runningSinceMs: number | null;
+}
+
 export const MIN_TIMER_MINUTES = 5;
 export const MAX_TIMER_MINUTES = 90;
 
@@ -12,6 +17,16 @@ export const MAX_TIMER_MINUTES = 90;
 export function createFocusTimer(minutes: number): FocusTimer {
   const durationMinutes = Math.min(MAX_TIMER_MINUTES, Math.max(MIN_TIMER_MINUTES, minutes));
   return { durationMinutes, remainingMs: minutesToMilliseconds(durationMinutes) };
+}
+
+/** Returns the timer as it stands at `nowMs`, or null if it has run out. */
+export function restoreTimer(
+  { durationMinutes, remainingMs, runningSinceMs }: StoredTimer,
+  nowMs: number,
+): FocusTimer | null {
+  // The wall clock may have been set back.
+  const elapsedMs = Math.max(0, nowMs - (runningSinceMs ?? nowMs));
+  return elapsedMs < remainingMs ? { durationMinutes, remainingMs: remainingMs - elapsedMs } : null;
 }
 
 /** Rounds up, so that 0 is shown only when the timer has finished. */

@@ -12,10 +12,8 @@ import { SoundGrid } from '@/components/relax/SoundGrid';
 import { TimerDial } from '@/components/relax/TimerDial';
 import { TimerFinishedDialog } from '@/components/relax/TimerFinishedDialog';
 import { VolumeControls } from '@/components/relax/VolumeControls';
-import { usePlanStepTimer } from '@/hooks/relax/usePlanStepTimer';
 
 export function RelaxPage(): ReactElement {
-  usePlanStepTimer();
   return (
     <Screen
       largeTitle

@@ -79,6 +79,20 @@ describe('mixing', () => {
     expect(getState().timer).toEqual({ durationMinutes: 5, remainingMs: 240_000 });
   });
 
+  it('plays applied settings while the timer is paused', async () => {
+    const { audio, session } = await startFocusSession();
+    session.pausePlayback();
+
+    session.applySettings({
+      sounds: [{ soundId: 'fan', volume: 1 }],
+      timerMinutes: 45,
+      sceneId: 'hearth',
+    });
+    await flushPromises();
+
+    expect(audio.getAudibleVolumes()).toEqual({ fan: 1 });
+  });
+
   it('sets a constant volume once, however many playback events arrive', async () => {
     const { audio, session, advancePlayback } = await startFocusSession({ timerMinutes: 90 });
     const player = { play: jest.fn(), setVolume: jest.fn() };

@@ -30,7 +30,7 @@ export interface FocusSession {
   setSceneId: (sceneId: SceneId) => void;
   setTaskId: (taskId: string | null) => void;
   setIsNarrating: (isNarrating: boolean) => void;
-  /** Plays the sounds of `settings`. A timer that has already started keeps its remaining time. */
+  /** Plays the sounds of `settings`. A timer that has already started continues from its remaining time. */
   applySettings: (settings: FocusSettings) => void;
   startTimer: (minutes: number) => void;
   startPlayback: () => void;
@@ -43,16 +43,17 @@ export interface FocusSession {
 /** Owns the mixer and the timer outside React, so that they do not depend on any mounted screen. */
 export function createFocusSession(
   audio: AudioService,
-  settings = DEFAULT_FOCUS_SETTINGS,
+  initialState: Partial<FocusSessionState> = {},
 ): FocusSession {
   const store = createStore<FocusSessionState>(() => ({
-    ...settings,
+    ...DEFAULT_FOCUS_SETTINGS,
     playbackStatus: 'stopped',
     playbackError: null,
     timer: null,
     finishedMinutes: null,
     taskId: null,
     isNarrating: false,
+    ...initialState,
   }));
   const { getState, setState } = store;
   const mixer = createMixer(audio, { onStatusUpdate: handleStatusUpdate, onError: handleError });
@@ -153,6 +154,9 @@ export function createFocusSession(
     applySettings: ({ sounds, timerMinutes, sceneId }) => {
       setState({ timerMinutes, sceneId });
       setSounds(sounds, { shouldPlay: true });
+      if (getState().timer) {
+        startPlayback();
+      }
     },
     startTimer: (minutes) => {
       lastUpdateMs = null;

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { sceneColors } from '@/theme/sceneColors';
-
-const colors = sceneColors.hearth;
+import { useSceneColors } from '@/theme/sceneColors';
 
 export function Hearth(): ReactElement {
+  const colors = useSceneColors().hearth;
   return (
     <G strokeLinecap="round">
       <Circle cx={228} cy={272} r={128} fill={colors.glow} opacity={0.1} />

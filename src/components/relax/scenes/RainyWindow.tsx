@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { G, Path, Rect } from 'react-native-svg';
 
-import { sceneColors } from '@/theme/sceneColors';
+import { useSceneColors } from '@/theme/sceneColors';
 
 import { Cloud } from './Cloud';
 
-const colors = sceneColors.rainy_window;
 // The multipliers are coprime with the pane's dimensions, which scatters the drops evenly.
 const RAIN_PATH = Array.from(
   { length: 56 },
@@ -13,6 +12,7 @@ const RAIN_PATH = Array.from(
 ).join('');
 
 function Curtain({ transform }: { transform?: string }): ReactElement {
+  const colors = useSceneColors().rainy_window;
   return (
     <G transform={transform}>
       <Path d="M18 46h66q-2 130-40 186q12 26 10 58h-36z" fill={colors.curtain} />
@@ -27,6 +27,7 @@ function Curtain({ transform }: { transform?: string }): ReactElement {
 }
 
 export function RainyWindow(): ReactElement {
+  const colors = useSceneColors().rainy_window;
   return (
     <G strokeLinecap="round">
       <Rect x={40} y={56} width={220} height={226} fill={colors.sky} />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import type { SceneId } from '@/data/scenes';
-import { sceneColors } from '@/theme/sceneColors';
+import { useSceneColors } from '@/theme/sceneColors';
 
 import { Hearth } from './Hearth';
 import { RainyWindow } from './RainyWindow';
@@ -27,12 +27,10 @@ export const SceneBackdrop = memo(function SceneBackdrop({
 }: {
   sceneId: SceneId;
 }): ReactElement {
+  const { backdrop } = useSceneColors()[sceneId];
   const Scene = SCENE_COMPONENTS[sceneId];
   return (
-    <View
-      aria-hidden
-      style={[StyleSheet.absoluteFill, { backgroundColor: sceneColors[sceneId].backdrop }]}
-    >
+    <View aria-hidden style={[StyleSheet.absoluteFill, { backgroundColor: backdrop }]}>
       <Svg width="100%" height="100%" viewBox="0 -160 300 460" preserveAspectRatio="xMidYMax slice">
         <Scene />
       </Svg>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { SceneId } from '@/data/scenes';
-import { sceneColors } from '@/theme/sceneColors';
+import { useSceneColors } from '@/theme/sceneColors';
 import { radii } from '@/theme/tokens';
 
 import { SceneBackdrop } from './SceneBackdrop';
@@ -10,8 +10,9 @@ import { SceneBackdrop } from './SceneBackdrop';
 type SceneThumbnailProps = { sceneId: SceneId; style: StyleProp<ViewStyle> };
 
 export function SceneThumbnail({ sceneId, style }: SceneThumbnailProps): ReactElement {
+  const { ground } = useSceneColors()[sceneId];
   return (
-    <View style={[styles.thumbnail, { backgroundColor: sceneColors[sceneId].ground }, style]}>
+    <View style={[styles.thumbnail, { backgroundColor: ground }, style]}>
       <View style={styles.backdrop}>
         <SceneBackdrop sceneId={sceneId} />
       </View>

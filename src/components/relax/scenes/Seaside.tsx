@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { sceneColors } from '@/theme/sceneColors';
+import { useSceneColors } from '@/theme/sceneColors';
 
 import { Cloud } from './Cloud';
 
-const colors = sceneColors.seaside;
-
 export function Seaside(): ReactElement {
+  const colors = useSceneColors().seaside;
   return (
     <G strokeLinecap="round">
       <Circle cx={226} cy={232} r={66} fill={colors.glow} />

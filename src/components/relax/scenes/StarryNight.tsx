@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
-import { sceneColors } from '@/theme/sceneColors';
+import { useSceneColors } from '@/theme/sceneColors';
 
-const colors = sceneColors.starry_night;
 const STARS = Array.from({ length: 57 }, (_, index) => ({
   x: 8 + ((index * 109) % 283),
   y: 241 - index * 7,
@@ -11,6 +10,7 @@ const STARS = Array.from({ length: 57 }, (_, index) => ({
 }));
 
 export function StarryNight(): ReactElement {
+  const colors = useSceneColors().starry_night;
   return (
     <G>
       {STARS.map(({ x, y, scale }) => (

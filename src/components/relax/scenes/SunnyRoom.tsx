@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { sceneColors } from '@/theme/sceneColors';
+import { useSceneColors } from '@/theme/sceneColors';
 
-const colors = sceneColors.sunny_room;
 const WINDOW_PATH = 'M196 262v-52a34 34 0 0 1 68 0v52z';
 
 export function SunnyRoom(): ReactElement {
+  const colors = useSceneColors().sunny_room;
   return (
     <G>
       <Path d="M198 200l66 62l-38 38h-128z" fill={colors.beam} opacity={0.8} />

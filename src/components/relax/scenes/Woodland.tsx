@@ -1,21 +1,21 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { sceneColors } from '@/theme/sceneColors';
+import { useSceneColors } from '@/theme/sceneColors';
 
 import { Cloud } from './Cloud';
 
-const colors = sceneColors.woodland;
 const TREES = [
-  { x: 98, y: 268, scale: 0.7, fill: colors.farTree },
-  { x: 204, y: 266, scale: 0.6, fill: colors.farTree },
-  { x: 8, y: 290, scale: 1.7, fill: colors.farTree },
-  { x: 294, y: 290, scale: 1.9, fill: colors.farTree },
-  { x: 58, y: 294, scale: 1.05, fill: colors.nearTree },
-  { x: 246, y: 294, scale: 0.95, fill: colors.nearTree },
-];
+  { x: 98, y: 268, scale: 0.7, colorName: 'farTree' },
+  { x: 204, y: 266, scale: 0.6, colorName: 'farTree' },
+  { x: 8, y: 290, scale: 1.7, colorName: 'farTree' },
+  { x: 294, y: 290, scale: 1.9, colorName: 'farTree' },
+  { x: 58, y: 294, scale: 1.05, colorName: 'nearTree' },
+  { x: 246, y: 294, scale: 0.95, colorName: 'nearTree' },
+] as const;
 
 export function Woodland(): ReactElement {
+  const colors = useSceneColors().woodland;
   return (
     <G>
       <Circle cx={200} cy={184} r={20} fill={colors.sun} />
@@ -24,13 +24,13 @@ export function Woodland(): ReactElement {
       <Cloud x={216} y={70} scale={0.8} fill={colors.cloud} />
       <Path d="M0 244q70-36 150-6q80-32 150 0v58h-300z" fill={colors.farHill} />
       <Path d="M0 276q80-24 160-6q70-16 140 4v24h-300z" fill={colors.nearHill} />
-      {TREES.map(({ x, y, scale, fill }) => (
+      {TREES.map(({ x, y, scale, colorName }) => (
         <G key={x} transform={`translate(${x} ${y}) scale(${scale})`}>
           <Rect x={-4} y={-18} width={8} height={20} fill={colors.trunk} />
           <Path
             d="M0-96l15 28h-8l15 25h-9l15 25h-56l15-25h-9l15-25h-8z"
-            fill={fill}
-            stroke={fill}
+            fill={colors[colorName]}
+            stroke={colors[colorName]}
             strokeWidth={5}
             strokeLinejoin="round"
           />

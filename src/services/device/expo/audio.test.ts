@@ -29,7 +29,7 @@ it('sets the audio mode that background playback requires', async () => {
   expect(setAudioModeAsync).toHaveBeenCalledWith({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
-    interruptionMode: 'doNotMix',
+    interruptionMode: 'doNotMixPersistent',
   });
 });
 
@@ -81,6 +81,26 @@ describe('playChime', () => {
     await createExpoAudioService().playChime();
 
     expect(nativePlayer.release).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps doNotMixPersistent while a loop player exists', async () => {
+    mockPlayerEndingWith({ didJustFinish: true });
+    const audio = createExpoAudioService();
+    audio.createLoopPlayer('rain', { onError: jest.fn() });
+
+    await audio.playChime();
+
+    expect(setAudioModeAsync.mock.lastCall[0].interruptionMode).toBe('doNotMixPersistent');
+  });
+
+  it('uses doNotMix after the last loop player is released', async () => {
+    mockPlayerEndingWith({ didJustFinish: true });
+    const audio = createExpoAudioService();
+    audio.createLoopPlayer('rain', { onError: jest.fn() }).release();
+
+    await audio.playChime();
+
+    expect(setAudioModeAsync.mock.lastCall[0].interruptionMode).toBe('doNotMix');
   });
 
   it('rejects on a native playback error', async () => {

@@ -40,6 +40,7 @@ function releasePlayer(player: AudioPlayer): void {
 function createLoopPlayer(
   trackId: TrackId,
   { onStatusUpdate, onError }: LoopPlayerListeners,
+  onRelease: () => void,
 ): LoopPlayer {
   const player = createAudioPlayer(TRACK_ASSETS[trackId], {
     updateInterval: onStatusUpdate ? STATUS_INTERVAL_MS : UNOBSERVED_STATUS_INTERVAL_MS,
@@ -69,22 +70,28 @@ function createLoopPlayer(
     release: () => {
       subscription.remove();
       releasePlayer(player);
+      onRelease();
     },
   };
 }
 
-function enableBackgroundPlayback(): Promise<void> {
+/** Lock-screen controls, and pausing for calls on Android, require one of these two modes. */
+function setAudioMode(interruptionMode: 'doNotMix' | 'doNotMixPersistent'): Promise<void> {
   return setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
-    // Lock-screen controls, and pausing for calls on Android, both require doNotMix.
-    interruptionMode: 'doNotMix',
+    interruptionMode,
   });
 }
 
-async function playChime(): Promise<void> {
-  // The audio mode is global, so any other mode would stop a running mix in the background.
-  await enableBackgroundPlayback();
+// With doNotMix, an interrupted music app would resume whenever the mix pauses or fades out.
+function enableBackgroundPlayback(): Promise<void> {
+  return setAudioMode('doNotMixPersistent');
+}
+
+async function playChime(isMixLoaded: boolean): Promise<void> {
+  // Other apps resume after a chime alone. The mode is global, so a loaded mix keeps its own.
+  await setAudioMode(isMixLoaded ? 'doNotMixPersistent' : 'doNotMix');
   const player = createAudioPlayer(chime);
   try {
     await new Promise<void>((resolve, reject) => {
@@ -100,5 +107,16 @@ async function playChime(): Promise<void> {
 }
 
 export function createExpoAudioService(): AudioService {
-  return { enableBackgroundPlayback, createLoopPlayer, playChime };
+  const loopPlayers = new Set<LoopPlayer>();
+  return {
+    enableBackgroundPlayback,
+    createLoopPlayer: (trackId, listeners) => {
+      const player = createLoopPlayer(trackId, listeners, () => {
+        loopPlayers.delete(player);
+      });
+      loopPlayers.add(player);
+      return player;
+    },
+    playChime: () => playChime(loopPlayers.size > 0),
+  };
 }
