@@ -2,22 +2,23 @@
 
 import os
 
+import django
 from channels.routing import ProtocolTypeRouter, URLRouter
-from django.core.asgi import get_asgi_application
 
+from core.asgi_handler import SyncViewHandler
 from core.body_limit import BodySizeLimitMiddleware
 
 
 def create_application() -> ProtocolTypeRouter:
     os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.production")
-    http_application = get_asgi_application()
+    django.setup(set_prefix=False)
 
-    # Consumers import models, which `get_asgi_application` must load first.
+    # Consumers import models, which `django.setup` must load first.
     from community.routing import websocket_urlpatterns
 
     return ProtocolTypeRouter(
         {
-            "http": BodySizeLimitMiddleware(http_application),
+            "http": BodySizeLimitMiddleware(SyncViewHandler()),
             "websocket": URLRouter(websocket_urlpatterns),
         }
     )
