@@ -2,6 +2,7 @@
 
 from datetime import UTC, datetime
 
+from django.db.models import CharField, Func
 from django.utils import timezone
 
 
@@ -15,3 +16,10 @@ def get_current_timestamp() -> datetime:
 
 def format_timestamp(instant: datetime) -> str:
     return instant.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+class FormatTimestamp(Func):
+    """`format_timestamp` in PostgreSQL, which is several times faster for many rows."""
+
+    template = """to_char(%(expressions)s AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')"""
+    output_field = CharField()

@@ -64,7 +64,7 @@ def _parse_tombstone(tombstone: JsonObject) -> Change | Rejection:
     if not record_type.is_deletable:
         message = f"A {record_type.name} record cannot be deleted."
         return Rejection(record_type.name, tombstone["id"], "not_deletable", message)
-    return Change(record_type, values["record_id"], values["changed_at"], values=None)
+    return Change(record_type, values["record_id"], values["deleted_at"], values=None)
 
 
 def _reject_invalid_item(type_name: str, item: JsonObject, error: ValidationError) -> Rejection:

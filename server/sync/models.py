@@ -23,6 +23,18 @@ def create_record_id_field(**options: Any) -> "models.CharField[Any, Any]":
     )
 
 
+@models.CharField.register_lookup
+class AnyLookup(models.Lookup):
+    """`in` with one array parameter. Django and psycopg process the items of `in` one by one."""
+
+    lookup_name = "any"
+    prepare_rhs = False
+
+    def as_sql(self, compiler: Any, connection: Any) -> tuple[str, tuple[Any, ...]]:
+        column, column_parameters = self.process_lhs(compiler, connection)
+        return f"{column} = ANY(%s)", (*column_parameters, list(self.rhs))
+
+
 class SyncRecord(models.Model):
     """A member's private record. Write it only through `sync.push`, or phones will not pull it."""
 

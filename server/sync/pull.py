@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from datetime import datetime
 from typing import NamedTuple
 
+from django.db.models import Case, When
+
 from accounts.models import User
 from sync.changes import JsonObject
 from sync.models import RecordVersion
@@ -20,8 +22,7 @@ class VersionRow(NamedTuple):
     revision: int
     type_name: str
     record_id: str
-    changed_at: datetime
-    is_deleted: bool
+    deleted_at: datetime | None
     byte_count: int
 
 
@@ -46,17 +47,18 @@ def pull_page(user: User, cursor: int, superseding_revisions: list[int]) -> Page
     return Page(
         cursor=page_versions[-1].revision if page_versions else cursor,
         has_more=len(page_versions) < len(newer_versions),
-        records=_load_records(user, [version for version in versions if not version.is_deleted]),
-        tombstones=[version for version in versions if version.is_deleted],
+        records=_load_records(user, [version for version in versions if not version.deleted_at]),
+        tombstones=[version for version in versions if version.deleted_at],
     )
 
 
 def _list_versions(user: User, **filters: object) -> list[VersionRow]:
     """Return matching versions in revision order, up to one more than a page can hold."""
     versions = RecordVersion.objects.filter(user=user, **filters).order_by("revision")
-    return list(
-        map(VersionRow._make, versions.values_list(*VersionRow._fields)[: MAX_PAGE_COUNT + 1])
-    )
+    # Parsing a timestamp takes longer than reading the rest of its row.
+    deleted_at = Case(When(is_deleted=True, then="changed_at"))
+    rows = versions.values_list("revision", "type_name", "record_id", deleted_at, "byte_count")
+    return list(map(VersionRow._make, rows[: MAX_PAGE_COUNT + 1]))
 
 
 def _take_page(versions: list[VersionRow]) -> list[VersionRow]:
@@ -74,6 +76,6 @@ def _load_records(user: User, versions: list[VersionRow]) -> dict[str, list[Json
     for version in versions:
         record_ids_by_type[version.type_name].append(version.record_id)
     return {
-        type_name: list(RECORD_TYPES[type_name].read_records(user, record_id__in=record_ids))
+        type_name: list(RECORD_TYPES[type_name].read_records(user, record_id__any=record_ids))
         for type_name, record_ids in record_ids_by_type.items()
     }

@@ -5,13 +5,18 @@ from dataclasses import dataclass
 from typing import Any
 
 from django.db.models import QuerySet
+from rest_framework import serializers
 
 from accounts.models import User
+from core.fields import TimestampField
 from core.serializers import get_shared_serializer
+from core.timestamps import FormatTimestamp
 from sync.models import SyncRecord
 from sync.record_serializers import RecordSerializer
 
 ROW_BATCH_SIZE = 200
+# The selected column of such a field already has its JSON form.
+PLAIN_FIELD_CLASSES = (serializers.CharField, serializers.IntegerField, TimestampField)
 
 DeletionHook = Callable[[User, QuerySet[Any]], None]
 
@@ -30,15 +35,26 @@ class RecordType:
     def read_records(self, user: User, **filters: object) -> Iterator[dict[str, Any]]:
         """Yield the JSON form of the matching records of `user`, in the order of first sync."""
         # Each field maps to one column, so tuples replace model instances and attribute lookups.
-        fields = list(get_shared_serializer(self.serializer_class).fields.items())
-        rows = self.model.objects.filter(user=user, **filters).order_by("pk")
-        for row in rows.values_list(*(str(field.source) for _, field in fields)).iterator(
-            ROW_BATCH_SIZE
-        ):
-            yield {
-                name: None if value is None else field.to_representation(value)
-                for (name, field), value in zip(fields, row, strict=True)
-            }
+        fields = get_shared_serializer(self.serializer_class).fields
+        names = list(fields)
+        columns = [
+            FormatTimestamp(field.source)
+            if isinstance(field, TimestampField)
+            else str(field.source)
+            for field in fields.values()
+        ]
+        converted_fields = [
+            (name, field)
+            for name, field in fields.items()
+            if not isinstance(field, PLAIN_FIELD_CLASSES)
+        ]
+        rows = self.model.objects.filter(user=user, **filters).order_by("pk").values_list(*columns)
+        for row in rows.iterator(ROW_BATCH_SIZE):
+            record = dict(zip(names, row, strict=True))
+            for name, field in converted_fields:
+                if record[name] is not None:
+                    record[name] = field.to_representation(record[name])
+            yield record
 
 
 RECORD_TYPES: dict[str, RecordType] = {}

@@ -30,7 +30,7 @@ class RecordSetSerializer(CamelCaseSerializer):
 class TombstoneSerializer(CamelCaseSerializer):
     type = serializers.ChoiceField(list(RECORD_TYPES), source="type_name")
     id = RecordIdField(source="record_id")
-    deleted_at = TimestampField(source="changed_at")
+    deleted_at = TimestampField()
 
 
 def _require_identified_items(items: object) -> None:
