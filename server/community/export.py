@@ -17,7 +17,7 @@ from core.timestamps import format_timestamp
 
 def export_community_data(user: User) -> dict[str, list[dict[str, object]]]:
     is_own_content = Q(author=user) & ~Q(state=ContentState.DELETED)
-    post_rows = select_post_rows(user).filter(is_own_content).order_by("created_at")
+    post_rows = select_post_rows(user.id).filter(is_own_content).order_by("created_at")
     reply_rows = REPLY_ROWS.filter(is_own_content).order_by("created_at")
     return {
         "posts": [serialize_post(row, user) for row in post_rows],

@@ -5,8 +5,9 @@ more than its query, so `community.serializers` only describes these responses.
 """
 
 from typing import Any
+from uuid import UUID
 
-from django.db.models import OuterRef, QuerySet
+from django.db.models import Expression, OuterRef, QuerySet
 
 from accounts.models import User
 from community.models import Block, ContentState, Heart, Post, Reply
@@ -42,10 +43,10 @@ BLOCK_ROWS: QuerySet[Block, Row] = Block.objects.filter(blocked__is_deleted=Fals
 )
 
 
-def select_post_rows(viewer: User) -> QuerySet[Post, Row]:
+def select_post_rows(viewer_id: UUID | Expression) -> QuerySet[Post, Row]:
     # A scalar subquery costs one index lookup per row. For EXISTS, PostgreSQL would instead
     # hash every heart that the viewer has ever given.
-    hearts = Heart.objects.filter(post_id=OuterRef("pk"), user_id=viewer.id)
+    hearts = Heart.objects.filter(post_id=OuterRef("pk"), user_id=viewer_id)
     return POST_ROWS.annotate(heart_id=hearts.values("pk"))
 
 

@@ -1,4 +1,4 @@
-from base64 import b64encode
+from uuid import UUID
 
 import pytest
 
@@ -54,20 +54,43 @@ def test_next_page_repeats_and_skips_nothing_after_a_new_post(member, other_clie
     assert second_page["next"] is None
 
 
-@pytest.mark.parametrize("payload", [b"p=yesterday", b"o=-1", b"p=%00", b"\xff"])
-def test_malformed_cursor_returns_404(member_client, payload):
-    response = member_client.get("/posts", {"cursor": b64encode(payload).decode()})
+def test_pages_list_each_post_once_when_timestamps_are_equal(member, other_client):
+    insert_posts(member, PAGE_SIZE + 2)
+    Post.objects.update(created_at="2027-01-09T12:00Z")
 
-    assert response.status_code == 404
+    first_page = other_client.get("/posts").json()
+    posts = first_page["results"] + get_results(other_client, first_page["next"])
+
+    assert sorted(int(post["text"]) for post in posts) == list(range(PAGE_SIZE + 2))
+
+
+def test_next_page_keeps_the_category(member, member_client):
+    send_post(member_client, category="advice")
+    insert_posts(member, PAGE_SIZE + 1)
+
+    next_url = member_client.get("/posts?category=wins").json()["next"]
+
+    assert [post["category"] for post in get_results(member_client, next_url)] == ["wins"]
+
+
+def test_full_last_page_has_no_next_page(member, member_client):
+    insert_posts(member, PAGE_SIZE)
+
+    assert member_client.get("/posts").json()["next"] is None
+
+
+@pytest.mark.parametrize("cursor", ["yesterday", "2027-01-09_1", "\0", f"2027-13-01_{UUID(int=1)}"])
+def test_malformed_cursor_returns_404(member_client, cursor):
+    assert member_client.get("/posts", {"cursor": cursor}).status_code == 404
 
 
 @pytest.mark.parametrize("post_count", [1, 3 * PAGE_SIZE])
-def test_page_takes_two_queries_including_authentication(
+def test_page_takes_only_the_authentication_query_besides_its_prepared_query(
     member, other_client, post_count, django_assert_num_queries
 ):
     insert_posts(member, post_count)
 
-    with django_assert_num_queries(2):
+    with django_assert_num_queries(1):
         other_client.get("/posts")
 
 

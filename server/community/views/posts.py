@@ -1,18 +1,19 @@
-from functools import partial
 from uuid import UUID
 
 from django.http import Http404
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
+from rest_framework.utils.urls import replace_query_param
 from rest_framework.views import APIView
 
 from accounts.authentication import get_user
 from accounts.models import User
-from community.access import exclude_blocked_authors, filter_readable
+from community.access import filter_readable
+from community.feed import fetch_feed_page
 from community.hearts import set_heart
-from community.models import ContentState, Post, TargetType
-from community.pagination import CURSOR_PARAMETER, create_page_response, create_page_serializer
+from community.models import Post, TargetType
+from community.pagination import CURSOR_PARAMETER, create_page_serializer
 from community.permissions import CanContribute
 from community.publishing import create_post, delete_content
 from community.representations import select_post_rows, serialize_post
@@ -23,7 +24,7 @@ from core.views import AtomicWriteView
 
 
 def read_post(post_id: UUID, viewer: User) -> dict[str, object]:
-    row = filter_readable(select_post_rows(viewer), viewer).filter(pk=post_id).first()
+    row = filter_readable(select_post_rows(viewer.id), viewer).filter(pk=post_id).first()
     if row is None:
         raise Http404
     return serialize_post(row, viewer)
@@ -41,18 +42,16 @@ class PostListView(AtomicWriteView):
     def get(self, request: Request) -> Response:
         viewer = get_user(request)
         query = validate_data(FeedQuerySerializer, request.query_params)
-        posts = select_post_rows(viewer)
-        if query.get("mine"):
-            posts = posts.filter(author=viewer).exclude(state=ContentState.DELETED)
-        else:
-            posts = exclude_blocked_authors(posts.filter(state=ContentState.VISIBLE), viewer)
-        if "category" in query:
-            posts = posts.filter(category=query["category"])
-        return create_page_response(
-            request,
-            posts,
-            ordering=("-created_at",),
-            serialize_row=partial(serialize_post, viewer=viewer),
+        rows, next_cursor = fetch_feed_page(
+            viewer_id=viewer.id,
+            cursor=request.query_params.get("cursor"),
+            category=query.get("category"),
+            is_own_only=query.get("mine", False),
+        )
+        url = request.build_absolute_uri()
+        next_url = replace_query_param(url, "cursor", next_cursor) if next_cursor else None
+        return Response(
+            {"results": [serialize_post(row, viewer) for row in rows], "next": next_url}
         )
 
     @extend_schema(

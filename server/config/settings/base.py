@@ -48,7 +48,7 @@ LANGUAGE_CODE = "en-gb"
 TIME_ZONE = "UTC"
 USE_I18N = False
 
-# PostgreSQL. Each ASGI request runs in a new thread, so only a pool can reuse connections.
+# PostgreSQL. Each request in progress has its own thread, so a pool limits the connections.
 
 DATABASES: dict[str, dict[str, Any]] = {
     "default": env.db_url_config(env.str("DATABASE_URL", default="postgres://"))
@@ -56,6 +56,8 @@ DATABASES: dict[str, dict[str, Any]] = {
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {}).update(
     connect_timeout=5,
+    # Django's default of None would disable the statements of `core.prepared_query`.
+    prepare_threshold=5,
     pool={
         "min_size": 1,
         "max_size": env.int("DATABASE_POOL_SIZE", default=10),
