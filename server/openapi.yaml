@@ -342,6 +342,36 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/ApiError'
+    delete:
+      operationId: mediaDestroy
+      description: Delete the caller's unpublished community photo. Any other `media_id`
+        is ignored.
+      parameters:
+      - in: path
+        name: mediaId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - media
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        4XX:
+          description: Client error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
+        5XX:
+          description: Server error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ApiError'
   /media/{mediaId}/covers:
     post:
       operationId: coverMediaRegions
@@ -1738,10 +1768,15 @@ components:
         id:
           type: integer
         case:
-          $ref: '#/components/schemas/CaseContent'
+          allOf:
+          - $ref: '#/components/schemas/CaseContent'
+          nullable: true
+          description: Null after a reply is purged with its post.
         authorName:
           type: string
           readOnly: true
+        isAuthorSuspended:
+          type: boolean
         moderatorName:
           type: string
           readOnly: true
@@ -1761,6 +1796,7 @@ components:
       - case
       - createdAt
       - id
+      - isAuthorSuspended
       - kind
       - moderatorName
       - revertedAt

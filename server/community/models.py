@@ -171,7 +171,11 @@ class ActionKind(models.TextChoices):
 class ModerationAction(models.Model):
     """One entry of the moderation log."""
 
-    case = models.ForeignKey(ModerationCase, on_delete=models.CASCADE, related_name="actions")
+    # Null after a reply is purged with its post. A suspension must remain reversible then.
+    case = models.ForeignKey(
+        ModerationCase, on_delete=models.SET_NULL, null=True, related_name="actions"
+    )
+    author = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
     kind = models.CharField(max_length=16, choices=ActionKind)
     moderator = models.ForeignKey(User, on_delete=models.SET_NULL, null=True, related_name="+")
     previous_content_state = models.CharField(max_length=16, choices=ContentState)

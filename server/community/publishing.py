@@ -67,12 +67,37 @@ def delete_content(*, user: User, target_type: str, target_id: UUID) -> None:
     content.save(update_fields=["text", "media_ids"])
     set_content_state(content, ContentState.DELETED)
     close_case_of_deleted_content(content)
+    if isinstance(content, Post):
+        _erase_replies(content)
+
+
+@transaction.atomic
+def delete_unpublished_media(*, owner: User, media_id: UUID) -> None:
+    """Delete `media_id` if it is a community upload of `owner` that no post or reply holds."""
+    for media in lock_unattached_media(owner, [media_id]):
+        media.delete()
 
 
 def lock_unattached_media(owner: User, media_ids: list[UUID]) -> list[Media]:
     """Lock and return those of `media_ids` that are unpublished community uploads of `owner`."""
-    uploads = Media.objects.filter(owner=owner, purpose=MediaPurpose.COMMUNITY, attachment=None)
-    return list(uploads.filter(pk__in=media_ids).select_for_update(of=["self"]))
+    uploads = Media.objects.filter(pk__in=media_ids, owner=owner, purpose=MediaPurpose.COMMUNITY)
+    locked_ids = list(uploads.select_for_update().values_list("pk", flat=True))
+    # Only a second query sees an Attachment that was committed during the wait for the lock.
+    return list(Media.objects.filter(pk__in=locked_ids, attachment=None))
+
+
+def _erase_replies(post: Post) -> None:
+    """Erase the replies of a deleted `post`, which their authors can no longer open to delete.
+
+    Replies with a moderation case remain for the moderators. `authored_reply_count` is unchanged.
+    """
+    # `skip_locked` prevents a deadlock with a transaction that locks a reply and then `post`.
+    replies = post.replies.filter(moderationcase=None).select_for_update(
+        of=["self"], skip_locked=True
+    )
+    reply_ids = list(replies.values_list("pk", flat=True))
+    Media.objects.filter(attachment__reply__in=reply_ids).delete()
+    Reply.objects.filter(pk__in=reply_ids).update(text="", media_ids=[], state=ContentState.DELETED)
 
 
 def _is_retry(model: type[Content], content_id: UUID, **expected_fields: object) -> bool:
@@ -85,15 +110,14 @@ def _is_retry(model: type[Content], content_id: UUID, **expected_fields: object)
 
 
 def _publish(content: Post | Reply) -> None:
-    if not Profile.objects.filter(user=content.author).exists():
+    profile = Profile.objects.filter(user=content.author).first()
+    if profile is None:
         raise ApiError("profile_required", "Choose a display name first.", status_code=403)
     uploads = lock_unattached_media(content.author, content.media_ids)
     if len(uploads) != len(content.media_ids):
-        raise ApiError(
-            "media_unavailable", "A photo is no longer available. Remove it and add it again."
-        )
+        raise ApiError("media_unavailable", "A photo needs to be uploaded again.")
 
-    is_held = contains_held_term(content.text)
+    is_held = contains_held_term(content.text) or contains_held_term(profile.display_name)
     content.state = ContentState.UNDER_REVIEW if is_held else ContentState.VISIBLE
     content.save(force_insert=True)
     Attachment.objects.bulk_create(

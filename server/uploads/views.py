@@ -15,6 +15,7 @@ from accounts.authentication import get_user
 from community.access import can_read_media
 from community.faces.blurring import blur_faces
 from community.faces.detection import FaceDetectionError
+from community.publishing import delete_unpublished_media
 from core.database import release_connection
 from core.errors import ApiError
 from core.serializers import validate_data
@@ -82,6 +83,12 @@ class MediaView(APIView):
         return HttpResponse(
             content, content_type="image/jpeg", headers={"Cache-Control": "no-store"}
         )
+
+    @extend_schema(responses={204: None})
+    def delete(self, request: Request, media_id: UUID) -> Response:
+        """Delete the caller's unpublished community photo. Any other `media_id` is ignored."""
+        delete_unpublished_media(owner=get_user(request), media_id=media_id)
+        return Response(status=204)
 
 
 def _blur_faces_or_fail(image: Image.Image) -> tuple[Image.Image, int]:

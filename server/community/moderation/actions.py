@@ -32,12 +32,12 @@ CONTENT_AND_REPORT_STATES_BY_RULING: dict[str, tuple[str, str]] = {
 @transaction.atomic
 def apply_action(*, moderator: User, case_id: int, kind: str) -> ModerationAction:
     case = get_object_or_404(ModerationCase, pk=case_id)
-    _reject_own_case(case, moderator)
-    action = ModerationAction(case=case, kind=kind, moderator=moderator)
+    action = ModerationAction(case=case, author_id=case.author_id, kind=kind, moderator=moderator)
+    _reject_own_content(action, moderator)
     if kind == ActionKind.SUSPEND:
-        _apply_suspension(action)
+        _apply_suspension(action, case)
     else:
-        _apply_ruling(action)
+        _apply_ruling(action, case)
     return action
 
 
@@ -45,11 +45,11 @@ def apply_action(*, moderator: User, case_id: int, kind: str) -> ModerationActio
 def revert_action(*, moderator: User, action_id: int) -> ModerationAction:
     """Undo an action and log who did. Repeating a call changes nothing."""
     action = get_object_or_404(ModerationAction.objects.select_for_update(), pk=action_id)
-    _reject_own_case(action.case, moderator)
+    _reject_own_content(action, moderator)
     if action.reverted_at is not None:
         return action
     if action.kind == ActionKind.SUSPEND:
-        User.objects.filter(pk=action.case.author_id).update(suspended=False)
+        User.objects.filter(pk=action.author_id).update(suspended=False)
     else:
         _revert_ruling(action)
     action.reverted_by = moderator
@@ -58,8 +58,8 @@ def revert_action(*, moderator: User, action_id: int) -> ModerationAction:
     return action
 
 
-def _reject_own_case(case: ModerationCase, moderator: User) -> None:
-    if case.author_id == moderator.id:
+def _reject_own_content(action: ModerationAction, moderator: User) -> None:
+    if action.author_id == moderator.id:
         raise ApiError(
             "own_content", "Another moderator needs to review what you wrote.", status_code=403
         )
@@ -71,18 +71,17 @@ def _lock_case_content(case: ModerationCase) -> Post | Reply:
     return content
 
 
-def _apply_suspension(action: ModerationAction) -> None:
-    author = lock_user(action.case.author)
+def _apply_suspension(action: ModerationAction, case: ModerationCase) -> None:
+    author = lock_user(case.author)
     if author.suspended:
         raise ApiError("already_suspended", "This member is already suspended.", status_code=409)
     author.suspended = True
     author.save(update_fields=["suspended"])
-    action.previous_content_state = action.case.content.state
+    action.previous_content_state = case.content.state
     action.save()
 
 
-def _apply_ruling(action: ModerationAction) -> None:
-    case = action.case
+def _apply_ruling(action: ModerationAction, case: ModerationCase) -> None:
     content = _lock_case_content(case)
     if not case.is_open:
         raise ApiError("case_closed", "This has already been dealt with.", status_code=409)
@@ -98,9 +97,8 @@ def _apply_ruling(action: ModerationAction) -> None:
 
 def _revert_ruling(action: ModerationAction) -> None:
     case = action.case
-    content = _lock_case_content(case)
-    if content.state == ContentState.DELETED:
-        raise ApiError("content_deleted", "The author has since deleted this.", status_code=409)
+    if case is None or (content := _lock_case_content(case)).state == ContentState.DELETED:
+        raise ApiError("content_deleted", "This has since been deleted.", status_code=409)
     active_rulings = case.actions.filter(reverted_at=None).exclude(kind=ActionKind.SUSPEND)
     if active_rulings.filter(pk__gt=action.pk).exists():
         raise ApiError(

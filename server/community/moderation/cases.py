@@ -28,14 +28,16 @@ def hold_for_review(content: Post | Reply) -> None:
 
 def open_case(case: ModerationCase, content: Post | Reply) -> None:
     """Put `case` in the queue, and hide visible content that has enough open reports."""
-    reasons = list(case.reports.filter(state=ReportState.OPEN).values_list("reason", flat=True))
+    open_reports = case.reports.filter(state=ReportState.OPEN)
     if not case.is_open:
         case.is_open = True
         case.opened_at = timezone.now()
         case.are_moderators_notified = False
-    case.has_unsafe_report = ReportReason.UNSAFE in reasons
+    case.has_unsafe_report = open_reports.filter(reason=ReportReason.UNSAFE).exists()
     case.save()
-    if content.state == ContentState.VISIBLE and len(reasons) >= AUTO_HIDE_REPORT_COUNT:
+    # Deletion frees an address, so one person could otherwise report from successive accounts.
+    reporter_count = open_reports.filter(reporter__is_deleted=False).count()
+    if content.state == ContentState.VISIBLE and reporter_count >= AUTO_HIDE_REPORT_COUNT:
         set_moderated_state(case, content, ContentState.UNDER_REVIEW)
 
 

@@ -78,15 +78,18 @@ class ModerationActionRequestSerializer(CamelCaseSerializer):
 
 class ModerationActionSerializer(ModerationActionRequestSerializer):
     id = serializers.IntegerField()
-    case = CaseContentSerializer()
+    case = CaseContentSerializer(
+        allow_null=True, help_text="Null after a reply is purged with its post."
+    )
     author_name = serializers.SerializerMethodField("get_author_name")
+    is_author_suspended = serializers.BooleanField(source="author.suspended")
     moderator_name = serializers.SerializerMethodField("get_moderator_name")
     created_at = TimestampField()
     reverted_by_name = serializers.SerializerMethodField("get_reverted_by_name")
     reverted_at = TimestampField(allow_null=True)
 
     def get_author_name(self, action: ModerationAction) -> str:
-        return get_display_name(action.case.author)
+        return get_display_name(action.author)
 
     def get_moderator_name(self, action: ModerationAction) -> str:
         return get_display_name(action.moderator)

@@ -10,6 +10,7 @@ from community.tests.helpers import (
     send_post,
     send_reply,
 )
+from tests.factories import MemberFactory, create_client
 
 
 @pytest.mark.parametrize(
@@ -57,3 +58,9 @@ def test_held_reply_is_counted_only_after_dismissal(other_client, moderator_clie
     send_action(moderator_client, reply, "dismiss")
 
     assert get_post(other_client, post)["replyCount"] == 1
+
+
+def test_held_term_in_display_name_holds_reply(post):
+    client = create_client(MemberFactory(profile__display_name=HELD_TEXT))
+
+    assert send_reply(client, post).json()["isUnderReview"] is True

@@ -6,6 +6,7 @@ from community.tests.helpers import (
     send_post,
     send_revert,
 )
+from privacy.deletion import purge_account
 from tests.factories import MemberFactory, create_client
 
 
@@ -131,3 +132,33 @@ def test_log_names_who_acted_and_who_reverted(moderator, moderator_client, post)
 
     assert entry["moderatorName"] == moderator.profile.display_name
     assert entry["revertedByName"] == "Ada"
+
+
+def test_author_can_be_suspended_after_a_ruling(member_client, moderator_client, post):
+    add_reports(post)
+    send_action(moderator_client, post, "hide")
+
+    send_action(moderator_client, post, "suspend")
+
+    assert send_post(member_client).status_code == 403
+
+
+def test_suspension_for_a_reply_can_be_reverted_after_its_post_is_purged(
+    member, other_client, moderator_client, reply
+):
+    add_reports(reply)
+    send_action(moderator_client, reply, "suspend")
+    purge_account(member.id)
+
+    [action] = get_results(moderator_client, "/moderation/actions")
+    send_revert(moderator_client, action)
+
+    assert send_post(other_client).status_code == 201
+
+
+def test_ruling_on_a_purged_reply_cannot_be_reverted(member, moderator_client, reply):
+    add_reports(reply)
+    action = send_action(moderator_client, reply, "hide").json()
+    purge_account(member.id)
+
+    assert send_revert(moderator_client, action).json()["code"] == "content_deleted"

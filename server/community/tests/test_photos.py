@@ -4,7 +4,8 @@ import numpy as np
 import pytest
 from PIL import Image
 
-from community.tests.helpers import add_reports, create_media_id, send_post, send_reply
+from community.tests.helpers import HELD_TEXT, add_reports, create_media_id, send_post, send_reply
+from tests.factories import create_test_media
 from uploads.services import create_media
 
 REGION = {"x": 0, "y": 0, "width": 32, "height": 32}
@@ -86,3 +87,47 @@ def test_cover_clips_region_to_photo(member, member_client):
 
 def test_published_photo_cannot_be_replaced(member_client, photo_post):
     assert send_cover(member_client, photo_post["mediaIds"][0]).status_code == 404
+
+
+def test_photo_of_held_post_is_not_served_to_other_members(member, member_client, other_client):
+    media_id = create_media_id(member)
+
+    send_post(member_client, text=HELD_TEXT, mediaIds=[media_id])
+
+    assert get_media_status(other_client, media_id) == 404
+
+
+@pytest.mark.parametrize("suspended", [False, True])
+def test_owner_deletes_unpublished_photo(member, member_client, suspended):
+    media_id = create_media_id(member)
+    member.suspended = suspended
+    member.save()
+
+    member_client.delete(f"/media/{media_id}")
+
+    assert get_media_status(member_client, media_id) == 404
+
+
+@pytest.mark.parametrize("client_name", ["anonymous_client", "other_client", "moderator_client"])
+def test_only_owner_can_delete_unpublished_photo(member, member_client, client_name, request):
+    media_id = create_media_id(member)
+
+    request.getfixturevalue(client_name).delete(f"/media/{media_id}")
+
+    assert get_media_status(member_client, media_id) == 200
+
+
+def test_delete_ignores_published_photo(member_client, photo_post):
+    [media_id] = photo_post["mediaIds"]
+
+    member_client.delete(f"/media/{media_id}")
+
+    assert get_media_status(member_client, media_id) == 200
+
+
+def test_delete_ignores_room_photo(member, member_client):
+    media_id = create_test_media(member, "room").id
+
+    member_client.delete(f"/media/{media_id}")
+
+    assert get_media_status(member_client, media_id) == 200

@@ -1,7 +1,9 @@
 import uuid
 
+from community.models import Reply
 from community.serializers import ReplySerializer
 from community.tests.helpers import add_reports, create_media_id, get_post, get_replies, send_reply
+from uploads.models import Media
 
 
 def get_authored_reply_count(user):
@@ -83,3 +85,20 @@ def test_deleted_reply_decrements_authored_reply_count(other_member, other_clien
     other_client.delete(f"/replies/{reply['id']}")
 
     assert get_authored_reply_count(other_member) == 0
+
+
+def test_deleting_post_erases_text_and_photos_of_its_replies(
+    member_client, other_member, other_client, post
+):
+    send_reply(other_client, post, mediaId=create_media_id(other_member))
+
+    member_client.delete(f"/posts/{post['id']}")
+
+    assert Reply.objects.get().text == ""
+    assert not Media.objects.exists()
+
+
+def test_deleting_post_keeps_authored_reply_count(member_client, other_member, post, reply):
+    member_client.delete(f"/posts/{post['id']}")
+
+    assert get_authored_reply_count(other_member) == 1

@@ -8,6 +8,7 @@ from community.tests.helpers import (
     send_action,
     send_report,
 )
+from privacy.deletion import request_deletion
 
 
 def test_acceptance_check_10_three_reporters_move_post_from_feed_to_queue(
@@ -82,3 +83,34 @@ def test_deleting_reported_post_removes_it_from_queue(member_client, moderator_c
     member_client.delete(f"/posts/{post['id']}")
 
     assert get_results(moderator_client, "/moderation/cases") == []
+
+
+def test_report_by_deleted_account_does_not_count_towards_auto_hide(
+    other_member, other_client, moderator_client, post
+):
+    send_report(other_client, post)
+    request_deletion(other_member)
+
+    add_reports(post, 2)
+
+    assert get_result_ids(moderator_client) == [post["id"]]
+
+
+def test_repeated_report_escalates_reason_to_unsafe(other_client, moderator_client, post):
+    send_report(other_client, post, "other")
+
+    send_report(other_client, post, "unsafe")
+
+    [case] = get_results(moderator_client, "/moderation/cases")
+    assert case["reportCounts"] == [{"reason": "unsafe", "count": 1}]
+
+
+def test_reported_reply_stays_in_queue_after_its_post_is_deleted(
+    member_client, moderator_client, post, reply
+):
+    send_report(member_client, reply)
+
+    member_client.delete(f"/posts/{post['id']}")
+
+    [case] = get_results(moderator_client, "/moderation/cases")
+    assert case["text"] == reply["text"]

@@ -57,10 +57,10 @@ class ActionListView(ModeratorView):
     )
     def get(self, request: Request) -> Response:
         """List the actions taken on other members' content, newest first."""
-        actions = ModerationAction.objects.exclude(case__author=get_user(request)).select_related(
+        actions = ModerationAction.objects.exclude(author=get_user(request)).select_related(
             "case__post",
             "case__reply",
-            "case__author__profile",
+            "author__profile",
             "moderator__profile",
             "reverted_by__profile",
         )
