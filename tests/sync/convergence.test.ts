@@ -41,12 +41,27 @@ const EVENTS = {
   changeClock: (phone, { clockSkewMs }) => Object.assign(phone, { clockSkewMs }),
 };
 
+/** Operations on one phone and record that random histories would rarely place in this order. */
+const SEQUENCES = {
+  editRecordInFlight: [
+    { name: 'writeEntry' },
+    { name: 'syncRecords', fault: 'delayed_response' },
+    { name: 'writeEntry' },
+    { name: 'deliverMessages' },
+  ],
+};
+
 const OPERATION_NAMES = [
+  ...Object.keys(SEQUENCES),
   ...Object.keys(EDITS),
   ...Array(4).fill('syncRecords'),
   'deliverMessages',
   'restartApp',
 ];
+
+function expandSequence(operation) {
+  return SEQUENCES[operation.name]?.map((step) => ({ ...operation, ...step })) ?? [operation];
+}
 
 function generateHistory(seed, operationNames) {
   const clockSkewMs = fc.integer({ min: -DAY_MS, max: DAY_MS });
@@ -59,7 +74,7 @@ function generateHistory(seed, operationNames) {
   });
   return {
     clockSkews: fc.sample(clockSkewMs, { seed, numRuns: 3, unbiased: true }),
-    operations: fc.sample(operation, { seed, numRuns: 50, unbiased: true }),
+    operations: fc.sample(operation, { seed, numRuns: 50, unbiased: true }).flatMap(expandSequence),
   };
 }
 
