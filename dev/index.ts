@@ -9,6 +9,7 @@ import { createDeviceServices } from '@/services/device/expo/deviceServices';
 
 import { createBrowserCamera } from './standIns/browserCamera';
 import { createBrowserPhotoFiles } from './standIns/browserPhotoFiles';
+import { createBrowserPhotoPicker } from './standIns/browserPhotoPicker';
 import { createFileSharingStandIn, saveFileInBrowser } from './standIns/fileSharing';
 import { overrideFontScale } from './standIns/fontScale';
 import { createIndexedDbStorage } from './standIns/keyValueStorage';
@@ -41,6 +42,7 @@ function createBrowserServices(): AppServices {
     speech: createSpeechStandIn(localStorage.getItem('speechVoices') === 'none' ? [] : undefined),
     camera: createBrowserCamera(),
     photoFiles: createBrowserPhotoFiles(),
+    photoPicker: createBrowserPhotoPicker(),
     fileSharing: createFileSharingStandIn(saveFileInBrowser),
     screenLock: createScreenLockStandIn((promptMessage) => confirm(promptMessage)),
     systemTheme: createSystemThemeStandIn(),

@@ -8,7 +8,13 @@ import { setPlanStepDone } from '@/services/rooms/planSteps';
 import { createAccount, seedAccount } from '../support/accounts';
 import { pressButton, pressControl, setAppState } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { ROOM_ROUTE, seedPhoto, seedRoom, seedRoomWithPlan } from '../support/roomFixtures';
+import {
+  ROOM_ROUTE,
+  seedPhoto,
+  seedPlan,
+  seedRoom,
+  seedRoomWithPlan,
+} from '../support/roomFixtures';
 import { renderCamera, submitPhoto } from '../support/roomSteps';
 import {
   createHttpError,
@@ -165,6 +171,23 @@ describe('result', () => {
     await screen.findByText(RESULT_TITLE);
 
     expect(screen.queryByText('Retake and replace it')).not.toBeOnTheScreen();
+  });
+
+  it('starts a second plan from the same photo with new steps', async () => {
+    await renderApp({
+      route: ROOM_ROUTE,
+      seed: (store) => {
+        seedRoom(store);
+        seedPhoto(store);
+        const [step] = seedPlan(store, ['Test the nearest smoke alarm']);
+        setPlanStepDone(store, step.id, true);
+      },
+    });
+
+    await pressButton(/^Get a new plan/);
+    await pressButton('Start this plan');
+
+    expect(await screen.findByRole('heading', { name: /^Keep a torch/ })).toBeOnTheScreen();
   });
 
   it('builds the next plan from an after photo on request', async () => {

@@ -56,6 +56,35 @@ describe('rooms', () => {
     expect(await screen.findByRole('heading', { name: 'Lounge' })).toBeOnTheScreen();
   });
 
+  it('opens one camera screen on a double tap', async () => {
+    await renderApp({ route: ROOM_ROUTE, seed: seedRoomWithPlan });
+    const button = await screen.findByRole('button', { name: 'Take a new photo' });
+    await fireEvent.press(button);
+    await fireEvent.press(button);
+    await screen.findByRole('button', { name: 'Take photo', disabled: false });
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Take a new photo' })).toBeOnTheScreen();
+  });
+
+  it('opens a photo full screen', async () => {
+    await renderApp({ route: `${ROOM_ROUTE}/photos/photo-2`, seed: seedRoomWithAfterPhoto });
+
+    await pressButton('View photo full screen');
+
+    expect(await screen.findByText('2 of 2')).toBeOnTheScreen();
+  });
+
+  it('moves the comparison handle by a screen reader action', async () => {
+    await renderApp({ route: `${ROOM_ROUTE}/compare`, seed: seedRoomWithAfterPhoto });
+    const slider = await screen.findByRole('adjustable');
+
+    await fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+
+    expect(slider).toHaveAccessibilityValue({ now: 75 });
+  });
+
   it('lists a room with its latest severity', async () => {
     await renderApp({ route: '/rooms', seed: seedRoomWithAfterPhoto });
 

@@ -28,5 +28,5 @@ def build_summary(*, severity: int, fullest_side: str | None) -> str:
 
 def build_start_advice(*, start_region: Region, fullest_side: str) -> str:
     if get_region_side(start_region) == fullest_side:
-        return "This is the edge of the fullest part, so each bit you free will show."
+        return "Most has gathered around here, so each bit you free will show."
     return f"The fuller part {describe_side(fullest_side)} can wait for another day."

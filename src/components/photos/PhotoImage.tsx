@@ -39,8 +39,8 @@ export function PhotoImage({
       source={source}
       accessible={label !== ''}
       accessibilityLabel={label}
-      // A disk cache entry would outlive the deletion of a local file.
-      cachePolicy={typeof source === 'string' ? 'memory' : 'memory-disk'}
+      // A disk cache entry would outlive the deletion of the photo.
+      cachePolicy="memory"
       transition={FADE_DURATION_MS}
       onLoad={() => setFailure(null)}
       onError={() => setFailure({ wasOnline: isOnline })}

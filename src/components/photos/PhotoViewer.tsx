@@ -1,12 +1,12 @@
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, type ReactNode, use } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
-import { ModalsSuspendedContext } from '@/components/common/modalQueue';
+import { useModalPresentation } from '@/components/common/useModalPresentation';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { spacing } from '@/theme/tokens';
 
@@ -30,10 +30,9 @@ export function PhotoViewer<Photo>({
 }: PhotoViewerProps<Photo>): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isSuspended = use(ModalsSuspendedContext);
-  if (index === null || isSuspended) return null;
-  const photo = photos[index];
-  if (photo === undefined) return null;
+  const photo = index === null ? undefined : photos[index];
+  const { isPresented } = useModalPresentation(photo !== undefined);
+  if (index === null || photo === undefined || !isPresented) return null;
 
   const closeViewer = (): void => onIndexChange(null);
   const moveIndex = (indexDelta: number): void => {
@@ -45,7 +44,6 @@ export function PhotoViewer<Photo>({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
       aria-label="Photo viewer"
       onRequestClose={closeViewer}
     >

@@ -21,7 +21,7 @@ export function PhotoTimeline({ timeline }: { timeline: readonly RoomPhoto[] }):
 
   function renderPhoto(photo: RoomPhoto): ReactElement {
     return (
-      <Card padded={false} onPress={() => router.push(getPhotoPath(photo))}>
+      <Card padded={false} onPress={() => router.navigate(getPhotoPath(photo))}>
         <View style={styles.thumbnail}>
           <RoomPhotoImage photo={photo} variant="thumbnail" />
           {photo.severity !== null && <SeverityPill severity={photo.severity} />}

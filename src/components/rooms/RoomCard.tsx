@@ -44,7 +44,7 @@ export function RoomCard({ room }: { room: Room }): ReactElement {
   const caption = describeRoom(timeline, progress);
 
   return (
-    <Card onPress={() => router.push(getRoomPath(room.id))} style={styles.card}>
+    <Card onPress={() => router.navigate(getRoomPath(room.id))} style={styles.card}>
       <View style={[styles.thumbnail, isNarrow && styles.narrowThumbnail]}>
         {latestPhoto ? (
           <RoomPhotoImage photo={latestPhoto} variant="thumbnail" />

@@ -71,6 +71,10 @@ export function isPlanUnmodified({ steps, remainingSteps }: PlanProgress): boole
   return remainingSteps.length === steps.length && steps.every((step) => !step.isEdited);
 }
 
+export function hasRemainingSteps(progress: PlanProgress | undefined): boolean {
+  return progress !== undefined && progress.remainingSteps.length > 0;
+}
+
 /** Returns the steps from `photo` that are suggested, or that remain in the room's current plan. */
 export function listRemainingPhotoSteps(
   photo: RoomPhoto,

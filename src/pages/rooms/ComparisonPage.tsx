@@ -31,7 +31,7 @@ export function ComparisonPage(): ReactElement {
           variant="secondary"
           icon="people"
           label="Share with the community"
-          onPress={() => router.push({ pathname: '/community/compose', params })}
+          onPress={() => router.navigate({ pathname: '/community/compose', params })}
         />
       }
     >

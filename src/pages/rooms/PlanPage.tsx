@@ -59,7 +59,7 @@ export function PlanPage(): ReactElement {
             {
               label: 'Take an after photo now',
               icon: 'camera-outline',
-              onPress: () => router.push(getAnalysePath(roomId, 'after')),
+              onPress: () => router.navigate(getAnalysePath(roomId, 'after')),
             },
           ]}
           removal={{

@@ -18,6 +18,7 @@ import { usePlanProgress, useTimeline } from '@/hooks/rooms/useRoomQueries';
 import { useRecord } from '@/hooks/useRecords';
 import { getAnalysePath, getComparisonPath, getPhotoPath } from '@/logic/rooms/paths';
 import { findAfterPhoto, findComparison, isRated } from '@/logic/rooms/photos';
+import { hasRemainingSteps } from '@/logic/rooms/plans';
 import { spacing } from '@/theme/tokens';
 
 export function RoomPage(): ReactElement {
@@ -33,7 +34,7 @@ export function RoomPage(): ReactElement {
   const needsAfterPhoto =
     progress?.isFinished && !findAfterPhoto(timeline, progress.plan.createdAt);
   const openCamera = (): void =>
-    router.push(getAnalysePath(roomId, needsAfterPhoto ? 'after' : 'progress'));
+    router.navigate(getAnalysePath(roomId, needsAfterPhoto ? 'after' : 'progress'));
 
   return (
     <Screen
@@ -62,7 +63,7 @@ export function RoomPage(): ReactElement {
         <PhotoCard
           photo={latestPhoto}
           pressLabel="Open latest photo"
-          onPress={() => router.push(getPhotoPath(latestPhoto))}
+          onPress={() => router.navigate(getPhotoPath(latestPhoto))}
         />
       )}
       {comparison && (
@@ -73,13 +74,13 @@ export function RoomPage(): ReactElement {
               icon="expand"
               label="See before and after"
               variant="overlay"
-              onPress={() => router.push(getComparisonPath(comparison.after))}
+              onPress={() => router.navigate(getComparisonPath(comparison.after))}
             />
           </View>
         </View>
       )}
       {progress && <PlanSummaryCard progress={progress} />}
-      {(!progress || progress.remainingSteps.length === 0) && <NextPlanRow roomId={roomId} />}
+      {!hasRemainingSteps(progress) && <NextPlanRow roomId={roomId} />}
       <SeverityChartCard timeline={timeline} />
       {latestPhoto && <PhotoTimeline timeline={timeline} />}
     </Screen>

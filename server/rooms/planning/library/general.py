@@ -33,9 +33,9 @@ SCATTERED_STEPS: StepOptions = (
     StepTemplate(
         "Gather loose things from one patch",
         10,
-        "Take a basket and start where you walk most. Then make one trip round your home, putting "
+        "Fill a basket from one patch of floor. Then make one trip round your home, putting "
         "each thing where it lives.",
-        seated_detail="Sit where you pass most often and use a grabber to fill a small basket. "
+        seated_detail="Sit beside the patch and use a grabber to fill a small basket. "
         "Return things one at a time as you go past their homes.",
     ),
     StepTemplate(

@@ -13,7 +13,7 @@ ALARM_STEPS: StepOptions = (
         "silent or missing, your fire service can advise you.",
     ),
     StepTemplate(
-        "Keep a torch and your keys on your way out",
+        "Keep a torch and your keys near the door",
         5,
         "Choose one spot at waist height. Close your eyes and check that your hand could find "
         "them in the dark.",
@@ -114,10 +114,10 @@ PATH_EXTENSION_STEPS: StepOptions = (
     StepTemplate(
         "Carry the path one step further",
         15,
-        "Head towards the part of the room you need most. Use the same three bags, and take from "
-        "the top, never from the middle of a pile.",
-        seated_detail="Move your chair to the end of the path, facing the part of the room you "
-        "need most. Sort only what is within easy reach.",
+        "Keep going the same way, with the same three bags. Take from the top, never from the "
+        "middle of a pile.",
+        seated_detail="Move your chair to the end of the path and keep going the same way. Sort "
+        "only what is within easy reach.",
     ),
     StepTemplate(
         "Make a place to turn round",
@@ -134,9 +134,9 @@ HEATER_STEPS: StepOptions = (
         "Give any heater or fire a metre of space",
         15,
         "Switch it off and let it cool. Move paper and fabric first, then work outwards to one "
-        "long stride all round.",
+        "long stride all round. Check that nothing is close before it goes on again.",
         seated_detail="Switch it off and let it cool. From a chair, move paper and fabric first. "
-        "Ask a helper to shift anything heavy.",
+        "Leave heavy things for a helper, and check that nothing is close before it goes on again.",
     ),
     StepTemplate(
         "Uncover one socket or extension lead",
@@ -153,9 +153,9 @@ COOKER_STEPS: StepOptions = (
         "Free the top of the cooker",
         10,
         "Check that it is off and cool. Move everything from the hob, then any paper, cloth or "
-        "packaging within a metre of it.",
+        "packaging within a metre of it. Save cooking for when it has that space.",
         seated_detail="Check that it is off and cool. From a chair, move paper, cloth and "
-        "packaging off the hob and away from it. Leave heavy pans for a helper.",
+        "packaging off the hob and away from it. Save cooking for when it has a metre of space.",
     ),
     StepTemplate(
         "Check inside the oven and grill",

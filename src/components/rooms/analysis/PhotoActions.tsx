@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/common/Button';
+import { Button, type ButtonAction } from '@/components/common/Button';
 import { useToast } from '@/components/common/ToastProvider';
 import { useRecordStore } from '@/hooks/useRecords';
 import { getComparisonPath, getPlanPath } from '@/logic/rooms/paths';
 import { isRated, type RoomPhoto } from '@/logic/rooms/photos';
-import type { PlanProgress } from '@/logic/rooms/plans';
+import { hasRemainingSteps, listRemainingPhotoSteps, type PlanProgress } from '@/logic/rooms/plans';
+import { adoptSuggestedSteps } from '@/services/rooms/plans';
 import { setPhotoKind } from '@/services/rooms/roomPhotos';
 
 interface PhotoActionsProps {
@@ -18,33 +19,39 @@ interface PhotoActionsProps {
 export function PhotoActions({ photo, progress, hasComparison }: PhotoActionsProps): ReactElement {
   const store = useRecordStore();
   const { showToast } = useToast();
-  const isPlanDisplayed =
-    progress?.plan.sourcePhotoId === photo.id &&
-    !photo.isPlanRequested &&
-    photo.suggestedSteps.length === 0;
-  const nextStep = isPlanDisplayed ? progress.remainingSteps[0] : undefined;
+  const openPlan = (): void => router.navigate(getPlanPath(photo.roomId));
+
+  function startSuggestedPlan(): void {
+    adoptSuggestedSteps(store, photo);
+    openPlan();
+  }
+
+  function findPrimaryAction(): ButtonAction | undefined {
+    const hasSuggestion = photo.suggestedSteps.length > 0;
+    if (hasSuggestion && !hasRemainingSteps(progress)) {
+      return { label: 'Start this plan', onPress: startSuggestedPlan };
+    }
+    const [nextStep] = listRemainingPhotoSteps(photo, progress);
+    if (nextStep && !hasSuggestion && !photo.isPlanRequested) {
+      const verb = nextStep.order === 1 ? 'Start' : 'Carry on';
+      return { label: `${verb} with step ${nextStep.order}`, onPress: openPlan };
+    }
+    if (!hasComparison) return undefined;
+    return {
+      label: 'See before and after',
+      onPress: () => router.navigate(getComparisonPath(photo)),
+    };
+  }
 
   function saveAsBeforePhoto(): void {
     setPhotoKind(store, photo, 'before');
     showToast('Saved as your before photo');
   }
 
+  const primaryAction = findPrimaryAction();
   return (
     <>
-      {nextStep && (
-        <Button
-          label={
-            nextStep.order === 1 ? 'Start with step 1' : `Carry on with step ${nextStep.order}`
-          }
-          onPress={() => router.push(getPlanPath(photo.roomId))}
-        />
-      )}
-      {!nextStep && hasComparison && (
-        <Button
-          label="See before and after"
-          onPress={() => router.push(getComparisonPath(photo))}
-        />
-      )}
+      {primaryAction && <Button {...primaryAction} />}
       {photo.kind === 'progress' && isRated(photo) && (
         <Button variant="secondary" label="Save as before photo" onPress={saveAsBeforePhoto} />
       )}

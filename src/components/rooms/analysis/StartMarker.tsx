@@ -8,7 +8,7 @@ import { useTheme } from '@/theme/ThemeProvider';
 import { radii } from '@/theme/tokens';
 
 const LABEL_ALIGNMENTS = ['flex-start', 'center', 'flex-end'] as const;
-const OUTLINE_INSET = 5;
+const OUTLINE_INSET = 7;
 const SCRIM_OPACITY = 0.25;
 
 interface StartMarkerProps {
@@ -45,6 +45,7 @@ export function StartMarker({ region, size }: StartMarkerProps): ReactElement {
           <Rect {...outline} fill="black" />
         </Mask>
         <Rect {...size} fill={colors.scrim} opacity={SCRIM_OPACITY} mask={`url(#${maskId})`} />
+        <Rect {...outline} fill="none" stroke={colors.scrim} strokeWidth={8} />
         <Rect {...outline} fill="none" stroke={colors.reward} strokeWidth={4} />
       </Svg>
       <View style={[styles.label, labelLayout]}>

@@ -8,7 +8,12 @@ import { Pill } from '@/components/common/Pill';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { useRecordStore } from '@/hooks/useRecords';
 import type { RoomPhoto } from '@/logic/rooms/photos';
-import { describeStep, describeSteps, type PlanProgress } from '@/logic/rooms/plans';
+import {
+  describeStep,
+  describeSteps,
+  hasRemainingSteps,
+  type PlanProgress,
+} from '@/logic/rooms/plans';
 import { adoptSuggestedSteps } from '@/services/rooms/plans';
 
 interface SuggestedStepsProps {
@@ -16,11 +21,10 @@ interface SuggestedStepsProps {
   progress: PlanProgress | undefined;
 }
 
-/** Offers the steps of `photo` as the room's plan, and asks before replacing an active one. */
+/** Lists the suggested steps of `photo`, and asks before they replace an unfinished plan. */
 export function SuggestedSteps({ photo, progress }: SuggestedStepsProps): ReactElement {
   const store = useRecordStore();
   const [isConfirming, setIsConfirming] = useState(false);
-  const hasActivePlan = progress !== undefined && progress.remainingSteps.length > 0;
 
   function adoptSteps(): void {
     setIsConfirming(false);
@@ -43,17 +47,15 @@ export function SuggestedSteps({ photo, progress }: SuggestedStepsProps): ReactE
           />
         ))}
       </ListGroup>
-      <Button
-        label="Use this plan"
-        variant={hasActivePlan ? 'secondary' : 'primary'}
-        onPress={hasActivePlan ? () => setIsConfirming(true) : adoptSteps}
-      />
-      {hasActivePlan && (
-        <Button
-          variant="text"
-          label="Keep my current plan"
-          onPress={() => store.updateRecord('roomPhoto', photo.id, { suggestedSteps: [] })}
-        />
+      {hasRemainingSteps(progress) && (
+        <>
+          <Button label="Use this plan" variant="secondary" onPress={() => setIsConfirming(true)} />
+          <Button
+            variant="text"
+            label="Keep my current plan"
+            onPress={() => store.updateRecord('roomPhoto', photo.id, { suggestedSteps: [] })}
+          />
+        </>
       )}
       <ConfirmDialog
         visible={isConfirming}

@@ -21,6 +21,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_PERCENT = 25;
 const INITIAL_PERCENT = 50;
 const MAX_ASPECT_RATIO = 1.8;
+const HANDLE_SIZE = 44;
 
 interface ComparisonSliderProps {
   comparison: PhotoComparison;
@@ -67,6 +68,7 @@ export function ComparisonSlider({
     <GestureDetector gesture={gesture}>
       <View
         accessible
+        // On iOS, role="slider" maps to no trait and overrides accessibilityRole.
         accessibilityRole="adjustable"
         aria-label="How much of the before photo shows"
         aria-valuemin={0}
@@ -87,6 +89,7 @@ export function ComparisonSlider({
             </View>
           </Animated.View>
           <Animated.View style={[styles.divider, dividerStyle]}>
+            <View style={styles.dividerLine} />
             <View style={styles.handle}>
               <Icon name="swap-horizontal" color="onPastel" />
             </View>
@@ -109,15 +112,14 @@ const useStyles = createStyleHook(({ colors }) => ({
     position: 'absolute',
     top: 0,
     bottom: 0,
-    left: -1.5,
-    width: 3,
+    left: -HANDLE_SIZE / 2,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.thumb,
   },
+  dividerLine: { position: 'absolute', top: 0, bottom: 0, width: 3, backgroundColor: colors.thumb },
   handle: {
-    width: 44,
-    height: 44,
+    width: HANDLE_SIZE,
+    height: HANDLE_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -24,7 +24,7 @@ export function NextPlanRow({ roomId }: { roomId: string }): ReactNode {
         caption="Small steps, when you’re ready"
         onPress={() => {
           requestPlan(store, latestPhoto.id);
-          router.push(getPhotoPath(latestPhoto));
+          router.navigate(getPhotoPath(latestPhoto));
         }}
       />
     </ListGroup>

@@ -36,13 +36,13 @@ export function PlanFinishedCard({ plan }: { plan: Plan }): ReactElement {
           <Button
             icon="camera"
             label="Take an after photo"
-            onPress={() => router.push(getAnalysePath(plan.roomId, 'after'))}
+            onPress={() => router.navigate(getAnalysePath(plan.roomId, 'after'))}
           />
         )}
         {comparison && (
           <Button
             label="See before and after"
-            onPress={() => router.push(getComparisonPath(comparison.after))}
+            onPress={() => router.navigate(getComparisonPath(comparison.after))}
           />
         )}
       </Card>

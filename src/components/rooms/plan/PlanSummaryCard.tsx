@@ -17,7 +17,7 @@ export function PlanSummaryCard({ progress }: { progress: PlanProgress }): React
   const title = nextStep ? `Next: ${nextStep.text}` : titleWithoutNextStep;
   const caption = describePlanProgress(progress);
   return (
-    <Card onPress={() => router.push(getPlanPath(progress.plan.roomId))}>
+    <Card onPress={() => router.navigate(getPlanPath(progress.plan.roomId))}>
       <View style={styles.row}>
         <RowText title={title} caption={caption} />
         <Icon name="chevron-forward" size={20} color="onSurfaceVariant" />

@@ -12,7 +12,7 @@ export function SafetyNotice({ severity }: { severity: number | null }): ReactNo
       icon="heart"
       title="Some things need a second person"
       message="Leave tall or unsteady piles, mould, waste and anything sharp, and don’t climb. Help is there for those, and for worries about a person, a pet or keeping your home."
-      action={{ label: 'Find support', onPress: () => router.push('/support') }}
+      action={{ label: 'Find support', onPress: () => router.navigate('/support') }}
     />
   );
 }

@@ -55,14 +55,14 @@ export function StepMenuSheet({
         caption: 'A timer with calming sounds',
         icon: 'headset',
         pastel: 'lilac',
-        onPress: () => router.push({ pathname: '/relax/focus', params }),
+        onPress: () => router.navigate({ pathname: '/relax/focus', params }),
       },
       {
         label: 'Sorting practice',
         caption: 'Company for each decision',
         icon: 'file-tray-full',
         pastel: 'mint',
-        onPress: () => router.push({ pathname: '/practice/sorting', params }),
+        onPress: () => router.navigate({ pathname: '/practice/sorting', params }),
       },
       editOption,
       {
