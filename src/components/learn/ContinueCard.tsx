@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button, type ButtonAction } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { useHasLargeText } from '@/components/common/useHasLargeText';
 import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
 import { MemberPet } from '@/components/pet/MemberPet';
 import { useContinueAction } from '@/hooks/learn/useContinueAction';
@@ -20,6 +21,7 @@ interface CardLayoutProps {
 }
 
 function CardLayout({ overline, title, caption, action }: CardLayoutProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const isNarrow = useIsNarrowLayout();
   return (
     <Card variant="accent">
@@ -33,7 +35,7 @@ function CardLayout({ overline, title, caption, action }: CardLayoutProps): Reac
             {caption}
           </AppText>
         </View>
-        <MemberPet size={isNarrow ? 76 : 108} />
+        {!hasLargeText && <MemberPet size={isNarrow ? 76 : 108} />}
       </View>
       <Button {...action} />
     </Card>

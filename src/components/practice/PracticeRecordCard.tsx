@@ -6,6 +6,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import type { ListRowContent } from '@/components/common/ListRow';
 import { RowText } from '@/components/common/RowText';
+import { useHasLargeText } from '@/components/common/useHasLargeText';
 import { QuestionAndAnswer } from '@/components/learn/QuestionAndAnswer';
 import { pauseQuestions } from '@/data/practice';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
@@ -26,10 +27,11 @@ function RecordCard({
   onDelete,
   children,
 }: RecordCardProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <Card>
       <View style={styles.header}>
-        <IconTile icon={icon} pastel={pastel} />
+        {!hasLargeText && <IconTile icon={icon} pastel={pastel} />}
         <RowText title={title} caption={caption} />
         <IconButton
           icon="trash-outline"
