@@ -17,10 +17,13 @@ def create_token(user: User) -> str:
 
 
 def find_user_by_token(token: str) -> User | None:
-    try:
-        return User.objects.get(auth_tokens__digest=hash_token(token), is_deleted=False)
-    except User.DoesNotExist:
-        return None
+    # Every request runs this query, and building it from filters takes longer than running it.
+    users = User.objects.raw(
+        "SELECT accounts_user.* FROM accounts_user JOIN accounts_authtoken ON user_id = id"
+        " WHERE digest = %s AND NOT is_deleted",
+        [hash_token(token)],
+    )
+    return next(iter(users), None)
 
 
 def is_deleted_account_token(token: str) -> bool:
