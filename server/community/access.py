@@ -3,7 +3,7 @@
 from typing import Any, TypeVar
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Expression, Q, QuerySet
 
 from accounts.models import User
 from community.models import (
@@ -24,9 +24,12 @@ def can_moderate(user: User) -> bool:
     return user.is_moderator and not user.suspended
 
 
+def select_blocked_ids(viewer_id: UUID | Expression) -> QuerySet[Block, Any]:
+    return Block.objects.filter(blocker_id=viewer_id).values("blocked_id")
+
+
 def exclude_blocked_authors(queryset: ContentQuerySet, viewer: User) -> ContentQuerySet:
-    blocked_ids = Block.objects.filter(blocker_id=viewer.id).values("blocked_id")
-    return queryset.exclude(author_id__in=blocked_ids)
+    return queryset.exclude(author_id__in=select_blocked_ids(viewer.id))
 
 
 def filter_readable(queryset: ContentQuerySet, viewer: User) -> ContentQuerySet:

@@ -7,7 +7,8 @@ from uuid import UUID
 from rest_framework.exceptions import NotFound
 from rest_framework.pagination import CursorPagination
 
-from community.models import Block, ContentState
+from community.access import select_blocked_ids
+from community.models import ContentState
 from community.pagination import PAGE_SIZE
 from community.representations import Row, select_post_rows
 from core.prepared_query import Parameter, PreparedQuery
@@ -32,9 +33,7 @@ def _prepare_feed_query(*, category: str | None, is_own_only: bool) -> PreparedQ
         posts = posts.filter(author_id=viewer_id).exclude(state=ContentState.DELETED)
     else:
         posts = posts.filter(state=ContentState.VISIBLE)
-        posts = posts.exclude(
-            author_id__in=Block.objects.filter(blocker_id=viewer_id).values("blocked_id")
-        )
+        posts = posts.exclude(author_id__in=select_blocked_ids(viewer_id))
     if category:
         posts = posts.filter(category=category)
     posts = posts.filter(created_at__lte=created_at).exclude(created_at=created_at, id__gte=post_id)

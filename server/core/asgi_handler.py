@@ -2,10 +2,9 @@ from collections import deque
 from concurrent.futures import ThreadPoolExecutor
 
 from asgiref.sync import ThreadSensitiveContext, sync_to_async
+from asgiref.typing import ASGIReceiveCallable, ASGISendCallable, Scope
 from django.core.handlers.asgi import ASGIHandler
 from django.http import HttpRequest, HttpResponseBase
-
-from core.body_limit import Receive, Scope, Send
 
 MAX_IDLE_THREAD_COUNT = 16
 
@@ -23,7 +22,9 @@ class SyncViewHandler(ASGIHandler):
         # The thread of a discarded executor exits when the executor is garbage collected.
         self.idle_executors: deque[ThreadPoolExecutor] = deque(maxlen=MAX_IDLE_THREAD_COUNT)
 
-    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+    async def __call__(
+        self, scope: Scope, receive: ASGIReceiveCallable, send: ASGISendCallable
+    ) -> None:
         executor = self.idle_executors.pop() if self.idle_executors else ThreadPoolExecutor(1)
         async with ThreadSensitiveContext(executor=executor):
             await super().__call__(scope, receive, send)
