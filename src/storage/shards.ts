@@ -15,8 +15,8 @@ export interface Entry<Type extends RecordType = RecordType> {
   rejectionMessage?: string;
 }
 
-/** Entries by record id. A shard is the unit of copying in memory and of writing to storage. */
-export type Shard = ReadonlyMap<string, Entry>;
+/** The unit of copying in memory and of writing to storage. */
+export type Shard = readonly Entry[];
 export type Collection = readonly Shard[];
 export type Collections = Readonly<Record<RecordType, Collection>>;
 
@@ -50,10 +50,8 @@ export function createCollections(
 ): Collections {
   const collections = {} as Record<RecordType, Collection>;
   for (const type of RECORD_TYPES) {
-    collections[type] = Array.from(
-      { length: SHARD_COUNTS[type] },
-      (_, shardIndex) =>
-        new Map(getEntries(type, shardIndex).map((entry) => [entry.record.id, entry])),
+    collections[type] = Array.from({ length: SHARD_COUNTS[type] }, (_, shardIndex) =>
+      getEntries(type, shardIndex),
     );
   }
   return collections;
@@ -71,8 +69,19 @@ export function isTombstone(record: Entry['record']): record is Tombstone {
   return 'isDeleted' in record;
 }
 
+/** Of two entries with the same record id, the later one is kept. */
+function mapEntriesById(entries: readonly Entry[]): Map<string, Entry> {
+  const entriesById = new Map<string, Entry>();
+  for (const entry of entries) entriesById.set(entry.record.id, entry);
+  return entriesById;
+}
+
+// A shard is indexed on its first lookup, because start-up looks up only a few records.
+const getEntriesById = memoizeByReference(mapEntriesById);
+
 export function getEntry(collection: Collection, id: string): Entry | undefined {
-  return collection[getShardIndex(collection, id)]?.get(id);
+  const shard = collection[getShardIndex(collection, id)];
+  return shard && getEntriesById(shard).get(id);
 }
 
 /** Returns `collection` with `entries` inserted or replaced. Unaffected shards are not copied. */
@@ -80,18 +89,15 @@ export function putEntries(collection: Collection, entries: readonly Entry[]): C
   const entriesByShard = groupBy(entries, (entry) => getShardIndex(collection, entry.record.id));
   return collection.map((shard, shardIndex) => {
     const shardEntries = entriesByShard.get(shardIndex);
-    if (!shardEntries) return shard;
-    const nextShard = new Map(shard);
-    for (const entry of shardEntries) nextShard.set(entry.record.id, entry);
-    return nextShard;
+    return shardEntries ? Array.from(mapEntriesById(shard.concat(shardEntries)).values()) : shard;
   });
 }
 
 /** Creates a memoized query over a collection that reruns `select` only for changed shards. */
 function createCollectionQuery<Result>(
-  select: (entries: Entry[]) => Result[],
+  select: (entries: Shard) => readonly Result[],
 ): (collection: Collection) => readonly Result[] {
-  const queryShard = memoizeByReference((shard: Shard) => select(Array.from(shard.values())));
+  const queryShard = memoizeByReference(select);
   return memoizeByReference((collection: Collection) =>
     ([] as Result[]).concat(...collection.map(queryShard)),
   );

@@ -72,7 +72,7 @@ export async function writeMemberData(
   for (const type of RECORD_TYPES) {
     data.collections[type].forEach((shard, shardIndex) => {
       if (shard !== storedData.collections[type][shardIndex]) {
-        changedValues.push([getShardKey(type, shardIndex), Array.from(shard.values())]);
+        changedValues.push([getShardKey(type, shardIndex), shard]);
       }
     });
   }
