@@ -6,7 +6,6 @@ import os
 import pickle
 from pathlib import Path
 
-import cv2
 import numpy as np
 
 from rooms.analysis.analyser import load_backbone
@@ -31,7 +30,6 @@ def parse_arguments(description: str | None) -> argparse.Namespace:
 def configure_process() -> None:
     os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings.base")
     logging.basicConfig(level=logging.INFO, format="%(message)s")
-    cv2.setNumThreads(1)
 
 
 def prepare_folds(

@@ -27,6 +27,7 @@ class Backbone:
     """Runs on one core. An instance must not be called from two threads at once."""
 
     def __init__(self, model_path: Path) -> None:
+        cv2.setNumThreads(1)
         model_content = read_feature_model(model_path)
         self._interpreters = {
             input_size: create_interpreter(model_content, input_size) for input_size in INPUT_SIZES
@@ -78,7 +79,9 @@ def run_interpreter(interpreter: Interpreter, view: FloatArray) -> FloatArray:
 
 def resample_to_grid(feature_map: FloatArray) -> FloatArray:
     weights = get_resampling_weights(len(feature_map))
-    return weights @ np.tensordot(weights, feature_map, axes=1)
+    # A matrix product this large would start BLAS threads, which then busy-wait on every core.
+    resampled_rows = np.einsum("ry,yxf->rxf", weights, feature_map)
+    return np.asarray(np.einsum("cx,rxf->rcf", weights, resampled_rows))
 
 
 @cache
