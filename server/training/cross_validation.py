@@ -1,19 +1,16 @@
 """Rates photos and composites with a head that was fitted without their source photos."""
 
 from dataclasses import dataclass
+from typing import IO
 
 from numpy.random import Generator
 from PIL import Image
 
-from rooms.analysis.arrays import Pixels
-from rooms.analysis.backbone import Backbone
-from rooms.analysis.head import Head, round_severity
-from rooms.analysis.interface import RetakeReason
-from rooms.analysis.preprocessing import decode_photo
-from rooms.analysis.quality import find_retake_reason
+from rooms.analysis.analyser import ModelRoomAnalyser, ScoredRoomAnalysis
+from rooms.analysis.head import round_severity
 from training.augmentation import degrade_pixels, encode_jpeg
 from training.composites import Compositor
-from training.dataset import Category, Photo, get_room_scenes
+from training.dataset import Category, Photo, Scene, get_room_scenes
 from training.variants import TRANSFORMS
 
 # These come from one source in equal numbers. The other rooms are nearly all rated 1, so they
@@ -25,12 +22,8 @@ SERIES_PILE_HEIGHTS = (0.2, 0.3, 0.4, 0.5, 0.6, 0.75, 0.9)
 
 
 @dataclass(frozen=True)
-class Rating:
+class Rating(ScoredRoomAnalysis):
     expected_score: float
-    severity_score: float
-    severity: int
-    clutter_coverage: float
-    retake_reason: RetakeReason | None
 
     @property
     def expected_severity(self) -> int:
@@ -46,41 +39,35 @@ class PhotoResult:
 
 @dataclass(frozen=True)
 class HeldOutRater:
-    backbone: Backbone
-    head: Head
-
-    def rate_pixels(self, pixels: Pixels, expected_score: float) -> Rating:
-        prediction = self.head.predict_rating(self.backbone.extract_features(pixels))
-        return Rating(
-            expected_score=expected_score,
-            severity_score=prediction.severity_score,
-            severity=prediction.severity,
-            clutter_coverage=float(prediction.coverage_grid.mean()),
-            retake_reason=find_retake_reason(pixels, is_room=prediction.is_room),
-        )
+    analyser: ModelRoomAnalyser
+    rng: Generator
 
     def rate_photo(self, photo: Photo) -> PhotoResult:
-        variant_ratings = {}
-        if photo.category in GRADED_CATEGORIES:
-            with Image.open(photo.path) as image:
-                for name, transform in TRANSFORMS.items():
-                    pixels = decode_photo(encode_jpeg(transform(image)))
-                    variant_ratings[name] = self.rate_pixels(pixels, photo.scene.severity)
-        rating = self.rate_pixels(photo.scene.pixels, photo.scene.severity)
+        with photo.path.open("rb") as photo_file:
+            rating = self._rate_file(photo_file, photo.scene.severity)
+        transforms = TRANSFORMS if photo.category in GRADED_CATEGORIES else {}
+        with Image.open(photo.path) as image:
+            variant_ratings = {
+                name: self._rate_file(encode_jpeg(transform(image)), photo.scene.severity)
+                for name, transform in transforms.items()
+            }
         return PhotoResult(photo, rating, variant_ratings)
 
-    def rate_composite_series(self, photos: list[Photo], rng: Generator) -> list[list[Rating]]:
+    def rate_composite_series(self, photos: list[Photo]) -> list[list[Rating]]:
         """Rate rooms that fill up in nine steps, each step in a random image quality."""
-        compositor = Compositor(get_room_scenes(photos), rng)
+        compositor = Compositor(get_room_scenes(photos), self.rng)
         series = []
         for _ in range(SERIES_PER_FOLD):
             background = compositor.pick_background()
             steps = [background, compositor.add_scattered_items(background)]
             steps += [compositor.add_piles(background, height) for height in SERIES_PILE_HEIGHTS]
-            series.append(
-                [
-                    self.rate_pixels(degrade_pixels(step.pixels, rng), step.severity)
-                    for step in steps
-                ]
-            )
+            series.append([self._rate_degraded_scene(step) for step in steps])
         return series
+
+    def _rate_degraded_scene(self, scene: Scene) -> Rating:
+        image = Image.fromarray(degrade_pixels(scene.pixels, self.rng))
+        return self._rate_file(encode_jpeg(image), scene.severity)
+
+    def _rate_file(self, photo_file: IO[bytes], expected_score: float) -> Rating:
+        analysis = self.analyser.analyse_photo(photo_file)
+        return Rating(**vars(analysis), expected_score=expected_score)

@@ -9,7 +9,7 @@ import numpy as np
 from PIL import Image
 from sklearn.metrics import confusion_matrix
 
-from rooms.analysis.analyser import load_backbone
+from rooms.analysis.analyser import ModelRoomAnalyser
 from training.augmentation import encode_jpeg
 from training.cross_validation import GRADED_CATEGORIES, HeldOutRater, PhotoResult
 from training.dataset import Photo, load_photos, split_into_folds
@@ -59,16 +59,16 @@ def main() -> None:
     photos = load_photos(arguments.data_directory)
     photo_folds = split_into_folds(photos)
     training_folds = prepare_folds(photo_folds, arguments.cache_directory)
-    backbone = load_backbone()
     rng = np.random.default_rng(0)
 
     results = []
     series = []
     for held_out_photos, held_out_fold in zip(photo_folds, training_folds, strict=True):
         logger.info("Rating %d held-out photos", len(held_out_photos))
-        rater = HeldOutRater(backbone, fit_head(exclude_fold(training_folds, held_out_fold)))
+        head = fit_head(exclude_fold(training_folds, held_out_fold))
+        rater = HeldOutRater(ModelRoomAnalyser(head), rng)
         results += [rater.rate_photo(photo) for photo in held_out_photos]
-        series += rater.rate_composite_series(held_out_photos, rng)
+        series += rater.rate_composite_series(held_out_photos)
 
     print("| Measure | Result | Target |\n|---|---|---|")
     for measure in (

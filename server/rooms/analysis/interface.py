@@ -25,7 +25,7 @@ class RoomAnalysis:
 
     Attributes:
         severity: 1 (clear) to 5 (severe).
-        clutter_coverage: Fraction of the photo that shows clutter, in [0, 1].
+        clutter_coverage: Fraction of the photo that shows clutter, in [0, 1], borders excluded.
         coverage_grid: The same fraction for each of GRID_SIZE x GRID_SIZE equal cells of the
             upright photo, indexed [row][column] from the top left.
         retake_reason: Why the rating is unreliable, or None. The other fields are always set.

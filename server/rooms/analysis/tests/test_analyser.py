@@ -1,6 +1,6 @@
 import numpy as np
 import pytest
-from PIL import Image, ImageFilter
+from PIL import Image, ImageFilter, ImageOps
 
 from rooms.analysis.analyser import ModelRoomAnalyser
 from rooms.analysis.interface import RetakeReason
@@ -43,6 +43,15 @@ def test_severity_is_unchanged_by_transform(analyse_image, transform_name):
     image = draw_piled_room(pile_height=0.5)
 
     analysis = analyse_image(STABILITY_TRANSFORMS[transform_name](image))
+
+    assert analysis.severity == analyse_image(image).severity
+
+
+@pytest.mark.parametrize("border_colour", ["black", "white"])
+def test_severity_is_unchanged_by_screenshot_borders(analyse_image, border_colour):
+    image = draw_piled_room(pile_height=0.5)
+
+    analysis = analyse_image(ImageOps.expand(image, (0, 400), border_colour))
 
     assert analysis.severity == analyse_image(image).severity
 
