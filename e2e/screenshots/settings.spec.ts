@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 import { createAccount } from '../../tests/support/accounts';
-import { clickButton, loadRoute, openApp, setOnline } from '../support/app';
+import { clickButton, loadRoute, openApp, setOnline, writeStorageEntries } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
 test.beforeEach(async ({ page }) => {
@@ -60,4 +60,15 @@ test('app lock', async ({ page }) => {
   await loadRoute(page, '/');
   await page.getByText('Sunpatch is locked').waitFor();
   await captureScreen(page, 'settings/locked');
+});
+
+test('storage failures', async ({ page }) => {
+  for (const operation of ['read', 'wipe']) {
+    await page.evaluate<unknown, [string, string][]>(writeStorageEntries, [
+      ['session', JSON.stringify({ userId: 'corrupt', isWipePending: operation === 'wipe' })],
+      ['member:corrupt:formatVersion', 'invalid JSON'],
+    ]);
+    await loadRoute(page, '/');
+    await captureScreen(page, `settings/${operation}-failed`);
+  }
 });

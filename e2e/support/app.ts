@@ -5,7 +5,7 @@ import type { TestAccount } from '../../tests/support/accounts';
 import { getSharedServer } from '../../tests/support/testServer';
 
 /** Writes `entries` to the IndexedDB store of the preview's storage stand-in. */
-function writeStorageEntries(entries: [string, string][]): Promise<unknown> {
+export function writeStorageEntries(entries: [string, string][]): Promise<unknown> {
   return new Promise((resolve, reject) => {
     const request = indexedDB.open('keyval-store');
     request.addEventListener('error', reject);

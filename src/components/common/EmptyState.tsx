@@ -34,6 +34,7 @@ export function EmptyState({
       <AppText
         variant={compact ? 'bodyStrong' : 'heading'}
         role={compact ? undefined : 'heading'}
+        aria-level={compact ? undefined : 1}
         align="center"
       >
         {title}
