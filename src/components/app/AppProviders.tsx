@@ -11,6 +11,7 @@ import { themePreferenceValue } from '@/services/settings/themePreference';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 import { QueryProvider } from './QueryProvider';
+import { SystemThemeSync } from './SystemThemeSync';
 
 interface AppProvidersProps {
   services: AppServices;
@@ -40,5 +41,10 @@ export function AppProviders({
 
 function PreferredThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const preference = useSessionSelector((store) => store.getLocalValue(themePreferenceValue));
-  return <ThemeProvider preference={preference}>{children}</ThemeProvider>;
+  return (
+    <ThemeProvider preference={preference}>
+      <SystemThemeSync preference={preference} />
+      {children}
+    </ThemeProvider>
+  );
 }

@@ -4,6 +4,7 @@ import { useEffect, type ReactElement } from 'react';
 import { MemberProvider } from '@/components/app/MemberProvider';
 import { WriteFailureDialog } from '@/components/app/WriteFailureDialog';
 import { FeedSubscription } from '@/components/community/FeedSubscription';
+import { NowPlayingLayout } from '@/components/relax/NowPlayingLayout';
 import { RelaxProvider } from '@/components/relax/RelaxProvider';
 import { CelebrationHost } from '@/components/rewards/CelebrationHost';
 import { useDailyReminder } from '@/hooks/reminders/useDailyReminder';
@@ -39,7 +40,10 @@ function MemberNavigator(): ReactElement {
   usePhotoQueue();
   return (
     <RelaxProvider>
-      <Stack screenOptions={stackOptions} />
+      <Stack
+        screenOptions={stackOptions}
+        screenLayout={(props) => <NowPlayingLayout {...props} />}
+      />
       <CelebrationHost />
       <FeedSubscription />
       <WriteFailureDialog />
