@@ -72,6 +72,9 @@ test('report and block', async ({ page }) => {
   await clickButton(page, 'Done');
   await clickButton(page, `Options for post by ${LONGEST_NAME}`);
   await clickButton(page, `Block ${LONGEST_NAME}`);
+  await page.getByText('We won’t tell them').waitFor();
+  await captureScreen(page, 'community/block-confirmation');
+
   await clickButton(page, 'Block');
   await page.getByRole('heading', { name: 'Community' }).waitFor();
   await loadRoute(page, `/community/posts/${post.id}`);
@@ -85,6 +88,10 @@ test('report and block', async ({ page }) => {
   await clickButton(page, `Unblock ${LONGEST_NAME}`);
   await page.getByText('You haven’t blocked anyone').waitFor();
   await captureScreen(page, 'community/blocked-empty');
+
+  await loadRoute(page, '/community/mine');
+  await page.getByText('Your posts will appear here').waitFor();
+  await captureScreen(page, 'community/my-posts-empty');
 });
 
 test('feed states', async ({ page }) => {
@@ -96,10 +103,11 @@ test('feed states', async ({ page }) => {
   await interceptRequests(page, '/posts?category=encouragement', (request) => request.abort());
   await openApp(page, '/community', author);
   await page.getByText('Your post is waiting').waitFor();
-  await chooseRadio(page, 'My posts');
+  await clickButton(page, 'My posts');
   await captureScreen(page, 'community/hidden-notice');
 
   await clickButton(page, 'Got it');
+  await clickButton(page, 'Back');
   await chooseRadio(page, 'Wins');
   await captureScreen(page, 'community/feed-empty');
 
@@ -131,14 +139,16 @@ test('composer', async ({ page }) => {
   await captureScreen(page, 'community/photo-covered');
 
   await clickButton(page, 'Looks good');
+  await captureScreen(page, 'community/compose-photo');
+
   await clickButton(page, 'Post');
   await captureScreen(page, 'community/guidelines');
 
   await clickButton(page, 'Close');
   await interceptRequests(page, '/media', (request) => request.abort());
   await choosePicture(page, 'Add photos', 'room-clear');
-  await page.getByText('Not uploaded yet').waitFor();
-  await captureScreen(page, 'community/compose-photos');
+  await page.getByRole('button', { name: 'Try again' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'community/compose-upload-failed');
 
   await setOnline(page, false);
   await captureScreen(page, 'community/compose-offline');
@@ -157,13 +167,17 @@ test('moderation', async ({ page }) => {
   await captureScreen(page, 'moderation/queue');
 
   const caseCard = page.getByText(text).locator('..');
-  await caseCard.getByRole('button', { name: 'Suspend author' }).click();
-  await clickButton(page, 'Suspend');
   await caseCard.getByRole('button', { name: 'Hide' }).click();
   await caseCard.waitFor({ state: 'detached' });
   await chooseRadio(page, 'History');
   await captureScreen(page, 'moderation/history');
 
+  await page
+    .getByRole('button', { name: `Suspend author, ${LONGEST_NAME}` })
+    .first()
+    .click();
+  await clickButton(page, 'Suspend');
+  await page.getByText('The author is suspended.').waitFor();
   await interceptRequests(page, '/moderation/cases', respondWithEmptyPage);
   await chooseRadio(page, 'Waiting');
   await captureScreen(page, 'moderation/queue-empty');

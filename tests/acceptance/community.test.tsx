@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestPost, deleteTestPosts, reportTestPost } from '../support/communityFixtures';
 import {
-  dropNextReplyResponse,
+  dropNextResponse,
   renderModerationQueue,
   renderPost,
   sendReply,
@@ -51,7 +51,7 @@ it('acceptance check 10: a post with three reports is in the moderation queue', 
 it('regression case 10: a reply that is sent again after a lost response is stored once', async () => {
   const post = await createTestPost();
   const app = await renderPost(post);
-  dropNextReplyResponse(app.services);
+  dropNextResponse(app.services, '/replies');
   await sendReply('Well done.');
   await screen.findByText(/^Can't reach the server/);
 

@@ -1,50 +1,28 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { updatePreferences } from '@/services/profile';
 import { countDrafts } from '@/storage/drafts';
 
 import { createAccount } from '../support/accounts';
 import {
-  acceptGuidelines,
   createAuthor,
   createTestPost,
   createTestReply,
   createUniqueText,
   deleteTestPosts,
+  listOwnPosts,
 } from '../support/communityFixtures';
-import { dropNextReplyResponse, renderPost, sendReply } from '../support/communitySteps';
+import {
+  dropNextResponse,
+  POST_FIELD_LABEL,
+  renderComposer,
+  renderPost,
+  sendPost,
+  sendReply,
+} from '../support/communitySteps';
 import { fillField, pressButton, pressControl } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
-import { seedPhoto } from '../support/roomFixtures';
-import { createHttpError, sendRequest } from '../support/testServices';
-
-const FIELD_LABEL = 'What would you like to share?';
-const UPLOADED_CAPTION = 'Tap to check it or cover more';
 
 afterEach(deleteTestPosts);
-
-async function renderComposer(options = {}) {
-  const account = options.account ?? (await createAuthor());
-  return renderApp({ route: '/community/compose', seed: acceptGuidelines, ...options, account });
-}
-
-async function sendPost(text) {
-  await fillField(FIELD_LABEL, text);
-  await pressButton('Post');
-}
-
-async function listOwnPosts({ account }) {
-  return (await account.api.get('/posts?mine=true')).data.results;
-}
-
-async function addPhotoWithPendingCover() {
-  await pressButton('Add photos');
-  await pressButton(new RegExp(UPLOADED_CAPTION));
-  await pressButton('Choose an area from a list');
-  await pressButton('Top left');
-  await screen.findByText('Blur 1 area');
-}
 
 describe('posts', () => {
   it('publishes the first post only after the guidelines are accepted', async () => {
@@ -52,12 +30,12 @@ describe('posts', () => {
     const app = await renderComposer({ seed: undefined });
     await pressControl('radio', 'Advice');
     await sendPost(text);
-    expect(await listOwnPosts(app)).toEqual([]);
+    expect(await listOwnPosts(app.account)).toEqual([]);
 
     await pressButton('Agree and share');
 
     expect(await screen.findByText(text)).toBeOnTheScreen();
-    expect(await listOwnPosts(app)).toMatchObject([{ text, category: 'advice' }]);
+    expect(await listOwnPosts(app.account)).toMatchObject([{ text, category: 'advice' }]);
   });
 
   it('opens the feed after publishing from another tab', async () => {
@@ -71,9 +49,18 @@ describe('posts', () => {
     expect(router.canDismiss()).toBe(false);
   });
 
+  it('defaults to the category of the feed filter', async () => {
+    await renderComposer({ route: '/community' });
+    await pressControl('radio', 'Advice');
+
+    await pressButton('Share');
+
+    expect(await screen.findByPlaceholderText(/^Ask a question/)).toBeOnTheScreen();
+  });
+
   it('discards the draft after confirmation', async () => {
     const app = await renderComposer();
-    await fillField(FIELD_LABEL, 'Half a thought');
+    await fillField(POST_FIELD_LABEL, 'Half a thought');
 
     await pressButton('More options');
     await pressButton('Discard draft');
@@ -84,7 +71,7 @@ describe('posts', () => {
 
   it('restores the draft after a restart', async () => {
     const app = await renderComposer();
-    await fillField(FIELD_LABEL, 'Half a thought');
+    await fillField(POST_FIELD_LABEL, 'Half a thought');
 
     await app.restart('/community/compose');
 
@@ -99,7 +86,7 @@ describe('posts', () => {
     await app.setOnline(true);
     await app.syncRecords();
 
-    expect(await listOwnPosts(app)).toEqual([]);
+    expect(await listOwnPosts(app.account)).toEqual([]);
     expect(screen.getByDisplayValue('Written on the bus')).toBeOnTheScreen();
   });
 
@@ -124,96 +111,6 @@ describe('posts', () => {
   });
 });
 
-describe('photos', () => {
-  it('leaves no draft and no local file after publishing', async () => {
-    const app = await renderComposer();
-    await pressButton('Add photos');
-    await screen.findByText(UPLOADED_CAPTION);
-
-    await pressButton('Post');
-    await screen.findByText('Your post has been shared.');
-
-    expect(countDrafts(app.store)).toBe(0);
-    expect(app.services.photoFiles.listUris()).toEqual([]);
-  });
-
-  it('uploads a photo that was added offline after reconnecting', async () => {
-    const app = await renderComposer({ isOnline: false });
-    await pressButton('Add photos');
-    await screen.findByText('Waiting for a connection');
-
-    await app.setOnline(true);
-
-    expect(await screen.findByText(UPLOADED_CAPTION)).toBeOnTheScreen();
-  });
-
-  it('publishes nothing while face blurring has failed for a photo', async () => {
-    const app = await renderComposer();
-    app.services.handleRequest = async (config) => {
-      if (config.url === '/media') throw createHttpError(config, 503, 'face_blur_failed');
-      return sendRequest(config);
-    };
-    await pressButton('Add photos');
-    await screen.findByText('Not uploaded yet');
-
-    await sendPost('With a photo');
-
-    expect(await screen.findByText(/^A photo hasn’t finished uploading/)).toBeOnTheScreen();
-    expect(await listOwnPosts(app)).toEqual([]);
-  });
-
-  it('labels a photo as not blurred when blurFaces is false', async () => {
-    await renderComposer({ seed: (store) => updatePreferences(store, { blurFaces: false }) });
-
-    await pressButton('Add photos');
-
-    expect(await screen.findByText('Faces not blurred')).toBeOnTheScreen();
-  });
-
-  it('publishes the covered copy, which has replaced the original', async () => {
-    const app = await renderComposer();
-    await addPhotoWithPendingCover();
-
-    await pressButton('Blur 1 area');
-    await pressButton('Looks good');
-    await pressButton('Post');
-    await screen.findByText('Your post has been shared.');
-
-    expect((await listOwnPosts(app))[0].mediaIds).toHaveLength(1);
-  });
-
-  it('publishes nothing while a marked area is not blurred', async () => {
-    await renderComposer();
-    await addPhotoWithPendingCover();
-
-    await pressButton('Back');
-    await pressButton('Post');
-
-    expect(await screen.findByText(/^A photo has areas that aren’t blurred/)).toBeOnTheScreen();
-  });
-
-  it('publishes a copy of a room photo and leaves the original private', async () => {
-    const app = await renderComposer({
-      route: '/community/compose?beforePhotoId=before',
-      async seed(store, services) {
-        acceptGuidelines(store);
-        const [uri] = await services.photoPicker.pickPhotos(1);
-        await services.photoFiles.savePhoto('before', uri);
-        seedPhoto(store, { id: 'before' });
-      },
-    });
-
-    await pressButton('Add copies');
-    await screen.findByText(UPLOADED_CAPTION);
-    await pressButton('Post');
-    await screen.findByText('Your post has been shared.');
-
-    expect((await listOwnPosts(app))[0].mediaIds).toHaveLength(1);
-    expect(app.store.getRecord('roomPhoto', 'before').mediaId).toBeNull();
-    expect(await app.services.photoFiles.listPhotoIds()).toEqual(['before']);
-  });
-});
-
 describe('replies', () => {
   it('awards the Supporter badge for the tenth reply to another member', async () => {
     const [account, post] = await Promise.all([createAccount(), createTestPost()]);
@@ -228,7 +125,7 @@ describe('replies', () => {
 
   it('keeps an edit that was made after a lost response', async () => {
     const app = await renderPost(await createTestPost());
-    dropNextReplyResponse(app.services);
+    dropNextResponse(app.services, '/replies');
     await sendReply('First version');
     await screen.findByText(/^Can't reach the server/);
 

@@ -17,11 +17,15 @@ export async function createAuthor(profile = {}) {
   return { ...account, displayName };
 }
 
+export async function listOwnPosts({ api }) {
+  return (await api.get('/posts?mine=true')).data.results;
+}
+
 /** Removes this test's posts from the shared feed and from the moderation queue. */
 export async function deleteTestPosts() {
   for (const { api } of testAuthors.splice(0)) {
-    const { data } = await api.get('/posts?mine=true');
-    await Promise.all(data.results.map((post) => api.delete(`/posts/${post.id}`)));
+    const posts = await listOwnPosts({ api });
+    await Promise.all(posts.map((post) => api.delete(`/posts/${post.id}`)));
   }
 }
 

@@ -1,11 +1,18 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createAccount } from './accounts';
-import { acceptGuidelines } from './communityFixtures';
+import { acceptGuidelines, createAuthor } from './communityFixtures';
 import { fillField, pressButton } from './interactions';
 import { renderApp } from './renderApp';
 import { getSharedServer, runManagementCommand } from './testServer';
 import { createNetworkError, sendRequest } from './testServices';
+
+export const POST_FIELD_LABEL = 'What would you like to share?';
+
+export async function renderComposer(options = {}) {
+  const account = options.account ?? (await createAuthor());
+  return renderApp({ route: '/community/compose', seed: acceptGuidelines, ...options, account });
+}
 
 export function renderPost(post, options = {}) {
   return renderApp({ route: `/community/posts/${post.id}`, seed: acceptGuidelines, ...options });
@@ -22,6 +29,11 @@ export async function renderModerationQueue(options = {}) {
   return renderApp({ route: '/moderation', account: moderator, ...options });
 }
 
+export async function sendPost(text) {
+  await fillField(POST_FIELD_LABEL, text);
+  await pressButton('Post');
+}
+
 export async function sendReply(text) {
   await fillField('Your reply', text);
   await pressButton('Send reply');
@@ -35,11 +47,11 @@ export function waitUntilTextIsAbsent(text) {
   return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
-/** The server stores the next reply, but its response never reaches the app. */
-export function dropNextReplyResponse(services) {
+/** The server handles the next POST to a path that ends in `pathSuffix`; its response is lost. */
+export function dropNextResponse(services, pathSuffix) {
   services.handleRequest = async (config) => {
     const response = await sendRequest(config);
-    if (config.method !== 'post' || !config.url.endsWith('/replies')) return response;
+    if (config.method !== 'post' || !config.url.endsWith(pathSuffix)) return response;
     services.handleRequest = sendRequest;
     throw createNetworkError(config);
   };

@@ -1,13 +1,32 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { OptionSheet, type SheetOption } from '@/components/common/OptionSheet';
 import { useToast } from '@/components/common/ToastProvider';
 import { useCommunityMutation } from '@/hooks/community/useCommunityMutation';
-import { type Content, getTargetType } from '@/logic/community/content';
+import { useAccountStatus } from '@/hooks/useProfile';
+import { useRecordStore } from '@/hooks/useRecords';
+import { type Content, getTargetType, type TargetType } from '@/logic/community/content';
+import { evictOfflinePosts } from '@/services/community/offlinePosts';
+import { evictCachedContent } from '@/services/community/queryCache';
 import { blockMember, deleteContent } from '@/services/community/requests';
 
 import { ReportSheet } from './ReportSheet';
+
+const DELETION_WARNINGS: Record<TargetType, string> = {
+  post: 'It will be removed for everyone, with its photos and replies. This can’t be undone.',
+  reply: 'It will be removed for everyone. This can’t be undone.',
+};
+
+const SUPPORT_OPTION: SheetOption = {
+  label: 'Find support',
+  caption: 'Reporting is paused for your account',
+  icon: 'help-buoy',
+  pastel: 'peach',
+  onPress: () => router.push('/support'),
+};
 
 interface ContentMenuProps {
   content: Content;
@@ -24,6 +43,9 @@ export function ContentMenu({
   onClose,
   onRemoved,
 }: ContentMenuProps): ReactElement {
+  const store = useRecordStore();
+  const queryClient = useQueryClient();
+  const { suspended } = useAccountStatus();
   const { showToast } = useToast();
   const [openDialog, setOpenDialog] = useState<'delete' | 'report' | 'block' | null>(null);
   const { authorId, authorName } = content;
@@ -33,17 +55,19 @@ export function ContentMenu({
     setOpenDialog(null);
   }
 
-  function confirmRemoval(message: string): void {
+  function finishRemoval(message: string, shouldEvict: (item: Content) => boolean): void {
+    evictCachedContent(queryClient, shouldEvict);
+    evictOfflinePosts(store, shouldEvict);
     closeDialog();
     showToast(message);
     onRemoved?.(content);
   }
 
   const deletion = useCommunityMutation(deleteContent, () =>
-    confirmRemoval(`Your ${noun} has been deleted.`),
+    finishRemoval(`Your ${noun} has been deleted.`, (item) => item.id === content.id),
   );
   const block = useCommunityMutation(blockMember, () =>
-    confirmRemoval(`You’ve blocked ${authorName}.`),
+    finishRemoval(`You’ve blocked ${authorName}.`, (item) => item.authorId === authorId),
   );
 
   function listOptions(): SheetOption[] {
@@ -57,15 +81,14 @@ export function ContentMenu({
         },
       ];
     }
-    const options: SheetOption[] = [
-      {
-        label: `Report ${noun}`,
-        caption: 'Ask a moderator to take a look',
-        icon: 'flag',
-        pastel: 'peach',
-        onPress: () => setOpenDialog('report'),
-      },
-    ];
+    const reportOption: SheetOption = {
+      label: `Report ${noun}`,
+      caption: 'Ask a moderator to take a look',
+      icon: 'flag',
+      pastel: 'peach',
+      onPress: () => setOpenDialog('report'),
+    };
+    const options = [suspended ? SUPPORT_OPTION : reportOption];
     if (authorId) {
       options.push({
         label: `Block ${authorName}`,
@@ -83,14 +106,14 @@ export function ContentMenu({
       <OptionSheet
         visible={visible}
         onClose={onClose}
-        title={content.isOwn ? `Your ${noun}` : `${authorName}’s ${noun}`}
+        title={content.isOwn ? `Your ${noun}` : `This ${noun}`}
         options={listOptions()}
       />
       <ReportSheet content={content} visible={openDialog === 'report'} onClose={closeDialog} />
       <ConfirmDialog
         visible={openDialog === 'delete'}
         title={`Delete this ${noun}?`}
-        message="It will be removed for everyone, with its photos. This can’t be undone."
+        message={DELETION_WARNINGS[noun]}
         confirmLabel="Delete"
         cancelLabel="Keep it"
         destructive
@@ -102,7 +125,7 @@ export function ContentMenu({
         <ConfirmDialog
           visible={openDialog === 'block'}
           title={`Block ${authorName}?`}
-          message="You won’t see what they share, and they can’t reply to your posts. We won’t tell them. You can undo this in Settings."
+          message="You won’t see what they share. They can still read your posts, but not reply. We won’t tell them. You can undo this in Settings."
           confirmLabel="Block"
           loading={block.isPending}
           onConfirm={() => block.mutate(authorId, { onError: closeDialog })}

@@ -10,14 +10,13 @@ import { navigateBack } from '@/components/common/navigateBack';
 import { Notice } from '@/components/common/Notice';
 import { OptionSheet } from '@/components/common/OptionSheet';
 import { Screen } from '@/components/common/Screen';
-import { useApi } from '@/hooks/useMember';
+import { useToast } from '@/components/common/ToastProvider';
 import { GRID_AREAS, MAX_COVER_COUNT } from '@/logic/community/covers';
 import type { DraftPhoto, PhotoUpload } from '@/logic/community/draft';
-import { convertRegionToPixels, type Region } from '@/logic/photos/geometry';
+import type { Region } from '@/logic/photos/geometry';
 import { formatCount } from '@/logic/text';
-import { getErrorMessage } from '@/services/api/errors';
+import { getErrorCode, getErrorMessage } from '@/services/api/errors';
 import type { DraftEditor } from '@/services/community/drafts';
-import { coverMediaRegions } from '@/services/community/requests';
 
 import { CoverCanvas } from './CoverCanvas';
 
@@ -35,31 +34,32 @@ interface CoverEditorProps {
 }
 
 export function CoverEditor({ editor, photo, upload }: CoverEditorProps): ReactElement {
-  const api = useApi();
+  const { showToast } = useToast();
   const [coverScale, setCoverScale] = useState(DEFAULT_COVER_SCALE);
   const [isAreaSheetVisible, setIsAreaSheetVisible] = useState(false);
-  const { photoId, pendingCovers } = photo;
+  const { photoId, pendingCovers, appliedCovers } = photo;
 
   const {
     mutate: applyCovers,
     isPending,
     error,
   } = useMutation({
-    async mutationFn() {
-      const regions = pendingCovers.map((region) => convertRegionToPixels(region, upload));
-      const coveredMedia = await coverMediaRegions(api, upload.mediaId, { regions });
-      editor.updatePhoto(photoId, { upload: { ...upload, ...coveredMedia }, pendingCovers: [] });
+    mutationFn: () => editor.applyCovers(photoId),
+    onError: (coverError) => {
+      // The upload has expired, or an earlier request replaced it and its response was lost.
+      if (getErrorCode(coverError) === 'not_found') editor.replaceUpload(photoId, null);
     },
   });
 
   function addCover(region: Region): void {
-    if (isPending || pendingCovers.length >= MAX_COVER_COUNT) return;
+    if (isPending) return;
+    if (appliedCovers.length + pendingCovers.length >= MAX_COVER_COUNT) {
+      showToast(`A photo can have up to ${MAX_COVER_COUNT} covers.`);
+      return;
+    }
     editor.updatePhoto(photoId, { pendingCovers: [...pendingCovers, region] });
   }
 
-  const errorMessages = {
-    not_found: 'This copy is no longer available. Please remove it and add it again.',
-  };
   return (
     <Screen
       title="Check your photo"
@@ -73,7 +73,7 @@ export function CoverEditor({ editor, photo, upload }: CoverEditorProps): ReactE
       }
       footer={
         <>
-          {error && <Notice tone="error" message={getErrorMessage(error, errorMessages)} />}
+          {error && <Notice tone="error" message={getErrorMessage(error)} />}
           {pendingCovers.length > 0 ? (
             <Button
               label={`Blur ${formatCount(pendingCovers.length, 'area')}`}
@@ -95,20 +95,21 @@ export function CoverEditor({ editor, photo, upload }: CoverEditorProps): ReactE
         coverScale={coverScale}
         onAddRegion={addCover}
       />
-      <View style={styles.controls}>
-        <AppText variant="label" color="onSurfaceVariant">
-          Cover size
-        </AppText>
+      <View>
+        <AppText variant="bodyStrong">Cover size</AppText>
         <ChipGroup
           label="Cover size"
           options={COVER_SCALE_OPTIONS}
           value={coverScale}
           onChange={setCoverScale}
+          scrollable
         />
         <Button
           variant="text"
+          compact
           label="Choose an area from a list"
           onPress={() => setIsAreaSheetVisible(true)}
+          style={styles.areaButton}
         />
       </View>
       <OptionSheet
@@ -124,4 +125,4 @@ export function CoverEditor({ editor, photo, upload }: CoverEditorProps): ReactE
   );
 }
 
-const styles = StyleSheet.create({ controls: { alignItems: 'center' } });
+const styles = StyleSheet.create({ areaButton: { alignSelf: 'flex-start' } });

@@ -8,7 +8,8 @@ import { PhotoImage } from '@/components/photos/PhotoImage';
 import { usePhotoUpload } from '@/hooks/community/usePhotoUpload';
 import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { DraftPhoto, PhotoUpload } from '@/logic/community/draft';
+import { usePreferences } from '@/hooks/useProfile';
+import { type DraftPhoto, getUsableUpload, type PhotoUpload } from '@/logic/community/draft';
 import { formatCount } from '@/logic/text';
 import { getErrorMessage } from '@/services/api/errors';
 import type { DraftEditor } from '@/services/community/drafts';
@@ -18,6 +19,7 @@ import { PhotoRow } from './PhotoRow';
 interface DraftPhotoRowProps {
   editor: DraftEditor;
   photo: DraftPhoto;
+  compact?: boolean;
 }
 
 function describeFaceBlur({ blurFaces, blurredFaceCount }: PhotoUpload): string {
@@ -27,14 +29,17 @@ function describeFaceBlur({ blurFaces, blurredFaceCount }: PhotoUpload): string 
     : 'No faces found';
 }
 
-export function DraftPhotoRow({ editor, photo }: DraftPhotoRowProps): ReactElement {
-  const { photoId, upload } = photo;
-  if (!upload) return <UploadingPhotoRow editor={editor} photo={photo} />;
+export function DraftPhotoRow({ editor, photo, compact }: DraftPhotoRowProps): ReactElement {
+  const { blurFaces } = usePreferences();
+  const upload = getUsableUpload(photo, blurFaces);
+  if (!upload) return <UploadingPhotoRow editor={editor} photo={photo} compact={compact} />;
 
+  const { photoId } = photo;
   const params = { draftKey: editor.draftKey, photoId };
   return (
     <PhotoRow
-      thumbnail={<MediaImage mediaId={upload.mediaId} variant="thumbnail" />}
+      thumbnail={<MediaImage mediaId={upload.mediaId} variant="thumbnail" contentFit="contain" />}
+      compact={compact}
       title={describeFaceBlur(upload)}
       caption={
         photo.pendingCovers.length > 0
@@ -47,12 +52,13 @@ export function DraftPhotoRow({ editor, photo }: DraftPhotoRowProps): ReactEleme
   );
 }
 
-function UploadingPhotoRow({ editor, photo }: DraftPhotoRowProps): ReactElement {
+function UploadingPhotoRow({ editor, photo, compact }: DraftPhotoRowProps): ReactElement {
   const uri = usePhotoUri(photo.photoId);
   const isOnline = useIsOnline();
   const { progress, error, retryUpload } = usePhotoUpload(editor, photo);
   const rowProps = {
-    thumbnail: uri ? <PhotoImage source={uri} variant="thumbnail" /> : null,
+    thumbnail: uri ? <PhotoImage source={uri} variant="thumbnail" contentFit="contain" /> : null,
+    compact,
     onRemove: (): void => void editor.removePhoto(photo.photoId),
   };
 

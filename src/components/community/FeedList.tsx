@@ -2,19 +2,21 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { type FlatList, StyleSheet } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
-import { Button, type ButtonAction } from '@/components/common/Button';
+import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { useContentMenu } from '@/hooks/community/useContentMenu';
 import { useFeed } from '@/hooks/community/useFeed';
 import { usePagedQuery } from '@/hooks/community/usePagedQuery';
 import { useAccountStatus } from '@/hooks/useProfile';
-import type { Content, Post } from '@/logic/community/content';
+import type { Post } from '@/logic/community/content';
 import type { FeedFilter } from '@/logic/community/feed';
 import type { Schemas } from '@/logic/records';
 import { NOTICES_KEY } from '@/services/community/queryCache';
 import { spacing } from '@/theme/tokens';
 
 import { HiddenContentNotice } from './HiddenContentNotice';
+import { openComposer } from './openComposer';
 import { PagedList } from './PagedList';
 import { PostCard } from './PostCard';
 import { SuspensionNotice } from './SuspensionNotice';
@@ -27,21 +29,16 @@ const EMPTY_MESSAGES: Record<FeedFilter, string> = {
   mine: 'Share whenever you feel ready. Reading along is fine too.',
 };
 
-interface FeedListProps {
-  filter: FeedFilter;
-  onCompose: () => void;
-  onOpenMenu: (content: Content) => void;
-}
-
-export function FeedList({ filter, onCompose, onOpenMenu }: FeedListProps): ReactElement {
+export function FeedList({ filter }: { filter: FeedFilter }): ReactElement {
   const { query, posts, hasNewPosts, showNewPosts } = useFeed(filter);
   const { suspended } = useAccountStatus();
   const notice = usePagedQuery<Schemas['HiddenContentNotice']>({
     queryKey: NOTICES_KEY,
     path: '/notices',
   }).data?.[0];
+  const { openMenu, menu } = useContentMenu();
   const listRef = useRef<FlatList<Post>>(null);
-  const composeAction: ButtonAction = { label: 'Write a post', onPress: onCompose };
+  const composeAction = { label: 'Write a post', onPress: (): void => openComposer(filter) };
   useAnnouncement(hasNewPosts ? 'There are new posts' : undefined);
 
   // Scrolls to a post that the member has just shared.
@@ -57,7 +54,7 @@ export function FeedList({ filter, onCompose, onOpenMenu }: FeedListProps): Reac
         query={query}
         items={posts}
         getKey={(post) => post.id}
-        renderItem={(post) => <PostCard post={post} onOpenMenu={onOpenMenu} />}
+        renderItem={(post) => <PostCard post={post} onOpenMenu={openMenu} />}
         header={
           (suspended || notice) && (
             <>
@@ -90,6 +87,7 @@ export function FeedList({ filter, onCompose, onOpenMenu }: FeedListProps): Reac
           />
         </Animated.View>
       )}
+      {menu}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { useMember } from '@/hooks/useMember';
 import { useServices } from '@/hooks/useServices';
 import type { ApiClient } from '@/services/api/client';
 import { type FeedEvent, subscribeToFeedEvents } from '@/services/community/feedSocket';
+import { evictOfflinePosts } from '@/services/community/offlinePosts';
 import {
   findCachedPost,
   getRepliesKey,
@@ -34,7 +35,7 @@ function applyFeedEvent(queryClient: QueryClient, api: ApiClient, event: FeedEve
 /** Applies realtime events to the query cache while a community screen is in the foreground. */
 export function FeedSubscription(): null {
   const services = useServices();
-  const { api, token } = useMember();
+  const { api, store, token } = useMember();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isCommunityOpen = usePathname().startsWith('/community');
@@ -43,10 +44,11 @@ export function FeedSubscription(): null {
 
   useEffect(() => {
     if (!isActive) return;
-    return subscribeToFeedEvents(services, token, (event) =>
-      applyFeedEvent(queryClient, api, event),
-    );
-  }, [isActive, services, token, queryClient, api]);
+    return subscribeToFeedEvents(services, token, (event) => {
+      if (event.type === 'post.hidden') evictOfflinePosts(store, ({ id }) => id === event.postId);
+      applyFeedEvent(queryClient, api, event);
+    });
+  }, [isActive, services, token, queryClient, api, store]);
 
   return null;
 }

@@ -6,12 +6,14 @@ import { IconButton } from '@/components/common/IconButton';
 import { RowText } from '@/components/common/RowText';
 import { Touchable } from '@/components/common/Touchable';
 import { createStyleHook } from '@/theme/createStyleHook';
-import { radii, spacing } from '@/theme/tokens';
+import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/tokens';
 
 interface PhotoRowProps {
   thumbnail: ReactNode;
   title: string;
   caption?: string;
+  /** Puts a small thumbnail beside the text, instead of a full-width one above it. */
+  compact?: boolean;
   onPress?: () => void;
   onRemove: () => void;
   children?: ReactNode;
@@ -22,29 +24,40 @@ export function PhotoRow({
   thumbnail,
   title,
   caption,
+  compact,
   onPress,
   onRemove,
   children,
 }: PhotoRowProps): ReactElement {
   const styles = useStyles();
+  const summaryStyle = compact ? styles.compactSummary : styles.summary;
   const summary = (
     <>
-      <View style={styles.thumbnail}>{thumbnail}</View>
-      <RowText title={title} caption={caption} />
+      <View style={[styles.thumbnail, compact && styles.compactThumbnail]}>{thumbnail}</View>
+      <View style={[styles.text, compact && styles.compactText]}>
+        <RowText title={title} caption={caption} />
+      </View>
     </>
   );
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
+      <View>
         {onPress ? (
-          <Touchable onPress={onPress} style={styles.summary}>
+          <Touchable onPress={onPress} style={summaryStyle}>
             {summary}
           </Touchable>
         ) : (
-          <View style={styles.summary}>{summary}</View>
+          <View style={summaryStyle}>{summary}</View>
         )}
-        <IconButton variant="plain" icon="close" label="Remove photo" onPress={onRemove} />
+        <View style={styles.removeButton}>
+          <IconButton
+            variant={compact ? 'plain' : 'overlay'}
+            icon="close"
+            label="Remove photo"
+            onPress={onRemove}
+          />
+        </View>
       </View>
       {children}
     </Card>
@@ -53,13 +66,22 @@ export function PhotoRow({
 
 const useStyles = createStyleHook(({ colors }) => ({
   card: { padding: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { gap: spacing.sm },
+  compactSummary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginRight: MIN_TOUCH_TARGET + spacing.sm,
+  },
   thumbnail: {
-    width: 80,
-    height: 64,
+    width: '100%',
+    aspectRatio: 4 / 3,
     borderRadius: radii.md,
     overflow: 'hidden',
     backgroundColor: colors.surfaceVariant,
   },
+  compactThumbnail: { width: 84 },
+  text: { flexDirection: 'row', paddingLeft: spacing.xs },
+  compactText: { flex: 1 },
+  removeButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 }));

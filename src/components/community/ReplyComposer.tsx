@@ -1,10 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactElement, Ref } from 'react';
-import { StyleSheet, type TextInputInstance, View } from 'react-native';
+import { type ReactElement, type Ref, useState } from 'react';
+import { Keyboard, StyleSheet, type TextInputInstance, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
+import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
 import { GalleryPermissionSheet } from '@/components/photos/GalleryPermissionSheet';
 import { useContentDraft } from '@/hooks/community/useContentDraft';
 import { usePublish } from '@/hooks/community/usePublish';
@@ -42,19 +43,31 @@ export function ReplyComposer({ postId, inputRef, onPublished }: ReplyComposerPr
     onPublished,
   });
   const isBusy = publisher.isPublishing || picker.isPicking;
+  const [isInputFocused, setIsInputFocused] = useState(false);
+  // On a small screen or with large text, only the input fits above the keyboard.
+  const showsInputOnly = useIsNarrowLayout() && isInputFocused;
+
+  function pickPhoto(): void {
+    Keyboard.dismiss();
+    picker.pickPhotos(REPLY_LIMITS.maxPhotoCount);
+  }
 
   return (
     <>
-      {publisher.failureMessage && <Notice tone="error" message={publisher.failureMessage} />}
-      {draft.photos.map((photo) => (
-        <DraftPhotoRow key={photo.photoId} editor={editor} photo={photo} />
-      ))}
+      {!showsInputOnly && (
+        <>
+          {publisher.failureMessage && <Notice tone="error" message={publisher.failureMessage} />}
+          {draft.photos.map((photo) => (
+            <DraftPhotoRow key={photo.photoId} editor={editor} photo={photo} compact />
+          ))}
+        </>
+      )}
       <View style={styles.row}>
         <IconButton
           icon="image-outline"
           label="Add a photo"
           disabled={isBusy || draft.photos.length >= REPLY_LIMITS.maxPhotoCount}
-          onPress={() => picker.pickPhotos(REPLY_LIMITS.maxPhotoCount)}
+          onPress={pickPhoto}
         />
         <View style={styles.field}>
           <TextField
@@ -67,6 +80,8 @@ export function ReplyComposer({ postId, inputRef, onPublished }: ReplyComposerPr
             readOnly={publisher.isPublishing}
             value={draft.text}
             onChangeText={(text) => editor.updateDraft({ text })}
+            onFocus={() => setIsInputFocused(true)}
+            onBlur={() => setIsInputFocused(false)}
             maxCodePoints={draft.text === '' ? undefined : REPLY_LIMITS.maxLength}
             error={publisher.textError}
             style={styles.input}

@@ -20,6 +20,20 @@ interface ReplyListProps {
   onPressReply: () => void;
 }
 
+function describeEmptyList(post: Post): { title: string; message?: string } {
+  // `replyCount` is the same for every member, so it includes the replies of blocked ones.
+  if (post.replyCount > 0) {
+    return { title: 'No replies to show', message: 'We leave out anyone you’ve blocked.' };
+  }
+  if (post.status === 'hidden') return { title: 'No replies' };
+  return {
+    title: 'No replies yet',
+    message: post.isOwn
+      ? 'They’ll appear here as they arrive.'
+      : 'A few kind words can mean a lot.',
+  };
+}
+
 /** A post in full, followed by its replies. */
 export function ReplyList({
   post,
@@ -45,16 +59,7 @@ export function ReplyList({
           <SectionHeader title="Replies" />
         </>
       }
-      emptyState={
-        <EmptyState
-          compact
-          illustration="community"
-          title="No replies yet"
-          message={
-            post.isOwn ? 'They’ll appear here as they arrive.' : 'A few kind words can mean a lot.'
-          }
-        />
-      }
+      emptyState={<EmptyState compact illustration="community" {...describeEmptyList(post)} />}
       loadingLabel="Loading replies"
       compact
       onRefreshed={() => void refetchPost(queryClient, api, post.id)}

@@ -41,15 +41,19 @@ export function ReportSheet({ content, visible, onClose }: ReportSheetProps): Re
   const [reason, setReason] = useState<ReportReason | null>(null);
   const report = useMutation({
     mutationFn: (chosenReason: ReportReason) => reportContent(api, content, chosenReason),
-    onSuccess: (_result, chosenReason) => {
+    onSuccess: (isCreated, chosenReason) => {
       void refetchCommunity(queryClient);
       if (chosenReason === 'unsafe') return;
       onClose();
-      showToast('Thank you. A moderator will take a look.');
+      showToast(
+        isCreated
+          ? 'Thank you. A moderator will take a look.'
+          : 'Thank you. We already have your report.',
+      );
     },
   });
-  // The support lines are shown even if the report could not be sent.
-  const showsSupport = report.variables === 'unsafe' && !report.isPending;
+  // The support lines depend on no response, so they are also shown offline.
+  const showsSupport = report.variables === 'unsafe';
 
   const footer =
     showsSupport && report.isSuccess ? (

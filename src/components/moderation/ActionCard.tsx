@@ -11,8 +11,10 @@ import { useRevertAction } from '@/hooks/moderation/useModerationActions';
 import type { ModerationAction } from '@/services/moderation/requests';
 import { spacing } from '@/theme/tokens';
 
+import { SuspendButton } from './SuspendButton';
+
 function describeAction(action: ModerationAction): ListRowContent {
-  const target = `${action.authorName}’s ${action.case.targetType}`;
+  const target = `${action.authorName}’s ${action.case?.targetType ?? 'reply'}`;
   switch (action.kind) {
     case 'hide':
       return { title: `Hid ${target}`, icon: 'eye-off', pastel: 'lilac' };
@@ -27,36 +29,36 @@ export function ActionCard({ action }: { action: ModerationAction }): ReactEleme
   const revert = useRevertAction();
   const time = useRelativeTime(action.createdAt);
   const description = describeAction(action);
-  const isContentDeleted = action.case.contentState === 'deleted';
+  const isContentDeleted = !action.case || action.case.contentState === 'deleted';
   const canRevert = !action.revertedAt && (action.kind === 'suspend' || !isContentDeleted);
+  const canSuspend = !action.revertedAt && action.kind === 'hide' && !action.isAuthorSuspended;
 
   return (
     <Card padded={false}>
       <ListRow {...description} caption={`By ${action.moderatorName} · ${time}`} />
       <View style={styles.details}>
         <QuotedText
-          text={isContentDeleted ? 'Deleted by its author' : action.case.text}
+          text={isContentDeleted ? 'Since deleted' : action.case?.text || 'Photos only'}
           lineCount={3}
         />
-        {action.revertedAt && (
-          <Pill
-            tone="neutral"
-            icon="arrow-undo"
-            label={`Undone by ${action.revertedByName}`}
-            style={styles.status}
-          />
-        )}
-        {canRevert && (
-          <Button
-            variant="tonal"
-            icon="arrow-undo"
-            label="Undo"
-            aria-label={`Undo: ${description.title}`}
-            loading={revert.isPending}
-            onPress={() => revert.mutate(action.id)}
-            style={styles.status}
-          />
-        )}
+        <View style={styles.footer}>
+          {canSuspend && action.case && (
+            <SuspendButton caseId={action.case.id} authorName={action.authorName} />
+          )}
+          {action.revertedAt && (
+            <Pill tone="neutral" icon="arrow-undo" label={`Undone by ${action.revertedByName}`} />
+          )}
+          {canRevert && (
+            <Button
+              variant="tonal"
+              icon="arrow-undo"
+              label="Undo"
+              aria-label={`Undo: ${description.title}`}
+              loading={revert.isPending}
+              onPress={() => revert.mutate(action.id)}
+            />
+          )}
+        </View>
       </View>
     </Card>
   );
@@ -64,5 +66,10 @@ export function ActionCard({ action }: { action: ModerationAction }): ReactEleme
 
 const styles = StyleSheet.create({
   details: { gap: spacing.sm, padding: CARD_PADDING, paddingTop: 0 },
-  status: { alignSelf: 'flex-end' },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.lg,
+  },
 });

@@ -1,15 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/common/Button';
-import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { useApplyAction } from '@/hooks/moderation/useModerationActions';
 import type { ModerationCase } from '@/services/moderation/requests';
 import { spacing } from '@/theme/tokens';
 
+import { SuspendButton } from './SuspendButton';
+
 export function CaseActions({ moderationCase }: { moderationCase: ModerationCase }): ReactElement {
   const { mutate: applyAction, isPending, variables: kind } = useApplyAction(moderationCase.id);
-  const [isConfirmingSuspension, setIsConfirmingSuspension] = useState(false);
 
   return (
     <>
@@ -31,26 +31,10 @@ export function CaseActions({ moderationCase }: { moderationCase: ModerationCase
         />
       </View>
       {!moderationCase.isAuthorSuspended && (
-        <Button
-          variant="text"
-          label="Suspend author"
-          disabled={isPending}
-          onPress={() => setIsConfirmingSuspension(true)}
-          style={styles.suspension}
-        />
+        <View style={styles.suspension}>
+          <SuspendButton caseId={moderationCase.id} authorName={moderationCase.authorName} />
+        </View>
       )}
-      <ConfirmDialog
-        visible={isConfirmingSuspension}
-        title={`Suspend ${moderationCase.authorName}?`}
-        message="They can still read, but not post, reply, send hearts or report. You can undo this in History."
-        confirmLabel="Suspend"
-        destructive
-        onConfirm={() => {
-          setIsConfirmingSuspension(false);
-          applyAction('suspend');
-        }}
-        onCancel={() => setIsConfirmingSuspension(false)}
-      />
     </>
   );
 }

@@ -5,19 +5,15 @@ import { sortBy } from '@/logic/collections';
 import type { Post } from '@/logic/community/content';
 import { type FeedFilter, omitNewPosts } from '@/logic/community/feed';
 import type { operations } from '@/services/api/schema.generated';
+import { listOfflinePosts, saveOfflinePosts } from '@/services/community/offlinePosts';
 import {
   flattenPages,
   type PagedData,
   removeDuplicateItems,
 } from '@/services/community/pagination';
 import { getFeedKey } from '@/services/community/queryCache';
-import { defineLocalValue } from '@/storage/localValues';
 
 import { type PagedQuery, usePagedQuery } from './usePagedQuery';
-
-const OFFLINE_POST_COUNT = 20;
-
-const offlinePostsValue = defineLocalValue<Post[]>('offlineCommunityPosts', []);
 
 interface Feed {
   query: PagedQuery<Post>;
@@ -36,22 +32,25 @@ function selectPosts(data: PagedData<Post>): Post[] {
   return sortBy(removeDuplicateItems(flattenPages(data)), (post) => post.createdAt, 'descending');
 }
 
-/** `filter` must not change while the calling component is mounted. */
-export function useFeed(filter: FeedFilter): Feed {
+export function useFeedQuery(filter: FeedFilter): PagedQuery<Post> {
   const store = useRecordStore();
-  const query = usePagedQuery({
+  return usePagedQuery({
     queryKey: getFeedKey(filter),
     path: '/posts',
     params: getFeedParams(filter),
-    initialItems: filter === 'all' ? store.getLocalValue(offlinePostsValue) : undefined,
+    initialItems: filter === 'all' ? listOfflinePosts(store) : undefined,
     selectItems: selectPosts,
   });
+}
+
+/** `filter` must not change while the calling component is mounted. */
+export function useFeed(filter: FeedFilter): Feed {
+  const store = useRecordStore();
+  const query = useFeedQuery(filter);
   const { data: loadedPosts, isFetchedAfterMount } = query;
 
   useEffect(() => {
-    if (filter === 'all' && loadedPosts) {
-      store.setLocalValue(offlinePostsValue, loadedPosts.slice(0, OFFLINE_POST_COUNT));
-    }
+    if (filter === 'all' && loadedPosts) saveOfflinePosts(store, loadedPosts);
   }, [filter, loadedPosts, store]);
 
   const [cutoff, setCutoff] = useState<string | null>(null);

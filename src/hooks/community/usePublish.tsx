@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { useToast } from '@/components/common/ToastProvider';
 import { GuidelinesSheet } from '@/components/community/GuidelinesSheet';
 import { useMember } from '@/hooks/useMember';
+import { usePreferences } from '@/hooks/useProfile';
 import { useServices } from '@/hooks/useServices';
 import { type Content, getMediaIds, getTargetType } from '@/logic/community/content';
 import {
@@ -22,8 +23,12 @@ import { NOTICES_KEY } from '@/services/community/queryCache';
 import { createId } from '@/services/ids';
 
 const GUIDELINES_ID = 'guidelines';
+const ERROR_MESSAGES = {
+  not_found: 'This post is no longer available.',
+  media_unavailable: 'Your photos needed uploading again. Please check them, then try once more.',
+};
 
-type Submission = Required<Schemas['PostRequest']>;
+type Submission = Required<Omit<Schemas['PostRequest'], 'category'>>;
 
 interface PublishOptions {
   draft: ContentDraft;
@@ -52,12 +57,13 @@ export function usePublish({
 }: PublishOptions): PublishControls {
   const { store, sync } = useMember();
   const { haptics } = useServices();
+  const { blurFaces } = usePreferences();
   const { showToast } = useToast();
   const queryClient = useQueryClient();
   const [showsValidation, setShowsValidation] = useState(false);
   const [showsGuidelines, setShowsGuidelines] = useState(false);
   const textError = getTextError(draft, limits);
-  const photoError = getPhotoError(draft);
+  const photoError = getPhotoError(draft, blurFaces);
 
   /** Resolves to false if the server held an earlier version, whose response had been lost. */
   async function sendDraft(): Promise<boolean> {
@@ -65,19 +71,19 @@ export function usePublish({
     editor.updateDraft({ contentId: id });
     const text = normalizeText(draft.text);
     const mediaIds = getUploadedMediaIds(draft);
-    const content = await sendContent({ id, category: draft.category, text, mediaIds });
+    const content = await sendContent({ id, text, mediaIds });
 
     const publishedMediaIds = getMediaIds(content);
     if (content.text !== text || publishedMediaIds.join() !== mediaIds.join()) {
-      const photos = draft.photos.filter(
-        ({ upload }) => !upload || !publishedMediaIds.includes(upload.mediaId),
-      );
-      editor.updateDraft({ contentId: null, photos });
+      editor.updateDraft({ contentId: null });
+      for (const { photoId, upload } of draft.photos) {
+        if (upload && publishedMediaIds.includes(upload.mediaId)) await editor.removePhoto(photoId);
+      }
       showToast('Your earlier version had already been shared. Your changes are still here.');
       return false;
     }
 
-    await editor.discardDraft();
+    await editor.clearDraft();
     haptics.playSuccess();
     if (content.isUnderReview) {
       void queryClient.invalidateQueries({ queryKey: NOTICES_KEY });
@@ -91,7 +97,11 @@ export function usePublish({
   const mutation = useMutation({
     mutationFn: sendDraft,
     onError: (error) => {
-      if (getErrorCode(error) === 'id_conflict') editor.updateDraft({ contentId: null });
+      const errorCode = getErrorCode(error);
+      if (errorCode === 'id_conflict') editor.updateDraft({ contentId: null });
+      if (errorCode === 'media_unavailable') {
+        for (const { photoId } of draft.photos) editor.replaceUpload(photoId, null);
+      }
     },
     // The sync response carries `suspended` and the reply count for the Supporter badge.
     onSettled: () => void sync.syncRecords(),
@@ -100,8 +110,8 @@ export function usePublish({
   function publishDraft(): void {
     const isValid = !textError && !photoError;
     setShowsValidation(!isValid);
+    if (!textError) Keyboard.dismiss();
     if (!isValid) return;
-    Keyboard.dismiss();
     if (store.getRecord('guidelinesAcceptance', GUIDELINES_ID)) {
       mutation.mutate(undefined, { onSuccess: (isPublished) => isPublished && onPublished() });
     } else {
@@ -119,7 +129,7 @@ export function usePublish({
   function getFailureMessage(): string | undefined {
     if (showsValidation && photoError) return photoError;
     if (!mutation.isError) return undefined;
-    return getErrorMessage(mutation.error, { not_found: 'This post is no longer available.' });
+    return getErrorMessage(mutation.error, ERROR_MESSAGES);
   }
 
   return {

@@ -25,6 +25,10 @@ export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
   other: 'Something else',
 };
 
+export function parseCategory(text: string | undefined): Category | undefined {
+  return CATEGORY_OPTIONS.find(({ value }) => value === text)?.value;
+}
+
 export function isReply(content: Content): content is Reply {
   return 'postId' in content;
 }

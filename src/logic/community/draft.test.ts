@@ -1,4 +1,4 @@
-import { EMPTY_DRAFT, getTextError, POST_LIMITS, REPLY_LIMITS } from './draft';
+import { EMPTY_DRAFT, getPhotoError, getTextError, POST_LIMITS, REPLY_LIMITS } from './draft';
 
 it.each([POST_LIMITS, REPLY_LIMITS])('accepts at most $maxLength code points', (limits) => {
   const text = '🌱'.repeat(limits.maxLength);
@@ -9,4 +9,11 @@ it.each([POST_LIMITS, REPLY_LIMITS])('accepts at most $maxLength code points', (
 
 it('rejects blank text without a photo', () => {
   expect(getTextError({ ...EMPTY_DRAFT, text: ' \n' }, POST_LIMITS)).toMatch(/a few words/);
+});
+
+it('rejects an unblurred upload only while blurFaces is true', () => {
+  const draft = { ...EMPTY_DRAFT, photos: [{ upload: { blurFaces: false }, pendingCovers: [] }] };
+
+  expect(getPhotoError(draft, true)).toMatch(/hasn’t finished uploading/);
+  expect(getPhotoError(draft, false)).toBeUndefined();
 });

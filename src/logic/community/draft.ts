@@ -5,11 +5,13 @@ import { createTextSchema } from '@/logic/text';
 import type { Category } from './content';
 
 export interface DraftPhoto extends Size {
-  /** Names the local file, which exists until the upload succeeds. */
+  /** Names the local file, which is kept with the draft so that it can be uploaded again. */
   photoId: string;
   upload: PhotoUpload | null;
   /** Regions that the member has marked, but that the server has not blurred yet. */
   pendingCovers: Region[];
+  /** Regions that are blurred in `upload`. */
+  appliedCovers: Region[];
 }
 
 export type PhotoUpload = Schemas['Media'] & { blurFaces: boolean };
@@ -18,8 +20,8 @@ export type PhotoUpload = Schemas['Media'] & { blurFaces: boolean };
 export interface ContentDraft {
   /** Set at the first attempt and sent with every retry, so the server stores the content once. */
   contentId: string | null;
-  /** A reply ignores it. */
-  category: Category;
+  /** Null in a reply, and in a post until the member chooses one. */
+  category: Category | null;
   text: string;
   photos: DraftPhoto[];
 }
@@ -31,7 +33,7 @@ export interface DraftLimits {
 
 export const EMPTY_DRAFT: ContentDraft = {
   contentId: null,
-  category: 'wins',
+  category: null,
   text: '',
   photos: [],
 };
@@ -54,9 +56,14 @@ export function getTextError(draft: ContentDraft, { maxLength }: DraftLimits): s
   return schema.safeParse(draft.text).error?.issues[0]?.message;
 }
 
+/** Returns null if `photo` has no upload, or one that was made before `blurFaces` was turned on. */
+export function getUsableUpload({ upload }: DraftPhoto, blurFaces: boolean): PhotoUpload | null {
+  return blurFaces && !upload?.blurFaces ? null : upload;
+}
+
 /** Returns the member-facing reason that the photos of `draft` cannot be sent, if there is one. */
-export function getPhotoError({ photos }: ContentDraft): string | undefined {
-  if (photos.some(({ upload }) => upload === null)) {
+export function getPhotoError({ photos }: ContentDraft, blurFaces: boolean): string | undefined {
+  if (photos.some((photo) => getUsableUpload(photo, blurFaces) === null)) {
     return 'A photo hasn’t finished uploading. Please wait for it, or remove it.';
   }
   if (photos.some(({ pendingCovers }) => pendingCovers.length > 0)) {

@@ -10,12 +10,14 @@ import { TextField } from '@/components/common/TextField';
 import { ComposerMenu } from '@/components/community/ComposerMenu';
 import { PostPhotos } from '@/components/community/PostPhotos';
 import { RoomPhotoConsent } from '@/components/community/RoomPhotoConsent';
+import { SuspensionNotice } from '@/components/community/SuspensionNotice';
 import { useContentDraft } from '@/hooks/community/useContentDraft';
 import { usePublish } from '@/hooks/community/usePublish';
 import { usePhotoPicker } from '@/hooks/photos/usePhotoPicker';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useApi } from '@/hooks/useMember';
-import { type Category, CATEGORY_OPTIONS } from '@/logic/community/content';
+import { useAccountStatus } from '@/hooks/useProfile';
+import { type Category, CATEGORY_OPTIONS, parseCategory } from '@/logic/community/content';
 import { POST_DRAFT_KEY, POST_LIMITS } from '@/logic/community/draft';
 import { cachePost } from '@/services/community/queryCache';
 import { createPost } from '@/services/community/requests';
@@ -27,20 +29,24 @@ const PLACEHOLDERS: Record<Category, string> = {
   encouragement: 'What would you like someone to hear today?',
 };
 
+type ComposeParams = { category?: string; beforePhotoId?: string; afterPhotoId?: string };
+
 export function ComposePage(): ReactElement {
-  const params = useLocalSearchParams<{ beforePhotoId?: string; afterPhotoId?: string }>();
+  const params = useLocalSearchParams<ComposeParams>();
   const roomPhotoIds = [params.beforePhotoId, params.afterPhotoId].filter((id) => id !== undefined);
   const api = useApi();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const { suspended } = useAccountStatus();
   const { draft, editor } = useContentDraft(POST_DRAFT_KEY);
+  const category = draft.category ?? parseCategory(params.category) ?? 'wins';
   const picker = usePhotoPicker((image) => editor.addPhoto(createId(), image));
   const publisher = usePublish({
     draft,
     editor,
     limits: POST_LIMITS,
     async sendContent(submission) {
-      const post = await createPost(api, submission);
+      const post = await createPost(api, { ...submission, category });
       cachePost(queryClient, post.id, post);
       return post;
     },
@@ -57,12 +63,13 @@ export function ComposePage(): ReactElement {
           <Button
             label="Post"
             loading={publisher.isPublishing}
-            disabled={picker.isPicking}
+            disabled={picker.isPicking || suspended}
             onPress={publisher.publishDraft}
           />
         </>
       }
     >
+      {suspended && <SuspensionNotice />}
       {!isOnline && (
         <Notice
           tone="offline"
@@ -72,12 +79,13 @@ export function ComposePage(): ReactElement {
       <ChipGroup
         label="Kind of post"
         options={CATEGORY_OPTIONS}
-        value={draft.category}
-        onChange={(category) => editor.updateDraft({ category })}
+        value={category}
+        onChange={(value) => editor.updateDraft({ category: value })}
+        scrollable
       />
       <TextField
         label="What would you like to share?"
-        placeholder={PLACEHOLDERS[draft.category]}
+        placeholder={PLACEHOLDERS[category]}
         hint="Every member can read this."
         multiline
         readOnly={publisher.isPublishing}
@@ -87,7 +95,9 @@ export function ComposePage(): ReactElement {
         error={publisher.textError}
       />
       <PostPhotos photos={draft.photos} editor={editor} picker={picker} />
-      {roomPhotoIds.length > 0 && <RoomPhotoConsent editor={editor} roomPhotoIds={roomPhotoIds} />}
+      {roomPhotoIds.length > 0 && !suspended && (
+        <RoomPhotoConsent editor={editor} roomPhotoIds={roomPhotoIds} />
+      )}
       {publisher.guidelinesSheet}
     </Screen>
   );

@@ -4,6 +4,7 @@ import { ChipGroup } from '@/components/common/ChipGroup';
 import { EmptyState } from '@/components/common/EmptyState';
 import { navigateBack } from '@/components/common/navigateBack';
 import { Screen } from '@/components/common/Screen';
+import { SuspensionNotice } from '@/components/community/SuspensionNotice';
 import { ActionList } from '@/components/moderation/ActionList';
 import { CaseList } from '@/components/moderation/CaseList';
 import { useAccountStatus } from '@/hooks/useProfile';
@@ -15,9 +16,16 @@ const SECTIONS = [
 ] as const;
 
 export function ModerationPage(): ReactElement {
-  const { isModerator } = useAccountStatus();
+  const { isModerator, suspended } = useAccountStatus();
   const [section, setSection] = useState<'cases' | 'actions'>('cases');
 
+  if (suspended) {
+    return (
+      <Screen title={TITLE}>
+        <SuspensionNotice />
+      </Screen>
+    );
+  }
   if (!isModerator) {
     return (
       <Screen title={TITLE}>

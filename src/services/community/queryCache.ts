@@ -1,6 +1,6 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
-import type { Post, Reply } from '@/logic/community/content';
+import type { Content, Post, Reply } from '@/logic/community/content';
 import { type FeedFilter, matchesFilter } from '@/logic/community/feed';
 import type { ApiClient } from '@/services/api/client';
 
@@ -11,6 +11,7 @@ export const COMMUNITY_KEY = ['community'];
 export const BLOCKS_KEY = [...COMMUNITY_KEY, 'blocks'];
 export const NOTICES_KEY = [...COMMUNITY_KEY, 'notices'];
 const FEEDS_KEY = [...COMMUNITY_KEY, 'feed'];
+const REPLIES_KEY = [...COMMUNITY_KEY, 'replies'];
 
 export function getFeedKey(filter: FeedFilter): QueryKey {
   return [...FEEDS_KEY, filter];
@@ -21,7 +22,7 @@ export function getPostKey(postId: string): QueryKey {
 }
 
 export function getRepliesKey(postId: string): QueryKey {
-  return [...COMMUNITY_KEY, 'replies', postId];
+  return [...REPLIES_KEY, postId];
 }
 
 function listCachedFeeds(queryClient: QueryClient): [QueryKey, PagedData<Post> | undefined][] {
@@ -70,6 +71,19 @@ export function cacheReply(queryClient: QueryClient, reply: Reply): void {
     getRepliesKey(reply.postId),
     (replies) => replies && upsertItem(replies, reply),
   );
+}
+
+/** Also covers the lists that are not on screen, which `refetchCommunity` only marks as stale. */
+export function evictCachedContent(
+  queryClient: QueryClient,
+  shouldEvict: (content: Content) => boolean,
+): void {
+  for (const queryKey of [FEEDS_KEY, REPLIES_KEY]) {
+    queryClient.setQueriesData<PagedData<Content>>(
+      { queryKey },
+      (list) => list && mapPages(list, (items) => items.filter((item) => !shouldEvict(item))),
+    );
+  }
 }
 
 export function refetchCommunity(queryClient: QueryClient): Promise<void> {

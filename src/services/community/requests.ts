@@ -44,17 +44,18 @@ export async function markRepliesRead(api: ApiClient, postId: string): Promise<v
   await api.put(`/posts/${postId}/read`);
 }
 
+/** Resolves to false if the member had already reported `content`. */
 export async function reportContent(
   api: ApiClient,
   content: Content,
   reason: ReportReason,
-): Promise<void> {
+): Promise<boolean> {
   const body: Schemas['ReportRequest'] = {
     targetType: getTargetType(content),
     targetId: content.id,
     reason,
   };
-  await api.post('/reports', body);
+  return (await api.post('/reports', body)).status === 201;
 }
 
 export async function blockMember(api: ApiClient, blockedId: string): Promise<void> {
@@ -67,6 +68,10 @@ export async function unblockMember(api: ApiClient, blockedId: string): Promise<
 
 export async function dismissNotice(api: ApiClient, noticeId: number): Promise<void> {
   await api.delete(`/notices/${noticeId}`);
+}
+
+export async function deleteUnpublishedMedia(api: ApiClient, mediaId: string): Promise<void> {
+  await api.delete(`/media/${mediaId}`);
 }
 
 /** Resolves to the copy that replaces `mediaId`. */
