@@ -17,13 +17,22 @@ const layerZones = layers.slice(1).map((target, layerIndex) => ({
   from: layers.slice(0, layerIndex + 1).flat(),
 }));
 
+// Metro bundles every export of an imported module.
+const oversizedModules = [
+  { name: 'date-fns', message: 'Import each function from date-fns/<name>.' },
+  { name: 'zod', message: 'Import zod/v3, which has no locales and is an eighth of the size.' },
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/build', 'server', '**/.expo', '**/expo-env.d.ts', '**/*.generated.ts']),
   expoConfig,
   {
     rules: {
       'import/no-restricted-paths': ['error', { zones: layerZones }],
-      'no-restricted-imports': ['error', { patterns: ['@react-navigation/*'] }],
+      'no-restricted-imports': [
+        'error',
+        { paths: oversizedModules, patterns: ['@react-navigation/*'] },
+      ],
     },
   },
   {

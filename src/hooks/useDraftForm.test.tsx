@@ -1,5 +1,5 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { countDrafts } from '@/storage/drafts';
 import { RecordStore } from '@/storage/recordStore';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 import { defineDraft, removeDraft, saveDraft } from '@/storage/drafts';
 
@@ -10,7 +10,7 @@ import { useRecordStore } from './useRecords';
 interface DraftFormOptions<Values extends FieldValues> {
   /** Read once, on mount, as is `initialValues`. */
   draftKey: string;
-  schema: z.ZodType<Values, Values>;
+  schema: z.ZodType<Values>;
   initialValues: Values;
 }
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 const EMAIL_MAX_LENGTH = 254;
 export const INVALID_EMAIL_MESSAGE =
@@ -16,6 +16,9 @@ export const emailFormSchema = z.object({
 export const codeFormSchema = z.object({
   code: z
     .string()
-    .overwrite((code) => code.normalize('NFKC').replace(/[\s.-]/g, ''))
-    .regex(/^\d{6}$/, 'The code has six digits. Please check it and try again.'),
+    .transform((code) => code.normalize('NFKC').replace(/[\s.-]/g, ''))
+    .refine(
+      (code) => /^\d{6}$/.test(code),
+      'The code has six digits. Please check it and try again.',
+    ),
 });

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 // With the `u` flag, the surrogate range matches only unpaired surrogates.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
@@ -53,10 +53,10 @@ export function createTextSchema({
   minLength = 0,
   maxLength,
   tooShortMessage = 'Please add a few words.',
-}: TextLimits): z.ZodString {
+}: TextLimits): z.ZodType<string> {
   return z
     .string()
-    .overwrite(normalizeText)
+    .transform(normalizeText)
     .refine((text) => countCodePoints(text) >= minLength, tooShortMessage)
     .refine(
       (text) => countCodePoints(text) <= maxLength,

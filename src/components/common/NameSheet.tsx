@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { useDraftForm } from '@/hooks/useDraftForm';
 
@@ -16,7 +16,7 @@ type NameSheetProps = Pick<
   title: string;
   draftKey: string;
   initialName: string;
-  schema: z.ZodString;
+  schema: z.ZodType<string>;
   onSave: (name: string) => void;
   onClose: () => void;
 };

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { suggestedGoals } from '@/data/suggestedGoals';
 import { getEpochDay, type LocalDate } from '@/logic/dates';

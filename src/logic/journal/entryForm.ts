@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Exercise, Question } from '@/data/modules';
 import { listQuestions } from '@/logic/learn/exercises';
@@ -14,13 +14,13 @@ export type ExerciseValues = EntryValues & { stepIndex: number };
 
 type EntrySchema = z.ZodObject<{
   mood: z.ZodNumber;
-  answers: z.ZodType<Answers, Answers>;
-  text: z.ZodString;
+  answers: z.ZodType<Answers>;
+  text: z.ZodType<string>;
 }>;
 
 const moodSchema = z.number().int().min(1, 'Please choose a face first.').max(5);
 
-function createAnswerSchema(question: Question): z.ZodString {
+function createAnswerSchema(question: Question): z.ZodType<string> {
   return createTextSchema({
     minLength: question.kind === 'text' && question.isRequired ? 1 : 0,
     maxLength: MAX_ANSWER_LENGTH,
@@ -40,9 +40,7 @@ export function createEntrySchema(exercise?: Exercise): EntrySchema {
   });
 }
 
-export function createExerciseSchema(
-  exercise: Exercise,
-): z.ZodType<ExerciseValues, ExerciseValues> {
+export function createExerciseSchema(exercise: Exercise): z.ZodType<ExerciseValues> {
   return createEntrySchema(exercise).extend({ stepIndex: z.number() });
 }
 

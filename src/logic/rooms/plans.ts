@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { groupBy, memoizeByReference, sortBy } from '@/logic/collections';
 import type { RecordOf, Schemas } from '@/logic/records';

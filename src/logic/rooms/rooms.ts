@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { RecordOf, Schemas } from '@/logic/records';
 import { createTextSchema } from '@/logic/text';
