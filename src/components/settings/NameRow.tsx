@@ -1,23 +1,14 @@
-import type { ReactElement } from 'react';
-import { z } from 'zod';
+import type { ComponentProps, ReactElement } from 'react';
 
-import { BottomSheet } from '@/components/common/BottomSheet';
-import { Button } from '@/components/common/Button';
-import { FormTextField } from '@/components/common/FormTextField';
 import { ListRow, type ListRowContent } from '@/components/common/ListRow';
-import { useDraftForm } from '@/hooks/useDraftForm';
+import { NameSheet } from '@/components/common/NameSheet';
 import { useSheetState } from '@/hooks/useSheetState';
 import { NAME_MAX_LENGTH } from '@/logic/profile';
 
-interface NameRowProps extends ListRowContent {
-  name: string;
-  draftKey: string;
-  schema: z.ZodString;
-  onSave: (name: string) => void;
-}
+type NameRowProps = Omit<ListRowContent, 'caption'> &
+  Pick<ComponentProps<typeof NameSheet>, 'draftKey' | 'schema' | 'onSave'> & { name: string };
 
-export function NameRow(props: NameRowProps): ReactElement {
-  const { title, icon, pastel, name } = props;
+export function NameRow({ title, icon, pastel, name, ...sheetProps }: NameRowProps): ReactElement {
   const sheet = useSheetState<string>();
   return (
     <>
@@ -30,55 +21,16 @@ export function NameRow(props: NameRowProps): ReactElement {
       />
       <NameSheet
         key={sheet.openCount}
-        {...props}
+        {...sheetProps}
         visible={sheet.isVisible}
-        onClose={sheet.closeSheet}
-      />
-    </>
-  );
-}
-
-interface NameSheetProps extends NameRowProps {
-  visible: boolean;
-  onClose: () => void;
-}
-
-function NameSheet({
-  title,
-  name,
-  draftKey,
-  schema,
-  onSave,
-  visible,
-  onClose,
-}: NameSheetProps): ReactElement {
-  const { form, handleSubmit, clearDraft } = useDraftForm({
-    draftKey,
-    schema: z.object({ name: schema }),
-    initialValues: { name },
-  });
-  const submitForm = handleSubmit((values) => {
-    onSave(values.name);
-    clearDraft();
-    onClose();
-  });
-  return (
-    <BottomSheet
-      visible={visible}
-      onClose={onClose}
-      title={title}
-      footer={<Button label="Save" onPress={submitForm} />}
-    >
-      <FormTextField
-        control={form.control}
-        name="name"
-        label="Name"
+        title={title}
+        initialName={name}
         hideLabel
         autoCapitalize="words"
         autoCorrect={false}
         maxCodePoints={NAME_MAX_LENGTH}
-        onSubmitEditing={() => void submitForm()}
+        onClose={sheet.closeSheet}
       />
-    </BottomSheet>
+    </>
   );
 }
