@@ -44,6 +44,7 @@ export function ProgressBar({
         progress={progress}
         animated={!isMotionReduced}
         animationType="timing"
+        useNativeDriver
         animationConfig={FILL_ANIMATION}
         width={null}
         height={BAR_HEIGHT}
