@@ -6,6 +6,7 @@ the events of `community.events`.
 
 import asyncio
 import json
+from typing import Any
 
 from channels.db import database_sync_to_async
 from channels.generic.websocket import AsyncWebsocketConsumer
@@ -55,8 +56,12 @@ class FeedConsumer(AsyncWebsocketConsumer):
         if self.is_authenticated:
             await self.channel_layer.group_discard(FEED_GROUP_NAME, self.channel_name)
 
-    async def forward_event(self, message: dict[str, str]) -> None:
-        await self.send(message["text"])
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base class checks the database connections in a thread, once per socket per event.
+        if message["type"] == "forward.event":
+            await self.send(message["text"])
+        else:
+            await super().dispatch(message)
 
     async def close_after(self, delay_seconds: float) -> None:
         await asyncio.sleep(delay_seconds)
