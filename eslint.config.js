@@ -29,6 +29,14 @@ module.exports = defineConfig([
   {
     rules: {
       'import/no-restricted-paths': ['error', { zones: layerZones }],
+      'no-restricted-properties': [
+        'error',
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate; a double tap would push the route twice.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         { paths: oversizedModules, patterns: ['@react-navigation/*'] },

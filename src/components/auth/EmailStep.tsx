@@ -66,7 +66,7 @@ export function EmailStep({
       <Button
         variant="text"
         label="Need support right now?"
-        onPress={() => router.push('/support')}
+        onPress={() => router.navigate('/support')}
       />
     </Screen>
   );

@@ -22,7 +22,7 @@ export function TodayChallengeCard(): ReactElement {
       <Touchable
         aria-label={`${caption}, ${challenge.title}`}
         accessibilityHint="Opens the instructions"
-        onPress={() => router.push('/challenges')}
+        onPress={() => router.navigate('/challenges')}
         style={[styles.text, !isNarrow && styles.textInRow]}
       >
         <AppText variant="caption" color="onSurfaceVariant">

@@ -18,7 +18,7 @@ export function TopicCard({ topic }: { topic: Topic }): ReactElement {
   return (
     <Card
       aria-label={`${topic.title}, ${readCount} of ${tips.length} read`}
-      onPress={() => router.push(`/challenges/tips/${topic.id}`)}
+      onPress={() => router.navigate(`/challenges/tips/${topic.id}`)}
       style={styles.card}
     >
       <IconTile icon={topic.icon} pastel={topic.pastel} />

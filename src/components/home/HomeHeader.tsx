@@ -21,20 +21,20 @@ export function HomeHeader({ progress }: { progress: Progress }): ReactElement {
           iconColor="streakIcon"
           text={streakText}
           label={`Streak: ${streakText}`}
-          onPress={() => router.push('/progress')}
+          onPress={() => router.navigate('/progress')}
         />
         <Counter
           icon="sunny"
           iconColor="xpIcon"
           text={xpText}
           label={`Total: ${xpText}`}
-          onPress={() => router.push('/rewards')}
+          onPress={() => router.navigate('/rewards')}
         />
       </View>
       <IconButton
         icon="help-buoy-outline"
         label="Support"
-        onPress={() => router.push('/support')}
+        onPress={() => router.navigate('/support')}
       />
       <HomeMenu />
     </View>

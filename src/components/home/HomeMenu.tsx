@@ -34,7 +34,7 @@ export function HomeMenu(): ReactElement {
         title="Menu"
         options={items.map(({ href, ...option }) => ({
           ...option,
-          onPress: () => router.push(href),
+          onPress: () => router.navigate(href),
         }))}
       />
     </>

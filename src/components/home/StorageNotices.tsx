@@ -26,7 +26,7 @@ export function StorageNotices(): ReactElement {
       {rejectedCount > 0 && (
         <Notice
           message={`${formatCount(rejectedCount, 'change is', 'changes are')} saved on this phone, but couldn’t be backed up.`}
-          action={{ label: 'See details', onPress: () => router.push('/settings/sync') }}
+          action={{ label: 'See details', onPress: () => router.navigate('/settings/sync') }}
         />
       )}
     </>

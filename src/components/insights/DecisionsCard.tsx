@@ -24,7 +24,10 @@ export function DecisionsCard(): ReactElement {
       <InsightCard
         {...HEADER}
         summary="Each choice you make in sorting practice is counted here, keeping included."
-        action={{ label: 'Try sorting practice', onPress: () => router.push('/practice/sorting') }}
+        action={{
+          label: 'Try sorting practice',
+          onPress: () => router.navigate('/practice/sorting'),
+        }}
       />
     );
   }

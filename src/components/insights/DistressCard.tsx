@@ -30,7 +30,10 @@ export function DistressCard(): ReactElement {
     <InsightCard
       {...HEADER}
       summary={describeDistress(ratings)}
-      action={{ label: 'See my past practice', onPress: () => router.push('/practice/history') }}
+      action={{
+        label: 'See my past practice',
+        onPress: () => router.navigate('/practice/history'),
+      }}
     >
       <DistressChart ratings={ratings} />
     </InsightCard>

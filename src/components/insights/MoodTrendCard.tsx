@@ -27,7 +27,7 @@ export function MoodTrendCard({ dailyMoods }: { dailyMoods: readonly DailyMood[]
       <InsightCard
         {...HEADER}
         summary={`Record your mood on ${missingDays} and a line will appear here.`}
-        action={{ label: 'Record my mood', onPress: () => router.push('/journal/new') }}
+        action={{ label: 'Record my mood', onPress: () => router.navigate('/journal/new') }}
       />
     );
   }

@@ -21,7 +21,7 @@ export function PausesCard(): ReactElement {
       <InsightCard
         {...HEADER}
         summary="Next time something catches your eye, take a pause. Whatever you leave is listed here."
-        action={{ label: 'Try a pause', onPress: () => router.push('/practice/pause') }}
+        action={{ label: 'Try a pause', onPress: () => router.navigate('/practice/pause') }}
       />
     );
   }

@@ -30,7 +30,7 @@ function RoomRow({ change }: { change: RoomSeverityChange }): ReactElement {
     <Touchable
       aria-label={[room.name, ...severities.map(formatSeverity)].join(', ')}
       accessibilityHint={hasChanged ? 'First rating, then latest rating' : 'Latest rating'}
-      onPress={() => router.push(`/rooms/${room.id}`)}
+      onPress={() => router.navigate(`/rooms/${room.id}`)}
       style={styles.row}
     >
       <View style={styles.content}>

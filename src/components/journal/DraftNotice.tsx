@@ -12,7 +12,7 @@ function DraftLink({ message, path }: { message: string; path: string }): ReactE
     <Notice
       icon="bookmark"
       message={message}
-      action={{ label: 'Open my draft', onPress: () => router.push(path) }}
+      action={{ label: 'Open my draft', onPress: () => router.navigate(path) }}
     />
   );
 }

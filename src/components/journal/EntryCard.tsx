@@ -19,7 +19,7 @@ export const EntryCard = memo(function EntryCard({ entry, excerpt }: EntryCardPr
   const exercise = findExercise(entry.exerciseId);
   const moodLabel = getMoodLabel(entry.mood);
   return (
-    <Card onPress={() => router.push(`/journal/${entry.id}`)} style={styles.card}>
+    <Card onPress={() => router.navigate(`/journal/${entry.id}`)} style={styles.card}>
       <MoodFace mood={entry.mood} size={42} />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{exercise?.title ?? moodLabel}</AppText>

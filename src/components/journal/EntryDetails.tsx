@@ -29,7 +29,7 @@ export function EntryDetails({ entry }: { entry: JournalEntry }): ReactElement {
             {...moduleAppearance[exercise.moduleId]}
             title={exercise.title}
             caption={getExerciseTypeLabel(exercise)}
-            onPress={() => router.push(`/learn/exercises/${exercise.id}`)}
+            onPress={() => router.navigate(`/learn/exercises/${exercise.id}`)}
           />
         )}
       </ListGroup>

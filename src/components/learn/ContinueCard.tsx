@@ -71,7 +71,7 @@ export function ProgrammeCompleteCard(): ReactElement {
       overline="All ten modules done"
       title="Look how far you’ve come"
       caption="Repeat any exercise whenever it would help."
-      action={{ label: 'Look back through my journal', onPress: () => router.push('/journal') }}
+      action={{ label: 'Look back through my journal', onPress: () => router.navigate('/journal') }}
     />
   );
 }

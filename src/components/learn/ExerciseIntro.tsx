@@ -65,7 +65,7 @@ export function ExerciseIntro({
             caption={formatDayLabel(latestEntry.entryDate, today)}
             icon="book"
             pastel="lilac"
-            onPress={() => router.push(`/journal/${latestEntry.id}`)}
+            onPress={() => router.navigate(`/journal/${latestEntry.id}`)}
           />
         </ListGroup>
       )}

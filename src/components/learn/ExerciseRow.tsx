@@ -34,7 +34,7 @@ export function ExerciseRow({ exercise, isCompleted, isLocked }: ExerciseRowProp
       caption={captionParts.filter(Boolean).join(' · ')}
       icon={isCompleted ? 'checkmark' : typeIcon}
       pastel={isCompleted ? 'mint' : undefined}
-      onPress={isLocked ? undefined : () => router.push(`/learn/exercises/${exercise.id}`)}
+      onPress={isLocked ? undefined : () => router.navigate(`/learn/exercises/${exercise.id}`)}
     />
   );
 }

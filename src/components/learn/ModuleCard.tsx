@@ -20,7 +20,7 @@ export function ModuleCard({ progress }: { progress: ModuleProgress }): ReactEle
   return (
     <Card
       aria-label={`${cbtModule.title}, ${statusLabel}`}
-      onPress={() => router.push(`/learn/modules/${cbtModule.id}`)}
+      onPress={() => router.navigate(`/learn/modules/${cbtModule.id}`)}
       style={styles.card}
     >
       {isLocked ? (

@@ -12,14 +12,14 @@ export function PracticeTools(): ReactElement {
         caption="Decide, one thing at a time"
         icon="file-tray-full"
         pastel="peach"
-        onPress={() => router.push('/practice/sorting')}
+        onPress={() => router.navigate('/practice/sorting')}
       />
       <ListRow
         title="Pause before acquiring"
         caption="When something tempts you"
         icon="pause"
         pastel="lilac"
-        onPress={() => router.push('/practice/pause')}
+        onPress={() => router.navigate('/practice/pause')}
       />
     </ListGroup>
   );

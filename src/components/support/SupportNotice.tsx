@@ -6,7 +6,7 @@ import { Notice } from '@/components/common/Notice';
 
 export const SUPPORT_ACTION: ButtonAction = {
   label: 'Open Support',
-  onPress: () => router.push('/support'),
+  onPress: () => router.navigate('/support'),
 };
 
 export function SupportNotice({ message }: { message: string }): ReactElement {

@@ -15,7 +15,10 @@ interface ContinueAction {
 export function useContinueAction(progress: ModuleProgress): ContinueAction {
   const resumedExercise = useStoreSelector((store) => findExerciseToResume(store, progress));
   const action = resumedExercise
-    ? { label: 'Continue', onPress: () => router.push(`/learn/exercises/${resumedExercise.id}`) }
-    : { label: 'Begin', onPress: () => router.push(`/learn/lessons/${progress.cbtModule.id}`) };
+    ? {
+        label: 'Continue',
+        onPress: () => router.navigate(`/learn/exercises/${resumedExercise.id}`),
+      }
+    : { label: 'Begin', onPress: () => router.navigate(`/learn/lessons/${progress.cbtModule.id}`) };
   return { resumedExercise, action };
 }

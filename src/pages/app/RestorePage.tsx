@@ -26,7 +26,7 @@ export function RestorePage(): ReactElement {
           onRetry={() => void sync.syncRecords()}
           secondaryAction={{
             label: 'Need support right now?',
-            onPress: () => router.push('/support'),
+            onPress: () => router.navigate('/support'),
           }}
         />
       </CenteredScreen>

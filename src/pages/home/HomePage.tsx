@@ -37,7 +37,7 @@ export function HomePage(): ReactElement {
           message={`${pet.name} kept your spot warm. You have ${formatCount(progress.activeDates.size, 'active day')} so far, and that still counts.`}
         />
       )}
-      <MoodPicker value={null} onChange={(mood) => router.push(`/journal/new?mood=${mood}`)} />
+      <MoodPicker value={null} onChange={(mood) => router.navigate(`/journal/new?mood=${mood}`)} />
       <TodayGoals />
       <TodayChallengeCard />
     </Screen>

@@ -36,7 +36,7 @@ export function ProgressPage(): ReactElement {
           illustration="progress"
           title="Your progress will grow here"
           message="Small changes are easy to miss. This page keeps track of your days, moods, rooms and decisions for you."
-          action={{ label: 'See today’s challenge', onPress: () => router.push('/challenges') }}
+          action={{ label: 'See today’s challenge', onPress: () => router.navigate('/challenges') }}
         />
       </Screen>
     );

@@ -51,7 +51,7 @@ export function JournalEntryPage(): ReactElement {
           label={hasDraft ? 'Continue editing' : 'Edit entry'}
           icon="create-outline"
           variant="secondary"
-          onPress={() => router.push(`/journal/${entry.id}/edit`)}
+          onPress={() => router.navigate(`/journal/${entry.id}/edit`)}
         />
       }
     >

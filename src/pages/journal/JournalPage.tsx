@@ -17,7 +17,7 @@ import { formatCount } from '@/logic/text';
 import { spacing } from '@/theme/tokens';
 
 function openNewEntry(): void {
-  router.push('/journal/new');
+  router.navigate('/journal/new');
 }
 
 function SearchSummary({

@@ -26,7 +26,7 @@ export function LearnPage(): ReactElement {
       <Button
         label="See my past practice"
         variant="text"
-        onPress={() => router.push('/practice/history')}
+        onPress={() => router.navigate('/practice/history')}
       />
     </Screen>
   );

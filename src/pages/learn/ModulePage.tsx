@@ -61,7 +61,7 @@ export function ModulePage(): ReactElement {
           caption="Read or listen · 2 min"
           icon="book"
           pastel={isLocked ? undefined : moduleAppearance[cbtModule.id].pastel}
-          onPress={isLocked ? undefined : () => router.push(`/learn/lessons/${cbtModule.id}`)}
+          onPress={isLocked ? undefined : () => router.navigate(`/learn/lessons/${cbtModule.id}`)}
         />
         {cbtModule.exercises.map((exercise) => (
           <ExerciseRow

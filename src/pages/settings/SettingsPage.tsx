@@ -35,7 +35,7 @@ export function SettingsPage(): ReactElement {
           icon="eye"
           pastel="butter"
           title="Who can see what"
-          onPress={() => router.push('/settings/privacy')}
+          onPress={() => router.navigate('/settings/privacy')}
         />
       </ListGroup>
       <ListGroup title="Your data">
@@ -44,20 +44,20 @@ export function SettingsPage(): ReactElement {
           pastel="sky"
           title="Backup and sync"
           value={unsyncedCount > 0 ? `${unsyncedCount} waiting` : 'Up to date'}
-          onPress={() => router.push('/settings/sync')}
+          onPress={() => router.navigate('/settings/sync')}
         />
         <ListRow
           icon="download"
           pastel="mint"
           title="Export my data"
-          onPress={() => router.push('/settings/export')}
+          onPress={() => router.navigate('/settings/export')}
         />
       </ListGroup>
       <ListGroup title="Account" footnote={`Signed in as ${email}`}>
         <ListRow
           icon="log-out"
           title="Sign out"
-          onPress={() => router.push('/settings/sign-out')}
+          onPress={() => router.navigate('/settings/sign-out')}
         />
         <SignOutOthersRow />
         <DeleteAccountRow />
