@@ -63,7 +63,11 @@ def existing_ids(moderator, moderator_client, member):
     reply = moderator_client.post(f"/posts/{post.id}/replies", {"text": "A reply"}).json()
     case = ModerationCase.objects.create(post=post, author=member)
     action = ModerationAction.objects.create(
-        case=case, kind="dismiss", moderator=moderator, previous_content_state="visible"
+        case=case,
+        author=member,
+        kind="dismiss",
+        moderator=moderator,
+        previous_content_state="visible",
     )
     return {
         "roomId": "kitchen",

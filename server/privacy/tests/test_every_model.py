@@ -58,7 +58,9 @@ def _create_a_row_of_every_model(member, member_client, blocked_user):
     community.Block.objects.create(blocker=member, blocked=blocked_user)
     case = community.ModerationCase.objects.create(post=post, author=member)
     community.Report.objects.create(case=case, reporter=member, reason="spam")
-    community.ModerationAction.objects.create(case=case, kind="dismiss", moderator=member)
+    community.ModerationAction.objects.create(
+        case=case, author=member, kind="dismiss", moderator=member
+    )
 
 
 def test_fixture_has_a_row_of_every_model():
