@@ -41,7 +41,7 @@ describe('posts', () => {
   it('opens the feed after publishing from another tab', async () => {
     const text = createUniqueText('Post');
     await renderComposer({ route: '/rooms' });
-    await act(async () => router.push('/community/compose'));
+    await act(async () => router.navigate('/community/compose'));
 
     await sendPost(text);
 

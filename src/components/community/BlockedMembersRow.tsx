@@ -9,7 +9,7 @@ export function BlockedMembersRow(): ReactElement {
       title="Blocked members"
       icon="eye-off"
       pastel="lilac"
-      onPress={() => router.push('/community/blocked')}
+      onPress={() => router.navigate('/community/blocked')}
     />
   );
 }

@@ -25,7 +25,7 @@ const SUPPORT_OPTION: SheetOption = {
   caption: 'Reporting is paused for your account',
   icon: 'help-buoy',
   pastel: 'peach',
-  onPress: () => router.push('/support'),
+  onPress: () => router.navigate('/support'),
 };
 
 interface ContentMenuProps {

@@ -38,7 +38,7 @@ export function HiddenContentNotice({ notice }: HiddenContentNoticeProps): React
           variant="text"
           compact
           label="Find support"
-          onPress={() => router.push('/support')}
+          onPress={() => router.navigate('/support')}
         />
         <Button
           compact

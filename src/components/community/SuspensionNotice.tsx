@@ -9,7 +9,7 @@ export function SuspensionNotice(): ReactElement {
       icon="pause-circle"
       title="Sharing is paused for your account"
       message="You can still read along and use the rest of Sunpatch."
-      action={{ label: 'Find support', onPress: () => router.push('/support') }}
+      action={{ label: 'Find support', onPress: () => router.navigate('/support') }}
     />
   );
 }
