@@ -2,6 +2,7 @@ import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { ModalPanel, type ModalPanelProps } from './ModalPanel';
 import { createModalQueue } from './modalQueue';
 import { ModalQueueContext, useModalPresentation } from './useModalPresentation';
@@ -53,6 +54,7 @@ export function ModalLayer({
             <RetainedContent visible={isOpen}>{children}</RetainedContent>
           </ModalQueueContext>
         </ModalPanel>
+        {isOpen && <DoubleTapGuard key={label} />}
       </GestureHandlerRootView>
     </Modal>
   );

@@ -5,6 +5,7 @@ import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { ProgressDots } from './ProgressDots';
 import { Screen } from './Screen';
@@ -73,6 +74,7 @@ export function QuestionPage({
             onPress={onNext}
           />
           {secondaryAction && <Button variant="text" {...secondaryAction} />}
+          <DoubleTapGuard key={stepIndex} />
         </>
       }
     >

@@ -12,6 +12,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { MAX_CONTENT_WIDTH, screenContentStyle, spacing } from '@/theme/tokens';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
+import { FooterFade } from './FooterFade';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ToastOutlet } from './ToastOutlet';
@@ -23,6 +25,8 @@ type ScreenProps = Partial<ScreenHeaderProps> & {
   header?: ReactNode;
   /** Fixed content above the keyboard and the bottom inset. */
   footer?: ReactNode;
+  /** Drawn behind the whole screen, safe areas included. */
+  background?: ReactNode;
   /** False gives an unpadded body that fills the screen, for a virtualised list. */
   scrollable?: boolean;
   scrollRef?: Ref<ScrollViewInstance | null>;
@@ -37,6 +41,7 @@ export function Screen({
   title,
   header,
   footer,
+  background,
   scrollable = true,
   scrollRef,
   contentStyle,
@@ -57,6 +62,7 @@ export function Screen({
       keyboardVerticalOffset={-bottomInset}
       style={styles.screen}
     >
+      {background}
       <View
         role="main"
         style={[styles.column, { paddingTop: insets.top, paddingBottom: bottomInset }]}
@@ -77,9 +83,15 @@ export function Screen({
           ) : (
             <View style={[styles.body, contentStyle]}>{children}</View>
           )}
+          {footer && scrollable ? <FooterFade /> : null}
           <ToastOutlet />
         </View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            {footer}
+            <DoubleTapGuard />
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
