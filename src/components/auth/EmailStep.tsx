@@ -13,6 +13,7 @@ import { useSessionManager } from '@/hooks/useSession';
 import { emailFormSchema, INVALID_EMAIL_MESSAGE } from '@/logic/credentials';
 import { getErrorMessage } from '@/services/api/errors';
 
+import { WelcomeBackground } from './WelcomeBackground';
 import { WelcomeHeader } from './WelcomeHeader';
 
 interface EmailStepProps {
@@ -46,7 +47,7 @@ export function EmailStep({
   });
 
   return (
-    <Screen contentStyle={styles.content}>
+    <Screen background={<WelcomeBackground />} contentStyle={styles.content}>
       <WelcomeHeader />
       {noticeMessage && <Notice message={noticeMessage} />}
       <FormTextField
