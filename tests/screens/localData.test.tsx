@@ -7,7 +7,7 @@ import { createAccount, openHeadlessSession } from '../support/accounts';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import { launchApp, renderApp, storeSession } from '../support/renderApp';
 import { signInThroughScreens } from '../support/signInSteps';
-import { createTestServices } from '../support/testServices';
+import { createNetworkError, createTestServices, sendRequest } from '../support/testServices';
 
 async function addGoalThroughScreen(title) {
   await pressButton('Add goal');
@@ -56,6 +56,29 @@ it('regression case 8: a failed read offers a retry and overwrites nothing', asy
   await screen.findByText('Today’s goals');
 
   expect(app.store.listRecords('journalEntry')).toHaveLength(3);
+});
+
+it('offers Support after a failed read', async () => {
+  const services = createTestServices();
+  await storeSession(services, await createAccount());
+  jest.spyOn(services.storage, 'multiGet').mockRejectedValueOnce(new Error('read failed'));
+  await launchApp(services);
+
+  await pressButton('Need support right now?');
+
+  expect(await screen.findByText('In an emergency')).toBeOnTheScreen();
+});
+
+it('offers sign-out after a failed restore', async () => {
+  const services = createTestServices();
+  services.handleRequest = (config) =>
+    config.url === '/sync' ? Promise.reject(createNetworkError(config)) : sendRequest(config);
+  await launchApp(services);
+  await signInThroughScreens((await createAccount()).email);
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByLabelText('Your e-mail')).toBeOnTheScreen();
 });
 
 it('reports a full disk and saves the goal once there is space', async () => {

@@ -3,8 +3,13 @@ import { StyleSheet } from 'react-native';
 
 import { Screen } from '@/components/common/Screen';
 
-export function CenteredScreen({ children }: { children: ReactNode }): ReactElement {
-  return <Screen contentStyle={styles.content}>{children}</Screen>;
+interface CenteredScreenProps {
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+export function CenteredScreen(props: CenteredScreenProps): ReactElement {
+  return <Screen {...props} contentStyle={styles.content} />;
 }
 
 const styles = StyleSheet.create({

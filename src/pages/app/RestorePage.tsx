@@ -1,39 +1,40 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useStore } from 'zustand';
 
-import { CenteredScreen } from '@/components/app/CenteredScreen';
+import { BlockingScreen } from '@/components/app/BlockingScreen';
 import { EmptyState } from '@/components/common/EmptyState';
 import { ErrorState } from '@/components/common/ErrorState';
 import { useMember } from '@/hooks/useMember';
+import { useSessionManager } from '@/hooks/useSession';
 import { getErrorMessage, isConnectionError } from '@/services/api/errors';
 import { useTheme } from '@/theme/ThemeProvider';
 
 /** Shown until the first sync on this device has pulled every record. */
 export function RestorePage(): ReactElement {
-  const { sync } = useMember();
-  const { isSyncing, error } = useStore(sync.status);
+  const member = useMember();
+  const sessionManager = useSessionManager();
+  const { isSyncing, error } = useStore(member.sync.status);
   const { colors } = useTheme();
 
   if (error && !isSyncing) {
     return (
-      <CenteredScreen>
+      <BlockingScreen>
         <ErrorState
           title="We couldn’t bring your things over yet"
           message={getErrorMessage(error)}
           offline={isConnectionError(error)}
-          onRetry={() => void sync.syncRecords()}
+          onRetry={() => void member.sync.syncRecords()}
           secondaryAction={{
-            label: 'Need support right now?',
-            onPress: () => router.navigate('/support'),
+            label: 'Sign out',
+            onPress: () => void sessionManager.signOut(member),
           }}
         />
-      </CenteredScreen>
+      </BlockingScreen>
     );
   }
   return (
-    <CenteredScreen>
+    <BlockingScreen>
       <EmptyState
         compact
         illustration="otherPhone"
@@ -41,6 +42,6 @@ export function RestorePage(): ReactElement {
         message="Your goals, rooms and journal are on their way to this phone."
       />
       <ActivityIndicator aria-label="Loading" size="large" color={colors.primary} />
-    </CenteredScreen>
+    </BlockingScreen>
   );
 }

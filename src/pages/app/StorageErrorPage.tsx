@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { CenteredScreen } from '@/components/app/CenteredScreen';
+import { BlockingScreen } from '@/components/app/BlockingScreen';
 import { ErrorState } from '@/components/common/ErrorState';
 import { useSessionManager } from '@/hooks/useSession';
 import type { StorageOperation } from '@/services/session/sessionManager';
@@ -21,8 +21,8 @@ const FAILURE_TEXTS: Record<StorageOperation, { title: string; message: string }
 export function StorageErrorPage({ operation }: { operation: StorageOperation }): ReactElement {
   const sessionManager = useSessionManager();
   return (
-    <CenteredScreen>
+    <BlockingScreen>
       <ErrorState {...FAILURE_TEXTS[operation]} onRetry={() => void sessionManager.loadSession()} />
-    </CenteredScreen>
+    </BlockingScreen>
   );
 }
