@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { useHasLargeText } from '@/components/common/useHasLargeText';
 import { SpotIllustration } from '@/components/illustrations/SpotIllustration';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { spacing } from '@/theme/tokens';
@@ -21,6 +22,8 @@ interface PhotoPlaceholderProps {
 
 export function PhotoPlaceholder({ illustration, compact }: PhotoPlaceholderProps): ReactElement {
   const styles = useStyles();
+  // With large text, the message and the label over the photo need the illustration's height.
+  const hasLargeText = useHasLargeText();
   const { icon, message } = PLACEHOLDERS[illustration];
   return (
     <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
@@ -28,7 +31,7 @@ export function PhotoPlaceholder({ illustration, compact }: PhotoPlaceholderProp
         <Icon name={icon} size={28} color="onSurfaceVariant" />
       ) : (
         <>
-          <SpotIllustration name={illustration} width={120} />
+          {!hasLargeText && <SpotIllustration name={illustration} width={120} />}
           <AppText variant="captionStrong" align="center">
             {message}
           </AppText>
