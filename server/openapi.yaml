@@ -3089,6 +3089,7 @@ components:
           - challenge
           - exercise
           - module
+          - thought_record
           type: string
         sourceId:
           type: string

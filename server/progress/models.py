@@ -11,6 +11,7 @@ class XpSourceType(models.TextChoices):
     CHALLENGE = "challenge"
     EXERCISE = "exercise"
     MODULE = "module"
+    THOUGHT_RECORD = "thought_record"
 
 
 class XpAward(SyncRecord):

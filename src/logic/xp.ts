@@ -8,6 +8,8 @@ export const XP_AMOUNTS: Record<XpSourceType, number> = {
   challenge: 15,
   exercise: 20,
   module: 50,
+  // One per saved thought record, so that "Thought reframer" still counts a deleted entry.
+  thought_record: 0,
 };
 
 /** Returns the natural key of an XpAward, so that two devices create the same record. */

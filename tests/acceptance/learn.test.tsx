@@ -5,12 +5,7 @@ import { getProgress, grantXp } from '@/services/xpAwards';
 
 import { answerPrompts, completeExercise } from '../support/exerciseSteps';
 import { pressButton } from '../support/interactions';
-import {
-  getExercise,
-  seedCompletedModules,
-  seedJournalEntry,
-  THOUGHT_RECORD_ID,
-} from '../support/learnFixtures';
+import { getExercise, seedCompletedModules, THOUGHT_RECORD_ID } from '../support/learnFixtures';
 import { renderApp } from '../support/renderApp';
 
 const THOUGHT_RECORD_ROUTE = `/learn/exercises/${THOUGHT_RECORD_ID}`;
@@ -90,8 +85,7 @@ it('awards Thought reframer for the tenth saved thought record', async () => {
     route: THOUGHT_RECORD_ROUTE,
     seed: (store) => {
       seedCompletedModules(store, 2);
-      for (let count = 0; count < 9; count += 1)
-        seedJournalEntry(store, { exerciseId: THOUGHT_RECORD_ID });
+      for (let count = 0; count < 9; count += 1) grantXp(store, 'thought_record', `entry-${count}`);
     },
   });
 

@@ -12,7 +12,14 @@ from sync.changes import JsonObject, parse_changes
 from sync.push import apply_changes
 
 TIMEZONE = "Europe/London"
-XP_AMOUNTS = {"goal": 10, "plan_step": 5, "challenge": 15, "exercise": 20, "module": 50}
+XP_AMOUNTS = {
+    "goal": 10,
+    "plan_step": 5,
+    "challenge": 15,
+    "exercise": 20,
+    "module": 50,
+    "thought_record": 0,
+}
 
 
 class History:

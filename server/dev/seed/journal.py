@@ -106,6 +106,8 @@ def add_journal(history: History) -> None:
             text="",
         )
         history.add_award("exercise", exercise_id, days_ago)
+        if "balanced_thought" in answers:
+            history.add_award("thought_record", exercise_id, days_ago)
     history.add_award("module", "starting-where-you-are", 45)
     for days_ago, mood, text in FREE_ENTRIES:
         history.add_record(

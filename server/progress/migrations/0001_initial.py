@@ -208,6 +208,7 @@ class Migration(migrations.Migration):
                             ("challenge", "Challenge"),
                             ("exercise", "Exercise"),
                             ("module", "Module"),
+                            ("thought_record", "Thought Record"),
                         ],
                         max_length=16,
                     ),

@@ -1,8 +1,8 @@
 import { type Badge, type BadgeId, BADGES } from '@/data/badges';
-import { findExercise } from '@/data/modules';
 import { groupBy, sortBy } from '@/logic/collections';
 import type { RecordOf } from '@/logic/records';
 
+type Award = Pick<RecordOf<'xpAward'>, 'sourceType'>;
 type RatedPhoto = Pick<RecordOf<'roomPhoto'>, 'roomId' | 'kind' | 'severity' | 'takenAt'>;
 
 export function getBadge(badgeId: BadgeId): Badge {
@@ -11,17 +11,12 @@ export function getBadge(badgeId: BadgeId): Badge {
   return badge;
 }
 
-export function countCompletedGoals(
-  awards: readonly Pick<RecordOf<'xpAward'>, 'sourceType'>[],
-): number {
+export function countCompletedGoals(awards: readonly Award[]): number {
   return awards.filter(({ sourceType }) => sourceType === 'goal').length;
 }
 
-export function countThoughtRecords(
-  entries: readonly Pick<RecordOf<'journalEntry'>, 'exerciseId'>[],
-): number {
-  return entries.filter(({ exerciseId }) => findExercise(exerciseId)?.type === 'thought_record')
-    .length;
+export function countThoughtRecords(awards: readonly Award[]): number {
+  return awards.filter(({ sourceType }) => sourceType === 'thought_record').length;
 }
 
 /** Returns the largest decrease from a before photo to a later after photo of the same room. */

@@ -58,6 +58,7 @@ export function saveExercise(
   values: EntryValues,
 ): ExerciseResult {
   const entry = addJournalEntry(store, values, exercise.id);
+  if (exercise.type === 'thought_record') grantXp(store, 'thought_record', entry.id);
   const isFirstCompletion = grantXp(store, 'exercise', exercise.id);
   const completedModule = grantModuleBonuses(store).find(({ id }) => id === exercise.moduleId);
   return { entry, isFirstCompletion, completedModule };

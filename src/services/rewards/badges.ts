@@ -18,7 +18,7 @@ const METRIC_READERS: Record<BadgeMetric, (store: RecordStore) => number> = {
   completedGoalCount: (store) => getCompletedGoalCount(store.listRecords('xpAward')),
   longestStreak: (store) => getProgress(store).longestStreak,
   largestSeverityDrop: (store) => getLargestSeverityDrop(store.listRecords('roomPhoto')),
-  thoughtRecordCount: (store) => getThoughtRecordCount(store.listRecords('journalEntry')),
+  thoughtRecordCount: (store) => getThoughtRecordCount(store.listRecords('xpAward')),
   authoredReplyCount: (store) => store.getLocalValue(accountStatusValue).authoredReplyCount,
 };
 
