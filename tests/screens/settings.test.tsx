@@ -1,12 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { POST_DRAFT_KEY } from '@/logic/community/draft';
 import { addGoal } from '@/services/goals/goals';
+import { NEW_ENTRY_DRAFT_KEY } from '@/services/journal/entries';
+import { getExerciseDraftKey } from '@/services/learn/programme';
 import { getPet, getProfile } from '@/services/profile';
 import { saveDraft } from '@/storage/drafts';
 
 import { createAccount, openHeadlessSession, signInAccount } from '../support/accounts';
 import { fillField, pressButton, pressControl, setAppState } from '../support/interactions';
-import { seedJournalEntry } from '../support/learnFixtures';
+import { REFLECTION_ID, seedJournalEntry } from '../support/learnFixtures';
 import { renderApp } from '../support/renderApp';
 import { signInThroughScreens } from '../support/signInSteps';
 
@@ -82,7 +85,7 @@ describe('export', () => {
       seed: (store) => saveDraft(store, 'goal:new', { title: 'Half' }, {}),
     });
 
-    expect(screen.getByText(/1 unfinished draft/)).toBeOnTheScreen();
+    expect(screen.getByText(/Unfinished: a goal/)).toBeOnTheScreen();
   });
 });
 
@@ -96,7 +99,7 @@ describe('sign-out', () => {
     });
     const { storage, notifier } = app.services;
     await waitFor(() => expect(notifier.scheduledTime).not.toBeNull());
-    expect(screen.getByText(/1 journal reflection/)).toBeOnTheScreen();
+    expect(screen.getByText(/1 journal entry/)).toBeOnTheScreen();
     await screen.findByRole('button', { name: 'Sign out and lose these', disabled: false });
 
     await pressButton('Sign out and lose these');
@@ -107,6 +110,19 @@ describe('sign-out', () => {
     expect(app.store.listRecords('journalEntry')).toEqual([]);
     expect((await storage.getAllKeys()).join()).not.toContain(app.account.userId);
     expect(notifier.scheduledTime).toBeNull();
+  });
+
+  it.each([
+    [NEW_ENTRY_DRAFT_KEY, /Unfinished: a journal entry/],
+    [POST_DRAFT_KEY, /Unfinished: a community post/],
+    [getExerciseDraftKey(REFLECTION_ID), /Unfinished: the exercise “What I’d love to do at home”/],
+  ])('names the draft %s', async (draftKey, expectedText) => {
+    await renderApp({
+      route: '/settings/sign-out',
+      seed: (store) => saveDraft(store, draftKey, { text: 'Half' }, {}),
+    });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('revokes the token', async () => {

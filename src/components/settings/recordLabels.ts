@@ -1,6 +1,7 @@
 import type { RecordType } from '@/logic/records';
+import { formatCount } from '@/logic/text';
 
-/** Member-facing singular noun of each record type. Its plural adds "s". */
+/** Member-facing singular noun of each record type. */
 export const RECORD_LABELS: Record<RecordType, string> = {
   profile: 'setting',
   pet: 'setting',
@@ -17,8 +18,18 @@ export const RECORD_LABELS: Record<RecordType, string> = {
   accessoryUnlock: 'reward',
   tipRead: 'tip marker',
   safetyCheck: 'safety check',
-  journalEntry: 'journal reflection',
+  journalEntry: 'journal entry',
   sortingSession: 'practice result',
   acquiringPause: 'practice result',
-  focusPreset: 'sound preset',
+  focusPreset: 'saved mix',
 };
+
+const IRREGULAR_PLURALS: Record<string, string> = {
+  [RECORD_LABELS.journalEntry]: 'journal entries',
+  [RECORD_LABELS.focusPreset]: 'saved mixes',
+};
+
+/** `label` is a value of `RECORD_LABELS`. */
+export function formatRecordCount(count: number, label: string): string {
+  return formatCount(count, label, IRREGULAR_PLURALS[label]);
+}

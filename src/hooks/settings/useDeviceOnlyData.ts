@@ -1,16 +1,21 @@
 import { useQuery } from '@tanstack/react-query';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useRecords, useRecordStore, useStoreSelector } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { listLocalOnlyPhotos, type LocalOnlyPhoto } from '@/services/photos/localOnlyPhotos';
 import { listUnsyncedChanges, type Change } from '@/services/sync/pushBatch';
-import { countDrafts } from '@/storage/drafts';
+import { listDraftKeys } from '@/storage/drafts';
+
+export interface DeviceOnlyItems {
+  changes: Change[];
+  draftKeys: string[];
+  photos: LocalOnlyPhoto[];
+}
 
 interface DeviceOnlyData {
-  changes: Change[];
-  draftCount: number;
-  photos: LocalOnlyPhoto[];
+  items: DeviceOnlyItems;
   /** False while the photo files are still being listed. */
   isLoaded: boolean;
   isEmpty: boolean;
@@ -21,13 +26,13 @@ export function useDeviceOnlyData(): DeviceOnlyData {
   const store = useRecordStore();
   const { photoFiles } = useServices();
   const changes = useStoreQuery(listUnsyncedChanges, undefined);
-  const draftCount = useStoreSelector(countDrafts);
+  const draftKeys = useStoreSelector(useShallow(listDraftKeys));
   const photoIds = useRecords('roomPhoto').flatMap((photo) => (photo.mediaId ? [] : [photo.id]));
   const { data: photos = [], isSuccess } = useQuery({
     queryKey: ['deviceOnlyPhotos', photoIds],
     queryFn: () => listLocalOnlyPhotos(photoFiles, store),
     throwOnError: true,
   });
-  const isEmpty = changes.length + draftCount + photos.length === 0;
-  return { changes, draftCount, photos, isLoaded: isSuccess, isEmpty };
+  const isEmpty = changes.length + draftKeys.length + photos.length === 0;
+  return { items: { changes, draftKeys, photos }, isLoaded: isSuccess, isEmpty };
 }

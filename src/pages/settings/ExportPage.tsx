@@ -8,6 +8,7 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { Screen } from '@/components/common/Screen';
 import { DeviceOnlyData } from '@/components/settings/DeviceOnlyData';
 import { PageIntroduction } from '@/components/settings/PageIntroduction';
+import { useDeviceOnlyData } from '@/hooks/settings/useDeviceOnlyData';
 import { useMember } from '@/hooks/useMember';
 import { useServices } from '@/hooks/useServices';
 import { getErrorMessage, isConnectionError } from '@/services/api/errors';
@@ -19,6 +20,9 @@ const DOWNLOAD_FAILURE_MESSAGE =
 export function ExportPage(): ReactElement {
   const services = useServices();
   const member = useMember();
+  const { items } = useDeviceOnlyData();
+  // The export syncs pending changes first, so only the rejected ones are omitted.
+  const rejectedChanges = items.changes.filter(({ entry }) => entry.syncState === 'rejected');
   const [progress, setProgress] = useState(0);
   const abortController = useRef<AbortController>(null);
   const {
@@ -62,7 +66,11 @@ export function ExportPage(): ReactElement {
         title="A copy to keep"
         message="One ZIP file with your journal as a readable page, your photos, and everything else in your account. Anyone with the file can read it, so save it somewhere private."
       />
-      <DeviceOnlyData message="Waiting changes are synced first. Drafts, and photos that were never sent, won’t be in the file." />
+      <DeviceOnlyData
+        items={{ ...items, changes: rejectedChanges }}
+        title="Not in your copy"
+        message="These stay safely on this phone. They haven’t been sent to Sunpatch, so the file leaves them out."
+      />
     </Screen>
   );
 }

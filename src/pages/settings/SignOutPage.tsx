@@ -5,14 +5,22 @@ import { navigateBack } from '@/components/common/navigateBack';
 import { Screen } from '@/components/common/Screen';
 import { DeviceOnlyData } from '@/components/settings/DeviceOnlyData';
 import { PageIntroduction } from '@/components/settings/PageIntroduction';
-import { useDeviceOnlyData } from '@/hooks/settings/useDeviceOnlyData';
+import { useDeviceOnlyData, type DeviceOnlyItems } from '@/hooks/settings/useDeviceOnlyData';
 import { useMember } from '@/hooks/useMember';
 import { useSessionManager } from '@/hooks/useSession';
+
+function createWarning({ changes, draftKeys, photos }: DeviceOnlyItems): string {
+  const sentences = ['Signing out now would remove these for good.'];
+  if (changes.length > 0) sentences.push('Go online first to back up your changes.');
+  if (draftKeys.length > 0) sentences.push('Finish anything you’d like to keep.');
+  if (photos.length > 0) sentences.push('You can save your photos below.');
+  return sentences.join(' ');
+}
 
 export function SignOutPage(): ReactElement {
   const member = useMember();
   const sessionManager = useSessionManager();
-  const { isLoaded, isEmpty } = useDeviceOnlyData();
+  const { items, isLoaded, isEmpty } = useDeviceOnlyData();
   useEffect(() => void member.sync.syncRecords(), [member]);
 
   const footer = (
@@ -28,7 +36,7 @@ export function SignOutPage(): ReactElement {
   );
   return (
     <Screen title="Sign out" footer={footer}>
-      <DeviceOnlyData message="Signing out now would remove these for good. To keep them, go online so that changes can sync, finish any drafts, and save any photos." />
+      <DeviceOnlyData items={items} title="Only on this phone" message={createWarning(items)} />
       <PageIntroduction
         illustration="otherPhone"
         title="Your account will be waiting"
