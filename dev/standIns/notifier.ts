@@ -1,6 +1,6 @@
 import type { NotificationPermission, Notifier } from '@/services/device/notifier';
 
-export type NotifierCall =
+type NotifierCall =
   | { method: 'scheduleDaily'; time: string }
   | { method: 'cancel' | 'requestPermission' | 'openSystemSettings' };
 

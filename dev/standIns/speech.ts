@@ -1,8 +1,9 @@
-import type { Speech, SpeechOptions, SpeechVoice } from '@/services/device/speech';
+import type { DeviceVoice } from '@/logic/narration/voices';
+import type { Speech, SpeechOptions } from '@/services/device/speech';
 
 const DURATION_PER_CHARACTER_MS = 70;
 
-const DEFAULT_VOICES: SpeechVoice[] = [
+const DEFAULT_VOICES: DeviceVoice[] = [
   { id: 'stand-in.en-GB.Martha', name: 'Martha', language: 'en-GB' },
   { id: 'stand-in.en-GB.Daniel', name: 'Daniel', language: 'en-GB' },
   { id: 'stand-in.en-IE.Moira', name: 'Moira', language: 'en-IE' },
@@ -16,7 +17,7 @@ export interface SpeechStandIn extends Speech {
 }
 
 /** A silent engine: each utterance lasts about as long as reading it aloud would. */
-export function createSpeechStandIn(voices: SpeechVoice[] = DEFAULT_VOICES): SpeechStandIn {
+export function createSpeechStandIn(voices: DeviceVoice[] = DEFAULT_VOICES): SpeechStandIn {
   const utterances: SpeechStandIn['utterances'] = [];
   let finishUtterance: (() => void) | null = null;
 

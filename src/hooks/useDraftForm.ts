@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod/v3';
 
-import { defineDraft, removeDraft, saveDraft } from '@/storage/drafts';
+import { getDraft, removeDraft, saveDraft } from '@/storage/drafts';
 
 import { useRecordStore } from './useRecords';
 
@@ -29,7 +29,7 @@ export function useDraftForm<Values extends FieldValues>(
   const store = useRecordStore();
   const isFinished = useRef(false);
   const [{ draftKey, initialValues }] = useState(options);
-  const [storedDraft] = useState(() => store.getLocalValue(defineDraft<Values>(draftKey)));
+  const [storedDraft] = useState(() => getDraft<Values>(store, draftKey));
   const form = useForm<Values>({
     resolver: zodResolver(options.schema),
     defaultValues: { ...initialValues, ...storedDraft } as DefaultValues<Values>,

@@ -1,31 +1,9 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
 import { getLocalDate, type LocalDate } from '@/logic/dates';
+import { subscribeToClock } from '@/services/clock';
 
 import { useProfile } from './useProfile';
-
-const MINUTE_MS = 60_000;
-
-/** Calls `listener` at the start of each minute and on each app state change. */
-export function subscribeToClock(listener: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout>;
-  function scheduleTick(): void {
-    timer = setTimeout(
-      () => {
-        scheduleTick();
-        listener();
-      },
-      MINUTE_MS - (Date.now() % MINUTE_MS),
-    );
-  }
-  scheduleTick();
-  const appStateSubscription = AppState.addEventListener('change', listener);
-  return () => {
-    clearTimeout(timer);
-    appStateSubscription.remove();
-  };
-}
 
 /** Returns the current date in the profile's time zone, and re-renders at its midnight. */
 export function useToday(): LocalDate {

@@ -39,6 +39,11 @@ export function getEpochDay(date: LocalDate): number {
   return Date.parse(date) / DAY_MS;
 }
 
+/** The result is negative if `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
+  return getEpochDay(endDate) - getEpochDay(startDate);
+}
+
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
 }
@@ -53,9 +58,19 @@ export function formatLocalDate(date: LocalDate, pattern: string): string {
   return format(parseISO(date), pattern);
 }
 
+/** Returns, for example, "2 Dec". */
+export function formatShortDate(date: LocalDate): string {
+  return formatLocalDate(date, 'd MMM');
+}
+
+/** Returns, for example, "2 Dec 2026". */
+export function formatShortDateWithYear(date: LocalDate): string {
+  return formatLocalDate(date, 'd MMM yyyy');
+}
+
 /** Returns "Today", "Yesterday" or the full date, with the year only if it differs from `today`. */
 export function formatDayLabel(date: LocalDate, today: LocalDate): string {
-  const dayOffset = getEpochDay(today) - getEpochDay(date);
+  const dayOffset = countDaysBetween(date, today);
   if (dayOffset === 0) return 'Today';
   if (dayOffset === 1) return 'Yesterday';
   const isSameYear = date.slice(0, 4) === today.slice(0, 4);

@@ -1,4 +1,4 @@
-import { createTextSchema, normalizeSearchText } from './text';
+import { createTextSchema } from './text';
 
 const schema = createTextSchema({ minLength: 1, maxLength: 3 });
 
@@ -20,8 +20,4 @@ it('names the limit when text is too long', () => {
 
 it('removes NUL and lone surrogates', () => {
   expect(schema.parse('a\0b\uD83Dc')).toBe('abc');
-});
-
-it('ignores case, diacritics and apostrophe style in search text', () => {
-  expect(normalizeSearchText('Zoë’s CAFÉ')).toBe("zoe's cafe");
 });

@@ -2,25 +2,6 @@ import { z } from 'zod/v3';
 
 // With the `u` flag, the surrogate range matches only unpaired surrogates.
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
-
-/** Search equivalents of the lower-case characters that NFD does not decompose. */
-const SEARCH_FOLDINGS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ħ: 'h',
-  ı: 'i',
-  ς: 'σ',
-  '‘': "'",
-  '’': "'",
-};
-const FOLDABLE_CHARACTERS = new RegExp(`[${Object.keys(SEARCH_FOLDINGS).join('')}]`, 'g');
 
 /** Trims `text` and removes NUL and lone surrogates, which the server rejects. */
 export function normalizeText(text: string): string {
@@ -30,15 +11,6 @@ export function normalizeText(text: string): string {
 /** Returns the length that text limits apply to: Unicode code points after normalization. */
 export function countCodePoints(text: string): number {
   return Array.from(normalizeText(text)).length;
-}
-
-/** Returns `text` in lower case, without diacritics or ligatures and with straight apostrophes. */
-export function normalizeSearchText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(COMBINING_MARKS, '')
-    .replace(FOLDABLE_CHARACTERS, (character) => SEARCH_FOLDINGS[character] ?? character);
 }
 
 interface TextLimits {
@@ -60,11 +32,21 @@ export function createTextSchema({
     .refine((text) => countCodePoints(text) >= minLength, tooShortMessage)
     .refine(
       (text) => countCodePoints(text) <= maxLength,
-      `Please keep this to ${maxLength.toLocaleString('en-GB')} characters or fewer.`,
+      `Please keep this to ${formatNumber(maxLength)} characters or fewer.`,
     );
+}
+
+/** Returns `value` with thousands separators, for example "1,200". */
+export function formatNumber(value: number): string {
+  return value.toLocaleString('en-GB');
 }
 
 /** Returns `count` with its noun, for example "1 day" or "1,200 days". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** Joins the truthy `parts`, for example "Kitchen · Done". */
+export function joinCaptionParts(parts: readonly (string | false | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
 }

@@ -1,6 +1,6 @@
 import { rawTimeZones } from '@vvo/tzdb';
 
-import { normalizeSearchText } from './text';
+import { normalizeSearchText } from './searchText';
 
 export interface TimeZoneOption {
   /** IANA name. */

@@ -16,3 +16,8 @@ export const XP_AMOUNTS: Record<XpSourceType, number> = {
 export function getAwardId(sourceType: XpSourceType, sourceId: string): string {
   return `${sourceType}:${sourceId}`;
 }
+
+/** Returns the reward for a source of `sourceType`, for example "+10 XP". */
+export function formatXpReward(sourceType: XpSourceType): string {
+  return `+${XP_AMOUNTS[sourceType]} XP`;
+}

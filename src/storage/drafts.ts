@@ -7,8 +7,12 @@ export function defineDraft<Draft>(draftKey: string): LocalValue<Draft | undefin
   return defineLocalValue<Draft | undefined>(DRAFT_KEY_PREFIX + draftKey, undefined);
 }
 
+export function getDraft<Draft>(store: RecordStore, draftKey: string): Draft | undefined {
+  return store.getLocalValue(defineDraft<Draft>(draftKey));
+}
+
 export function hasDraft(store: RecordStore, draftKey: string): boolean {
-  return store.getLocalValue(defineDraft(draftKey)) !== undefined;
+  return getDraft(store, draftKey) !== undefined;
 }
 
 export function removeDraft(store: RecordStore, draftKey: string): void {

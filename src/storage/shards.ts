@@ -16,7 +16,7 @@ export interface Entry<Type extends RecordType = RecordType> {
 }
 
 /** The unit of copying in memory and of writing to storage. */
-export type Shard = readonly Entry[];
+type Shard = readonly Entry[];
 export type Collection = readonly Shard[];
 export type Collections = Readonly<Record<RecordType, Collection>>;
 

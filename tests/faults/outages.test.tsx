@@ -1,9 +1,10 @@
 import { configure, screen, waitFor } from '@testing-library/react-native';
 
+import { acceptGuidelines } from '@/services/community/guidelines';
 import { addGoal } from '@/services/goals/goals';
 
 import { openHeadlessSession } from '../support/accounts';
-import { acceptGuidelines, createTestPost } from '../support/communityFixtures';
+import { createTestPost } from '../support/communityFixtures';
 import { fillField, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { renderCamera, submitPhoto } from '../support/roomSteps';

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { isAppLockEnabledValue } from '@/services/settings/appLock';
+import { isAppLockEnabledValue } from '@/services/appLock/appLock';
 
 import { createAccount } from '../support/accounts';
 import { pressButton, pressControl, setAppState } from '../support/interactions';

@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { POST_DRAFT_KEY } from '@/logic/community/draft';
+import { acceptGuidelines } from '@/services/community/guidelines';
 import { updatePreferences } from '@/services/profile';
-import { countDrafts, defineDraft } from '@/storage/drafts';
+import { countDrafts, getDraft } from '@/storage/drafts';
 
-import { acceptGuidelines, deleteTestPosts, listOwnPosts } from '../support/communityFixtures';
+import { deleteTestPosts, listOwnPosts } from '../support/communityFixtures';
 import { dropNextResponse, renderComposer, sendPost } from '../support/communitySteps';
 import { pressButton } from '../support/interactions';
 import { seedPhoto } from '../support/roomFixtures';
@@ -15,7 +16,7 @@ const UPLOADED_CAPTION = 'Tap to check it or cover more';
 afterEach(deleteTestPosts);
 
 function getDraftMediaId({ store }) {
-  return store.getLocalValue(defineDraft(POST_DRAFT_KEY)).photos[0].upload.mediaId;
+  return getDraft(store, POST_DRAFT_KEY).photos[0].upload.mediaId;
 }
 
 async function renderComposerWithPhoto({ blurFaces = true } = {}) {

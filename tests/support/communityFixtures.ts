@@ -46,8 +46,3 @@ export async function reportTestPost(post, reasons) {
     await api.post('/reports', { targetType: 'post', targetId: post.id, reason });
   }
 }
-
-export function acceptGuidelines(store) {
-  const acceptedAt = new Date().toISOString();
-  store.saveRecord('guidelinesAcceptance', { id: 'guidelines', acceptedAt });
-}

@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { acceptGuidelines } from '@/services/community/guidelines';
+
 import { createAccount } from './accounts';
-import { acceptGuidelines, createAuthor } from './communityFixtures';
+import { createAuthor } from './communityFixtures';
 import { fillField, pressButton } from './interactions';
 import { renderApp } from './renderApp';
 import { getSharedServer, runManagementCommand } from './testServer';

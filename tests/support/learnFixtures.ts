@@ -1,7 +1,7 @@
 import { cbtModules, findExercise, type Exercise } from '@/data/modules';
 import type { JournalEntry } from '@/logic/journal/entries';
 import { listQuestions } from '@/logic/learn/exercises';
-import type { Answers } from '@/logic/learn/ratings';
+import type { Answers } from '@/logic/ratings';
 import { grantXp } from '@/services/xpAwards';
 import type { RecordStore } from '@/storage/recordStore';
 

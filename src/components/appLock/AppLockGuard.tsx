@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ModalsSuspendedContext } from '@/components/common/modalQueue';
 import { ToastProvider } from '@/components/common/ToastProvider';
-import { useAppLock } from '@/hooks/settings/useAppLock';
+import { useAppLock } from '@/hooks/appLock/useAppLock';
 
 import { LockScreen } from './LockScreen';
 

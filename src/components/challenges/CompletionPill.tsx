@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
 import { Pill } from '@/components/common/Pill';
-import { XP_AMOUNTS } from '@/logic/xp';
+import { formatXpReward } from '@/logic/xp';
 
 export function CompletionPill(): ReactElement {
   return (
     <Animated.View entering={ZoomIn} style={styles.container}>
-      <Pill icon="checkmark-circle" label={`Done · +${XP_AMOUNTS.challenge} XP`} />
+      <Pill icon="checkmark-circle" label={`Done · ${formatXpReward('challenge')}`} />
     </Animated.View>
   );
 }

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { Icon, type IconName } from '@/components/common/Icon';
+import { Chevron } from '@/components/common/Chevron';
+import type { IconName } from '@/components/common/Icon';
 import { RowText } from '@/components/common/RowText';
 import { spacing } from '@/theme/tokens';
 
@@ -30,7 +31,7 @@ export function ContentRow({
     <Card aria-label={`${title}, ${caption}`} onPress={onPress} style={styles.row}>
       <CompletionMark isCompleted={isCompleted} incompleteIcon={icon} />
       <RowText title={title} caption={caption} />
-      <Icon name="chevron-forward" size={20} color="onSurfaceVariant" />
+      <Chevron />
     </Card>
   );
 }

@@ -7,7 +7,7 @@ import { Card, CARD_PADDING } from '@/components/common/Card';
 import { Pill } from '@/components/common/Pill';
 import { NarrationButton } from '@/components/narration/NarrationButton';
 import { useTodayChallenge } from '@/hooks/challenges/useTodayChallenge';
-import { XP_AMOUNTS } from '@/logic/xp';
+import { formatXpReward } from '@/logic/xp';
 import { spacing } from '@/theme/tokens';
 
 import { CompletionPill } from './CompletionPill';
@@ -22,7 +22,7 @@ export function TodayChallengeDetail(): ReactElement {
       <View style={styles.body}>
         <View style={styles.row}>
           <Pill tone="neutral" icon="time-outline" label={`${challenge.estMinutes} min`} />
-          {isCompleted ? <CompletionPill /> : <Pill label={`+${XP_AMOUNTS.challenge} XP`} />}
+          {isCompleted ? <CompletionPill /> : <Pill label={formatXpReward('challenge')} />}
         </View>
         <AppText variant="heading" role="heading">
           {challenge.title}

@@ -6,7 +6,8 @@ import { spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { CARD_PADDING } from './Card';
-import { Icon, type IconName } from './Icon';
+import { Chevron } from './Chevron';
+import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { RowText } from './RowText';
 import { Touchable } from './Touchable';
@@ -73,7 +74,7 @@ export function ListRow({
       style={styles.row}
     >
       {content}
-      {trailing === undefined && <Icon name="chevron-forward" size={20} color="onSurfaceVariant" />}
+      {trailing === undefined && <Chevron />}
     </Touchable>
   );
 }

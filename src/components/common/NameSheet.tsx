@@ -5,15 +5,26 @@ import { useDraftForm } from '@/hooks/useDraftForm';
 
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
+import { Chip } from './Chip';
+import { ChipField } from './ChipField';
 import { FormTextField } from './FormTextField';
 import type { TextFieldProps } from './TextField';
 
 type NameSheetProps = Pick<
   TextFieldProps,
-  'hint' | 'hideLabel' | 'maxCodePoints' | 'autoCapitalize' | 'autoCorrect'
+  | 'hint'
+  | 'placeholder'
+  | 'selectTextOnFocus'
+  | 'hideLabel'
+  | 'maxCodePoints'
+  | 'autoCapitalize'
+  | 'autoCorrect'
 > & {
   visible: boolean;
   title: string;
+  fieldLabel?: string;
+  saveLabel?: string;
+  suggestedNames?: readonly string[];
   draftKey: string;
   initialName: string;
   schema: z.ZodType<string>;
@@ -25,6 +36,9 @@ type NameSheetProps = Pick<
 export function NameSheet({
   visible,
   title,
+  fieldLabel = 'Name',
+  saveLabel = 'Save',
+  suggestedNames = [],
   draftKey,
   initialName,
   schema,
@@ -48,17 +62,28 @@ export function NameSheet({
       visible={visible}
       onClose={onClose}
       title={title}
-      footer={<Button label="Save" onPress={submitForm} />}
+      footer={<Button label={saveLabel} onPress={submitForm} />}
     >
       <FormTextField
+        selectTextOnFocus
         {...fieldProps}
         control={form.control}
         name="name"
-        label="Name"
-        selectTextOnFocus
+        label={fieldLabel}
         enterKeyHint="done"
         onSubmitEditing={() => void submitForm()}
       />
+      {suggestedNames.length > 0 && (
+        <ChipField label="Or pick one">
+          {suggestedNames.map((name) => (
+            <Chip
+              key={name}
+              label={name}
+              onPress={() => form.setValue('name', name, { shouldValidate: true })}
+            />
+          ))}
+        </ChipField>
+      )}
     </BottomSheet>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { clampValue } from '@/logic/numbers';
 import { spacing } from '@/theme/tokens';
 
+import { createAdjustableProps } from './adjustableProps';
 import { IconButton } from './IconButton';
 import { SliderTrack } from './SliderTrack';
 
@@ -22,8 +24,6 @@ type SliderProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-
 export function Slider({
   label,
   value,
@@ -41,7 +41,7 @@ export function Slider({
   function changeValue(requestedValue: number): void {
     const snappedValue = min + Math.round((requestedValue - min) / step) * step;
     // toFixed removes the floating-point error of a fractional step.
-    const nextValue = Number(Math.min(max, Math.max(min, snappedValue)).toFixed(6));
+    const nextValue = Number(clampValue(snappedValue, min, max).toFixed(6));
     if (isUnset || nextValue !== value) {
       onChange(nextValue);
     }
@@ -61,19 +61,12 @@ export function Slider({
         fraction={fraction}
         isUnset={isUnset}
         onSeek={(seekFraction) => changeValue(min + seekFraction * (max - min))}
-        accessible
-        // On iOS, role="slider" maps to no trait and overrides accessibilityRole.
-        accessibilityRole="adjustable"
-        aria-label={label}
-        // Native accessibility values are integers, so the position is reported as a percentage.
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={Math.round(fraction * 100)}
+        {...createAdjustableProps({
+          label,
+          percent: Math.round(fraction * 100),
+          onAdjust: (direction) => changeValue(value + direction * step),
+        })}
         aria-valuetext={valueText}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          changeValue(nativeEvent.actionName === 'increment' ? value + step : value - step)
-        }
       />
       {showButtons && (
         <IconButton

@@ -16,7 +16,7 @@ type TaskCardProps = {
   caption?: string;
   checked: boolean;
   onToggle: (checked: boolean) => void;
-  xpAmount?: number;
+  rewardLabel?: string;
   onMenuPress?: () => void;
   disabled?: boolean;
 };
@@ -26,12 +26,12 @@ export function TaskCard({
   caption,
   checked,
   onToggle,
-  xpAmount,
+  rewardLabel,
   onMenuPress,
   disabled,
 }: TaskCardProps): ReactElement {
   const isNarrow = useIsNarrowLayout();
-  const rewardPill = xpAmount !== undefined && <Pill label={`+${xpAmount} XP`} />;
+  const rewardPill = rewardLabel !== undefined && <Pill label={rewardLabel} />;
 
   return (
     <Card padded={false} style={styles.card}>

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, use } from 'react';
+import { use, type ReactElement } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { createStyleHook } from '@/theme/createStyleHook';
@@ -8,8 +8,8 @@ import { darkTheme, lightTheme } from '@/theme/themes';
 import { radii, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
-import { Button, type ButtonAction } from './Button';
-import { CurrentToastContext, useToast } from './ToastProvider';
+import { Button } from './Button';
+import { CurrentToastContext, useToast, type Toast } from './ToastProvider';
 
 /** Renders the current toast at the bottom of its parent view while the route is focused. */
 export function ToastOutlet(): ReactElement | null {
@@ -17,13 +17,7 @@ export function ToastOutlet(): ReactElement | null {
   return toast && <ToastMessage {...toast} />;
 }
 
-function ToastMessage({
-  message,
-  action,
-}: {
-  message: string;
-  action?: ButtonAction;
-}): ReactElement | null {
+function ToastMessage({ message, action }: Toast): ReactElement | null {
   const { isDark } = useTheme();
   const styles = useStyles();
   const { hideToast } = useToast();

@@ -1,17 +1,18 @@
 import {
   createContext,
-  type ReactElement,
-  type ReactNode,
-  use,
   useEffect,
   useMemo,
   useState,
+  type ReactElement,
+  type ReactNode,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+
 import type { ButtonAction } from './Button';
 
-type Toast = { message: string; action?: ButtonAction };
+export type Toast = { message: string; action?: ButtonAction };
 
 type ToastControls = {
   /** Replaces the current toast. */
@@ -56,9 +57,5 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 }
 
 export function useToast(): ToastControls {
-  const controls = use(ToastControlsContext);
-  if (!controls) {
-    throw new Error('useToast requires a ToastProvider ancestor');
-  }
-  return controls;
+  return useRequiredContext(ToastControlsContext, 'ToastProvider');
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 
@@ -7,7 +7,7 @@ import { fontFamilies } from '@/theme/typography';
 
 import { AppText } from './AppText';
 
-export type TrendPoint = { label: string; value: number };
+type TrendPoint = { label: string; value: number };
 
 type TrendChartProps = {
   /** The accessible name. */

@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { type Content, getMediaIds } from '@/logic/community/content';
+import { PhotoGrid } from '@/components/photos/PhotoGrid';
+import { getMediaIds, type Content } from '@/logic/community/content';
 
 import { ContentHeader } from './ContentHeader';
-import { PhotoGrid } from './PhotoGrid';
 
 interface ContentCardProps {
   content: Content;

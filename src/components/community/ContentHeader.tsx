@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/common/IconButton';
 import { Pill } from '@/components/common/Pill';
 import { RowText } from '@/components/common/RowText';
-import { useRelativeTime } from '@/hooks/community/useRelativeTime';
-import { CATEGORY_LABELS, type Content, getTargetType, isReply } from '@/logic/community/content';
+import { useRelativeTime } from '@/hooks/useRelativeTime';
+import { CATEGORY_LABELS, getTargetType, isReply, type Content } from '@/logic/community/content';
 import { spacing } from '@/theme/tokens';
 
 import { MemberAvatar } from './MemberAvatar';

@@ -1,11 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/common/Icon';
+import { AspectFitView } from '@/components/photos/AspectFitView';
 import { MediaImage } from '@/components/photos/MediaImage';
 import { createCoverRegion } from '@/logic/community/covers';
 import type { PhotoUpload } from '@/logic/community/draft';
-import { fitSize, type Region, type Size } from '@/logic/photos/geometry';
+import type { Region } from '@/logic/photos/geometry';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii } from '@/theme/tokens';
 
@@ -25,47 +26,48 @@ export function CoverCanvas({
   onAddRegion,
 }: CoverCanvasProps): ReactElement {
   const styles = useStyles();
-  const [bounds, setBounds] = useState<Size>({ width: 0, height: 0 });
-  const size = fitSize(upload, bounds);
 
   return (
-    <View style={styles.bounds} onLayout={({ nativeEvent }) => setBounds(nativeEvent.layout)}>
-      <View
-        style={[styles.photo, size]}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={({ nativeEvent: { locationX: x, locationY: y } }) =>
-          onAddRegion(createCoverRegion({ x, y }, size, coverScale))
-        }
-      >
-        {/* A touch location is relative to the touched view, so no child may receive touches. */}
-        <View style={[StyleSheet.absoluteFill, styles.content]}>
-          <MediaImage mediaId={upload.mediaId} label="Your photo as others will see it" />
-          {regions.map(({ x, y, width, height }, index) => (
-            <View
-              key={index}
-              style={[
-                styles.cover,
-                {
-                  left: x * size.width,
-                  top: y * size.height,
-                  width: width * size.width,
-                  height: height * size.height,
-                },
-              ]}
-            >
-              <Icon name="eye-off" size={16} color="onPrimaryContainer" />
+    <View style={styles.canvas}>
+      <AspectFitView contentSize={upload}>
+        {(size) => (
+          <View
+            style={[styles.photo, size]}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={({ nativeEvent: { locationX: x, locationY: y } }) =>
+              onAddRegion(createCoverRegion({ x, y }, size, coverScale))
+            }
+          >
+            {/* A touch location is relative to the touched view, so no child may receive touches. */}
+            <View style={[StyleSheet.absoluteFill, styles.content]}>
+              <MediaImage mediaId={upload.mediaId} label="Your photo as others will see it" />
+              {regions.map(({ x, y, width, height }, index) => (
+                <View
+                  key={index}
+                  style={[
+                    styles.cover,
+                    {
+                      left: x * size.width,
+                      top: y * size.height,
+                      width: width * size.width,
+                      height: height * size.height,
+                    },
+                  ]}
+                >
+                  <Icon name="eye-off" size={16} color="onPrimaryContainer" />
+                </View>
+              ))}
             </View>
-          ))}
-        </View>
-      </View>
+          </View>
+        )}
+      </AspectFitView>
     </View>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  bounds: { flex: 1, minHeight: 216, alignItems: 'center', justifyContent: 'center' },
+  canvas: { flex: 1, minHeight: 216 },
   photo: {
-    position: 'absolute',
     borderRadius: radii.md,
     overflow: 'hidden',
     backgroundColor: colors.surfaceVariant,

@@ -1,13 +1,14 @@
-import { type ReactElement, useEffect, useRef } from 'react';
-import { type FlatList, StyleSheet } from 'react-native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, type FlatList } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
+import { PagedList } from '@/components/common/PagedList';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { useContentMenu } from '@/hooks/community/useContentMenu';
 import { useFeed } from '@/hooks/community/useFeed';
-import { usePagedQuery } from '@/hooks/community/usePagedQuery';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { useAccountStatus } from '@/hooks/useProfile';
 import type { Post } from '@/logic/community/content';
 import type { FeedFilter } from '@/logic/community/feed';
@@ -17,7 +18,6 @@ import { spacing } from '@/theme/tokens';
 
 import { HiddenContentNotice } from './HiddenContentNotice';
 import { openComposer } from './openComposer';
-import { PagedList } from './PagedList';
 import { PostCard } from './PostCard';
 import { SuspensionNotice } from './SuspensionNotice';
 

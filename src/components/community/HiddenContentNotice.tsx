@@ -5,12 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { QuotedText } from '@/components/common/QuotedText';
 import { useCommunityMutation } from '@/hooks/community/useCommunityMutation';
 import type { Schemas } from '@/logic/records';
 import { dismissNotice } from '@/services/community/requests';
 import { spacing } from '@/theme/tokens';
-
-import { QuotedText } from './QuotedText';
 
 interface HiddenContentNoticeProps {
   notice: Schemas['HiddenContentNotice'];

@@ -5,11 +5,11 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Touchable } from '@/components/common/Touchable';
+import { PhotoGrid } from '@/components/photos/PhotoGrid';
 import type { Content, Post } from '@/logic/community/content';
 import { spacing } from '@/theme/tokens';
 
 import { ContentHeader } from './ContentHeader';
-import { PhotoGrid } from './PhotoGrid';
 import { PostActions } from './PostActions';
 
 const PREVIEW_LINE_COUNT = 7;

@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import type { FlatList } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
+import { PagedList } from '@/components/common/PagedList';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { useReplies } from '@/hooks/community/useReplies';
 import { useApi } from '@/hooks/useMember';
@@ -10,7 +11,6 @@ import type { Content, Post, Reply } from '@/logic/community/content';
 import { refetchPost } from '@/services/community/queryCache';
 
 import { ContentCard } from './ContentCard';
-import { PagedList } from './PagedList';
 import { PostActions } from './PostActions';
 
 interface ReplyListProps {

@@ -1,25 +1,24 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { OptionCard } from '@/components/common/OptionCard';
+import { OptionGroup } from '@/components/common/OptionGroup';
 import { useToast } from '@/components/common/ToastProvider';
 import { SupportLines } from '@/components/support/SupportLines';
 import { useApi } from '@/hooks/useMember';
 import {
-  type Content,
   getTargetType,
   REPORT_REASON_LABELS,
+  type Content,
   type ReportReason,
 } from '@/logic/community/content';
 import { getErrorMessage } from '@/services/api/errors';
 import { refetchCommunity } from '@/services/community/queryCache';
 import { reportContent } from '@/services/community/requests';
-import { spacing } from '@/theme/tokens';
 
 const REASON_OPTIONS = [
   { value: 'unkind', caption: 'Judging or hurtful', icon: 'sad', pastel: 'lilac' },
@@ -95,7 +94,7 @@ export function ReportSheet({ content, visible, onClose }: ReportSheetProps): Re
       ) : (
         <>
           <AppText color="onSurfaceVariant">Nobody is told who sent a report.</AppText>
-          <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
+          <OptionGroup label="Reason">
             {REASON_OPTIONS.map(({ value, ...appearance }) => (
               <OptionCard
                 key={value}
@@ -105,11 +104,9 @@ export function ReportSheet({ content, visible, onClose }: ReportSheetProps): Re
                 onPress={() => setReason(value)}
               />
             ))}
-          </View>
+          </OptionGroup>
         </>
       )}
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ reasons: { gap: spacing.sm } });

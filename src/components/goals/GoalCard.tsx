@@ -7,7 +7,8 @@ import { useRecord, useRecordStore } from '@/hooks/useRecords';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import type { Goal } from '@/logic/goals/goals';
 import { formatWeekdays } from '@/logic/goals/schedules';
-import { XP_AMOUNTS } from '@/logic/xp';
+import { joinCaptionParts } from '@/logic/text';
+import { formatXpReward } from '@/logic/xp';
 import type { GoalFormTarget } from '@/services/goals/goalForm';
 import { setGoalCompleted } from '@/services/goals/goals';
 
@@ -35,9 +36,9 @@ export function GoalCard({ goal, onEdit }: GoalCardProps): ReactElement {
     <>
       <TaskCard
         title={goal.title}
-        caption={captionParts.filter(Boolean).join(' · ')}
+        caption={joinCaptionParts(captionParts)}
         checked={isComplete}
-        xpAmount={XP_AMOUNTS.goal}
+        rewardLabel={formatXpReward('goal')}
         onToggle={toggleGoal}
         onMenuPress={() => setIsMenuVisible(true)}
       />

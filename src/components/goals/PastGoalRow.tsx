@@ -8,6 +8,7 @@ import { useToast } from '@/components/common/ToastProvider';
 import { useIsCompleted } from '@/hooks/useCompletion';
 import { useRecord, useRecordStore } from '@/hooks/useRecords';
 import type { Goal } from '@/logic/goals/goals';
+import { joinCaptionParts } from '@/logic/text';
 import { moveGoalToToday } from '@/services/goals/goals';
 import { spacing } from '@/theme/tokens';
 
@@ -32,7 +33,7 @@ export function PastGoalRow({ goal }: { goal: Goal }): ReactElement {
       <View style={styles.text}>
         <AppText variant="bodyStrong">{goal.title}</AppText>
         <AppText variant="caption" color="onSurfaceVariant">
-          {[isComplete ? 'Done' : 'Here if you want it', room?.name].filter(Boolean).join(' · ')}
+          {joinCaptionParts([isComplete ? 'Done' : 'Here if you want it', room?.name])}
         </AppText>
         {!isComplete && goal.scheduleId === null && (
           <Button

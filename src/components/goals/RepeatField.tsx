@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { Chip } from '@/components/common/Chip';
+import { ChipField } from '@/components/common/ChipField';
 import { ListGroup } from '@/components/common/ListGroup';
 import { SwitchRow } from '@/components/common/SwitchRow';
 import { WEEKDAYS } from '@/logic/goals/schedules';
-
-import { ChipField } from './ChipField';
 
 interface RepeatFieldProps {
   weekdays: readonly number[];

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { Chip } from '@/components/common/Chip';
+import { ChipField } from '@/components/common/ChipField';
 import { useRecords } from '@/hooks/useRecords';
 import { sortBy } from '@/logic/collections';
-
-import { ChipField } from './ChipField';
 
 interface RoomFieldProps {
   roomId: string | null;

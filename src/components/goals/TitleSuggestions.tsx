@@ -2,11 +2,10 @@ import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { Chip } from '@/components/common/Chip';
+import { ChipField } from '@/components/common/ChipField';
 import { useTodayGoals } from '@/hooks/goals/useTodayGoals';
 import { useToday } from '@/hooks/useToday';
 import { selectSuggestedTitles, type GoalFormValues } from '@/logic/goals/goals';
-
-import { ChipField } from './ChipField';
 
 /** Offers titles while the form's `title` is empty. */
 export function TitleSuggestions({ form }: { form: UseFormReturn<GoalFormValues> }): ReactNode {

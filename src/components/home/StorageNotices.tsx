@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { WRITE_FAILURE_MESSAGE, WRITE_FAILURE_TITLE } from '@/components/app/WriteFailureDialog';
 import { Notice } from '@/components/common/Notice';
-import { useChangeCount } from '@/hooks/settings/useChangeCount';
+import { useChangeCount } from '@/hooks/useChangeCount';
 import { useMember } from '@/hooks/useMember';
 import { formatCount } from '@/logic/text';
 

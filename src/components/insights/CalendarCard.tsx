@@ -7,7 +7,7 @@ import { useToday } from '@/hooks/useToday';
 import { formatLocalDate } from '@/logic/dates';
 import { getMonth } from '@/logic/insights/calendar';
 import type { DailyMood } from '@/logic/insights/moods';
-import { calculateMean } from '@/logic/insights/statistics';
+import { calculateMean } from '@/logic/numbers';
 import { formatCount } from '@/logic/text';
 
 import { CalendarDay } from './CalendarDay';

@@ -9,7 +9,7 @@ import { choiceAppearance } from '@/components/practice/choiceAppearance';
 import { sortingChoiceLabels } from '@/data/practice';
 import { useRecords } from '@/hooks/useRecords';
 import { calculateDecisionTotals } from '@/logic/insights/practice';
-import { formatCount } from '@/logic/text';
+import { formatCount, formatNumber } from '@/logic/text';
 import { spacing } from '@/theme/tokens';
 
 import { InsightCard } from './InsightCard';
@@ -42,7 +42,7 @@ export function DecisionsCard(): ReactElement {
           <View style={styles.bar}>
             <View accessible style={styles.labels}>
               <AppText>{sortingChoiceLabels[choice]}</AppText>
-              <AppText variant="bodyStrong">{count.toLocaleString('en-GB')}</AppText>
+              <AppText variant="bodyStrong">{formatNumber(count)}</AppText>
             </View>
             <ProgressBar label={sortingChoiceLabels[choice]} progress={count / decisionCount} />
           </View>

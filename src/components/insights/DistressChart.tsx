@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { formatLocalDate } from '@/logic/dates';
+import { formatShortDate } from '@/logic/dates';
 import type { DistressRating } from '@/logic/insights/practice';
-import { MAX_RATING } from '@/logic/learn/ratings';
+import { MAX_RATING } from '@/logic/ratings';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { spacing } from '@/theme/tokens';
 
@@ -20,7 +20,7 @@ const MAX_LABEL_FONT_SCALE = 1.2;
 
 function BarPair({ rating }: { rating: DistressRating }): ReactElement {
   const styles = useStyles();
-  const dateLabel = formatLocalDate(rating.entryDate, 'd MMM');
+  const dateLabel = formatShortDate(rating.entryDate);
   return (
     <View
       accessible

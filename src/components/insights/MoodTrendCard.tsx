@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { TrendChart } from '@/components/common/TrendChart';
 import { SUPPORT_ACTION } from '@/components/support/SupportNotice';
-import { formatLocalDate } from '@/logic/dates';
+import { formatShortDate } from '@/logic/dates';
 import {
   describeMoodTrend,
   isRecentMoodLow,
@@ -36,7 +36,7 @@ export function MoodTrendCard({ dailyMoods }: { dailyMoods: readonly DailyMood[]
       <TrendChart
         label="Mood by day"
         points={recentMoods.map(({ date, meanMood }) => ({
-          label: formatLocalDate(date, 'd MMM'),
+          label: formatShortDate(date),
           value: meanMood,
         }))}
         min={1}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { useProgress } from '@/hooks/useProgress';
+import { formatNumber } from '@/logic/text';
 
 /** Renders nothing until the first XpAward, when every total would be 0. */
 export function ProgressTotals(): ReactElement | null {
@@ -26,7 +27,7 @@ export function ProgressTotals(): ReactElement | null {
           style={styles.total}
         >
           <AppText variant="title" color="onPrimaryContainer">
-            {value.toLocaleString('en-GB')}
+            {formatNumber(value)}
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant">
             {label}

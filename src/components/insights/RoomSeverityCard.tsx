@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { Chevron } from '@/components/common/Chevron';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
 import { SeverityPill } from '@/components/rooms/SeverityPill';
@@ -12,6 +13,7 @@ import {
   listRoomSeverityChanges,
   type RoomSeverityChange,
 } from '@/logic/insights/roomSeverities';
+import { getRoomPath } from '@/logic/rooms/paths';
 import { formatSeverity } from '@/logic/rooms/severity';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii, spacing } from '@/theme/tokens';
@@ -30,7 +32,7 @@ function RoomRow({ change }: { change: RoomSeverityChange }): ReactElement {
     <Touchable
       aria-label={[room.name, ...severities.map(formatSeverity)].join(', ')}
       accessibilityHint={hasChanged ? 'First rating, then latest rating' : 'Latest rating'}
-      onPress={() => router.navigate(`/rooms/${room.id}`)}
+      onPress={() => router.navigate(getRoomPath(room.id))}
       style={styles.row}
     >
       <View style={styles.content}>
@@ -45,7 +47,7 @@ function RoomRow({ change }: { change: RoomSeverityChange }): ReactElement {
           <SeverityPill severity={latestSeverity} />
         </View>
       </View>
-      <Icon name="chevron-forward" size={20} color="onSurfaceVariant" />
+      <Chevron />
     </Touchable>
   );
 }

@@ -3,10 +3,10 @@ import { useFormContext, useWatch } from 'react-hook-form';
 
 import { AppText } from '@/components/common/AppText';
 import { FormTextField } from '@/components/common/FormTextField';
-import { RatingInput } from '@/components/learn/RatingInput';
+import { RatingInput } from '@/components/ratings/RatingInput';
 import type { Question } from '@/data/modules';
 import type { EntryValues } from '@/logic/journal/entryForm';
-import { getBaselineRating, parseRating } from '@/logic/learn/ratings';
+import { getBaselineRating, parseRating } from '@/logic/ratings';
 
 interface AnswerFieldProps {
   question: Question;

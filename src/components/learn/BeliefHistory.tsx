@@ -2,11 +2,10 @@ import { useMemo, type ReactNode } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { ValueBar } from '@/components/common/ValueBar';
 import { useRecords } from '@/hooks/useRecords';
-import { formatLocalDate } from '@/logic/dates';
+import { formatShortDateWithYear } from '@/logic/dates';
 import { listBeliefRatings } from '@/logic/learn/beliefHistory';
-
-import { ValueBar } from './ValueBar';
 
 const RECENT_RATING_COUNT = 4;
 
@@ -25,7 +24,7 @@ export function BeliefHistory({ beliefId, title }: { beliefId: string; title: st
     <Card>
       <AppText variant="bodyStrong">{title}</AppText>
       {visibleRatings.map(({ entryId, entryDate, rating }) => (
-        <ValueBar key={entryId} label={formatLocalDate(entryDate, 'd MMM yyyy')} value={rating} />
+        <ValueBar key={entryId} label={formatShortDateWithYear(entryDate)} value={rating} />
       ))}
     </Card>
   );

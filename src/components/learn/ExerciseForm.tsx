@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 
+import { LeaveDraftButton } from '@/components/common/LeaveDraftButton';
 import { QuestionPage } from '@/components/common/QuestionPage';
 import { AnswerField } from '@/components/journal/AnswerField';
 import { EntryTextField } from '@/components/journal/EntryTextField';
@@ -11,7 +12,6 @@ import { useExerciseForm } from '@/hooks/learn/useExerciseForm';
 import { getExerciseDraftKey, type ExerciseResult } from '@/services/learn/programme';
 
 import { BeliefHistory } from './BeliefHistory';
-import { LeaveDraftButton } from './LeaveDraftButton';
 import { QuestionHelp } from './QuestionHelp';
 import { TaskInstructions } from './TaskInstructions';
 

@@ -15,7 +15,7 @@ import { useToday } from '@/hooks/useToday';
 import { formatDayLabel } from '@/logic/dates';
 import { findLatestEntry } from '@/logic/journal/entries';
 import { getExerciseTypeLabel, listQuestions } from '@/logic/learn/exercises';
-import { XP_AMOUNTS } from '@/logic/xp';
+import { formatXpReward } from '@/logic/xp';
 import { pastelColors } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
 
@@ -49,7 +49,7 @@ export function ExerciseIntro({
         {isCompleted ? (
           <Pill label="Done" icon="checkmark" fillColor={pastelColors.mint} />
         ) : (
-          <Pill label={`+${XP_AMOUNTS.exercise} XP`} />
+          <Pill label={formatXpReward('exercise')} />
         )}
       </View>
       <AppText>{exercise.narrationText}</AppText>

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/common/ListRow';
 import type { Exercise, ExerciseType } from '@/data/modules';
 import { useHasDraft } from '@/hooks/useHasDraft';
 import { formatExerciseCaption, isHandsOn } from '@/logic/learn/exercises';
+import { joinCaptionParts } from '@/logic/text';
 import { getExerciseDraftKey } from '@/services/learn/programme';
 
 const TYPE_ICONS: Record<ExerciseType, IconName> = {
@@ -31,7 +32,7 @@ export function ExerciseRow({ exercise, isCompleted, isLocked }: ExerciseRowProp
   return (
     <ListRow
       title={exercise.title}
-      caption={captionParts.filter(Boolean).join(' · ')}
+      caption={joinCaptionParts(captionParts)}
       icon={isCompleted ? 'checkmark' : typeIcon}
       pastel={isCompleted ? 'mint' : undefined}
       onPress={isLocked ? undefined : () => router.navigate(`/learn/exercises/${exercise.id}`)}

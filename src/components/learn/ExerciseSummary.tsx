@@ -9,17 +9,17 @@ import { navigateBack } from '@/components/common/navigateBack';
 import { Pill } from '@/components/common/Pill';
 import { Screen } from '@/components/common/Screen';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { RelatedGoalCard } from '@/components/goals/RelatedGoalCard';
+import { CompletionHeader } from '@/components/pet/CompletionHeader';
+import { RatingChangeCard } from '@/components/ratings/RatingChangeCard';
 import type { CbtModule, Exercise } from '@/data/modules';
 import { useCompletedIds } from '@/hooks/learn/useCompletedIds';
 import { calculateModuleProgress, findNextModule } from '@/logic/learn/moduleProgress';
-import { getDistressChange, getFeelingChange } from '@/logic/learn/ratings';
-import { XP_AMOUNTS } from '@/logic/xp';
+import { getDistressChange, getFeelingChange } from '@/logic/ratings';
+import { formatXpReward, XP_AMOUNTS } from '@/logic/xp';
 import type { ExerciseResult } from '@/services/learn/programme';
 
 import { BeliefHistory } from './BeliefHistory';
-import { CompletionHeader } from './CompletionHeader';
-import { RatingChangeCard } from './RatingChangeCard';
-import { RelatedGoalCard } from './RelatedGoalCard';
 
 function ModuleCompleteCard({ cbtModule }: { cbtModule: CbtModule }): ReactElement {
   const nextModule = findNextModule(cbtModule);
@@ -29,7 +29,7 @@ function ModuleCompleteCard({ cbtModule }: { cbtModule: CbtModule }): ReactEleme
   );
   return (
     <Card variant="accent">
-      <Pill label={`+${XP_AMOUNTS.module} XP bonus`} icon="sunny" style={styles.bonus} />
+      <Pill label={`${formatXpReward('module')} bonus`} icon="sunny" style={styles.bonus} />
       <AppText variant="heading">{title}</AppText>
       <AppText>
         {nextModule
@@ -71,7 +71,7 @@ export function ExerciseSummary({
       }
     >
       <CompletionHeader title="Saved to your journal" message={exercise.closingText}>
-        {result.isFirstCompletion && <Pill label={`+${XP_AMOUNTS.exercise} XP`} />}
+        {result.isFirstCompletion && <Pill label={formatXpReward('exercise')} />}
       </CompletionHeader>
       {result.completedModule && <ModuleCompleteCard cbtModule={result.completedModule} />}
       {feelingChange && <RatingChangeCard subject="feeling" change={feelingChange} />}

@@ -6,11 +6,11 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { RowText } from '@/components/common/RowText';
+import { ValueBar } from '@/components/common/ValueBar';
 import { formatUnlockRule, type ModuleProgress } from '@/logic/learn/moduleProgress';
 import { spacing } from '@/theme/tokens';
 
 import { moduleAppearance } from './moduleAppearance';
-import { ValueBar } from './ValueBar';
 
 export function ModuleCard({ progress }: { progress: ModuleProgress }): ReactElement {
   const { cbtModule, status, completionPercent } = progress;

@@ -1,5 +1,4 @@
-import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
@@ -7,20 +6,7 @@ import type { CbtModule } from '@/data/modules';
 import { useCompletedIds } from '@/hooks/learn/useCompletedIds';
 import { calculateModuleProgress, formatUnlockRule } from '@/logic/learn/moduleProgress';
 
-const showModulesAction = { label: 'See my modules', onPress: () => router.dismissTo('/learn') };
-
-export function ContentNotFound(): ReactElement {
-  return (
-    <Screen title="Learn">
-      <EmptyState
-        illustration="search"
-        title="We couldn’t find that page"
-        message="The link may be out of date. Your answers are safe in your journal."
-        action={showModulesAction}
-      />
-    </Screen>
-  );
-}
+import { SHOW_MODULES_ACTION } from './showModulesAction';
 
 /** Renders `children` only if `cbtModule` is unlocked, because a deep link can open any module. */
 export function ModuleGuard({
@@ -40,7 +26,7 @@ export function ModuleGuard({
         illustration="lock"
         title={formatUnlockRule(cbtModule)}
         message="Each module builds on the one before. This one will be here when you reach it."
-        action={showModulesAction}
+        action={SHOW_MODULES_ACTION}
       />
     </Screen>
   );

@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
+import { QuestionAndAnswer } from '@/components/common/QuestionAndAnswer';
 import { NarrationButton } from '@/components/narration/NarrationButton';
 import type { Question } from '@/data/modules';
 import { spacing } from '@/theme/tokens';
-
-import { QuestionAndAnswer } from './QuestionAndAnswer';
 
 interface QuestionHelpProps {
   narrationText: string;

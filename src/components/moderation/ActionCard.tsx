@@ -5,9 +5,9 @@ import { Button } from '@/components/common/Button';
 import { Card, CARD_PADDING } from '@/components/common/Card';
 import { ListRow, type ListRowContent } from '@/components/common/ListRow';
 import { Pill } from '@/components/common/Pill';
-import { QuotedText } from '@/components/community/QuotedText';
-import { useRelativeTime } from '@/hooks/community/useRelativeTime';
+import { QuotedText } from '@/components/common/QuotedText';
 import { useRevertAction } from '@/hooks/moderation/useModerationActions';
+import { useRelativeTime } from '@/hooks/useRelativeTime';
 import type { ModerationAction } from '@/services/moderation/requests';
 import { spacing } from '@/theme/tokens';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/common/EmptyState';
-import { PagedList } from '@/components/community/PagedList';
-import { usePagedQuery } from '@/hooks/community/usePagedQuery';
+import { PagedList } from '@/components/common/PagedList';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import { COMMUNITY_KEY } from '@/services/community/queryCache';
 import type { ModerationCase } from '@/services/moderation/requests';
 

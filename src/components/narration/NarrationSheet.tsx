@@ -5,11 +5,11 @@ import { AppText } from '@/components/common/AppText';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { ChipGroup } from '@/components/common/ChipGroup';
 import { OptionCard } from '@/components/common/OptionCard';
+import { OptionGroup } from '@/components/common/OptionGroup';
 import { useNarrationSettings } from '@/hooks/narration/useNarrationSettings';
 import { useRecordStore } from '@/hooks/useRecords';
 import type { NarrationVoice } from '@/logic/narration/voices';
 import { updateNarrationSettings } from '@/services/narration/narrationSettings';
-import { spacing } from '@/theme/tokens';
 
 import { NarrationButton } from './NarrationButton';
 
@@ -50,7 +50,7 @@ export function NarrationSheet({ voices, visible, onClose }: NarrationSheetProps
         onChange={(rate) => updateNarrationSettings(store, { rate })}
       />
       <AppText variant="bodyStrong">Voice</AppText>
-      <View role="radiogroup" aria-label="Voice" style={styles.voices}>
+      <OptionGroup label="Voice">
         <OptionCard
           title="Standard"
           caption="Your phone’s usual voice"
@@ -66,12 +66,11 @@ export function NarrationSheet({ voices, visible, onClose }: NarrationSheetProps
             onPress={() => updateNarrationSettings(store, { voiceId: voice.id })}
           />
         ))}
-      </View>
+      </OptionGroup>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  voices: { gap: spacing.sm },
   footer: { alignSelf: 'center' },
 });

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { OptionCard } from '@/components/common/OptionCard';
+import { OptionGroup } from '@/components/common/OptionGroup';
 import { PetFigure } from '@/components/pet/PetFigure';
 import type { RecordOf } from '@/logic/records';
-import { spacing } from '@/theme/tokens';
 
 type Species = RecordOf<'pet'>['species'];
 
@@ -21,7 +20,7 @@ interface SpeciesPickerProps {
 
 export function SpeciesPicker({ value, onChange }: SpeciesPickerProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label="Your companion" style={styles.options}>
+    <OptionGroup label="Your companion" gap="md">
       {SPECIES_OPTIONS.map(({ species, title, caption }) => (
         <OptionCard
           key={species}
@@ -32,10 +31,6 @@ export function SpeciesPicker({ value, onChange }: SpeciesPickerProps): ReactEle
           onPress={() => onChange(species)}
         />
       ))}
-    </View>
+    </OptionGroup>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { gap: spacing.md },
-});

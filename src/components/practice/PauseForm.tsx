@@ -4,12 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { FormTextField } from '@/components/common/FormTextField';
+import { LeaveDraftButton } from '@/components/common/LeaveDraftButton';
 import { navigateBack } from '@/components/common/navigateBack';
 import { OptionCard } from '@/components/common/OptionCard';
+import { OptionGroup } from '@/components/common/OptionGroup';
 import { QuestionPage } from '@/components/common/QuestionPage';
 import { LessonIllustration } from '@/components/learn/illustrations/LessonIllustration';
-import { LeaveDraftButton } from '@/components/learn/LeaveDraftButton';
-import { RatingInput } from '@/components/learn/RatingInput';
+import { RatingInput } from '@/components/ratings/RatingInput';
 import { ratingScales } from '@/data/modules';
 import { PAUSE_DRAFT_KEY, usePauseForm } from '@/hooks/practice/usePauseForm';
 import { PAUSE_STEPS } from '@/logic/practice/pause';
@@ -112,7 +113,7 @@ export function PauseForm({
           nextDisabled={choice === null}
           nextLoading={form.formState.isSubmitting}
         >
-          <View role="radiogroup" aria-label="Your choice" style={styles.choices}>
+          <OptionGroup label="Your choice" gap="md">
             {CHOICE_OPTIONS.map(({ value, title }) => (
               <OptionCard
                 key={value}
@@ -122,7 +123,7 @@ export function PauseForm({
                 onPress={() => form.setValue('choice', value)}
               />
             ))}
-          </View>
+          </OptionGroup>
           <AppText color="onSurfaceVariant" align="center">
             Either answer is fine. The pause was the practice.
           </AppText>
@@ -133,5 +134,4 @@ export function PauseForm({
 
 const styles = StyleSheet.create({
   illustration: { marginTop: spacing.sm },
-  choices: { gap: spacing.md },
 });

@@ -6,10 +6,10 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { QuestionPage } from '@/components/common/QuestionPage';
 import { MemberPet } from '@/components/pet/MemberPet';
-import { useRemainingSeconds } from '@/hooks/practice/useRemainingSeconds';
 import { useRecords } from '@/hooks/useRecords';
+import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
+import { formatCountdown } from '@/logic/countdown';
 import { listOwnPauseQuestions, PAUSE_WAIT_MS } from '@/logic/practice/pause';
-import { formatCountdown } from '@/logic/relax/timer';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii } from '@/theme/tokens';
 

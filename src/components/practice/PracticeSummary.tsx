@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { navigateBack } from '@/components/common/navigateBack';
 import { Screen } from '@/components/common/Screen';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
-import { CompletionHeader } from '@/components/learn/CompletionHeader';
+import { CompletionHeader } from '@/components/pet/CompletionHeader';
 import { useServices } from '@/hooks/useServices';
 
 interface PracticeSummaryProps {

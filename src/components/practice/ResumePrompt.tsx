@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { useRecordStore } from '@/hooks/useRecords';
-import { defineDraft, removeDraft } from '@/storage/drafts';
+import { getDraft, removeDraft } from '@/storage/drafts';
 
 interface ResumePromptProps<Draft> {
   title: string;
@@ -22,7 +22,7 @@ export function ResumePrompt<Draft>({
   children,
 }: ResumePromptProps<Draft>): ReactElement {
   const store = useRecordStore();
-  const [draft] = useState(() => store.getLocalValue(defineDraft<Draft>(draftKey)));
+  const [draft] = useState(() => getDraft<Draft>(store, draftKey));
   const [isAnswered, setIsAnswered] = useState(false);
   const description = draft === undefined ? null : describeDraft(draft);
 

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -6,6 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Screen } from '@/components/common/Screen';
+import { ScreenWakeLock } from '@/components/common/ScreenWakeLock';
 import { useAndroidBack } from '@/components/common/useAndroidBack';
 import { MemberPet } from '@/components/pet/MemberPet';
 import { sortingChoiceLabels, type SortingChoice } from '@/data/practice';
@@ -50,8 +50,6 @@ export function SortingBoard({
   const counts = countChoices(draft.decisions);
   const lastDecision = draft.decisions.at(-1);
   useAndroidBack(onBack);
-  // Android rejects the deactivation if the activity has already been destroyed.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   function selectChoice(choice: SortingChoice): void {
     haptics.playTap();
@@ -107,6 +105,7 @@ export function SortingBoard({
         />
         <SortingHelpButton />
       </View>
+      <ScreenWakeLock />
     </Screen>
   );
 }

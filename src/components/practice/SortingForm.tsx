@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { ChipGroup } from '@/components/common/ChipGroup';
+import { LeaveDraftButton } from '@/components/common/LeaveDraftButton';
 import { navigateBack } from '@/components/common/navigateBack';
 import { Notice } from '@/components/common/Notice';
 import { QuestionPage } from '@/components/common/QuestionPage';
 import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
 import { SpotIllustration } from '@/components/illustrations/SpotIllustration';
-import { LeaveDraftButton } from '@/components/learn/LeaveDraftButton';
-import { RatingInput } from '@/components/learn/RatingInput';
+import { RatingInput } from '@/components/ratings/RatingInput';
 import { ratingScales } from '@/data/modules';
 import { SORTING_DRAFT_KEY, useSortingDraft } from '@/hooks/practice/useSortingDraft';
 import { useRecord, useRecordStore } from '@/hooks/useRecords';

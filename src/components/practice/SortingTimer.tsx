@@ -6,9 +6,9 @@ import { Pill } from '@/components/common/Pill';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { useToast } from '@/components/common/ToastProvider';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
-import { useRemainingSeconds } from '@/hooks/practice/useRemainingSeconds';
+import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
 import { useServices } from '@/hooks/useServices';
-import { formatCountdown } from '@/logic/relax/timer';
+import { formatCountdown } from '@/logic/countdown';
 import { spacing } from '@/theme/tokens';
 
 interface SortingTimerProps {

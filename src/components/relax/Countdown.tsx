@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { useCountdown, usePlaybackFlags } from '@/hooks/relax/useFocusSession';
-import { formatCountdown } from '@/logic/relax/timer';
+import { formatCountdown } from '@/logic/countdown';
 import type { ColorName } from '@/theme/colors';
 
 export function Countdown({ color }: { color: ColorName }): ReactElement {

@@ -1,11 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { OptionSheet } from '@/components/common/OptionSheet';
 import { TaskCard } from '@/components/common/TaskCard';
 import { useTodayGoals } from '@/hooks/goals/useTodayGoals';
+import { useCompletedTaskReset } from '@/hooks/relax/useCompletedTaskReset';
 import { useFocusSession } from '@/hooks/relax/useFocusSession';
-import { useCompletedTaskReset, useFocusTask } from '@/hooks/relax/useFocusTask';
-import { XP_AMOUNTS } from '@/logic/xp';
+import { useFocusTask } from '@/hooks/relax/useFocusTask';
+import { formatXpReward } from '@/logic/xp';
 
 export function FocusTaskCard(): ReactElement | null {
   const session = useFocusSession();
@@ -21,7 +22,7 @@ export function FocusTaskCard(): ReactElement | null {
         title={task.title}
         caption={task.sourceType === 'goal' ? 'Today’s goal' : 'From your plan'}
         checked={task.isComplete}
-        xpAmount={XP_AMOUNTS[task.sourceType]}
+        rewardLabel={formatXpReward(task.sourceType)}
         onToggle={task.setIsComplete}
         onMenuPress={otherGoals.length > 0 ? () => setIsMenuVisible(true) : undefined}
       />

@@ -7,11 +7,10 @@ import { IconButton } from '@/components/common/IconButton';
 import { Touchable } from '@/components/common/Touchable';
 import { useFocusSession, useFocusState, usePlaybackFlags } from '@/hooks/relax/useFocusSession';
 import { describeMix } from '@/logic/relax/mix';
-import { formatCountdown, getRemainingSeconds } from '@/logic/relax/timer';
-import type { FocusSessionState } from '@/services/relax/focusSession';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { spacing } from '@/theme/tokens';
 
+import { describeFocusStatus } from './describeFocusStatus';
 import { SceneThumbnail } from './scenes/SceneThumbnail';
 
 type NowPlayingBarProps = {
@@ -23,20 +22,6 @@ type NowPlayingBarProps = {
 const VERTICAL_PADDING = 6;
 const MAX_FONT_SCALE = 1.4;
 
-/** Returns member-facing status text, or null when the session is idle. */
-export function describeStatus({
-  playbackStatus,
-  playbackError,
-  timer,
-  finishedMinutes,
-}: FocusSessionState): string | null {
-  if (playbackError) return 'The sound stopped';
-  if (finishedMinutes !== null) return 'Your timer has finished';
-  if (playbackStatus === 'stopped') return null;
-  if (playbackStatus === 'paused') return 'Paused';
-  return timer ? `${formatCountdown(getRemainingSeconds(timer))} left` : 'Playing';
-}
-
 export function NowPlayingBar({
   href = '/relax',
   bottomInset = 0,
@@ -47,7 +32,7 @@ export function NowPlayingBar({
   const { isPlaying } = usePlaybackFlags();
   const { title, statusText, sceneId, isFinished } = useFocusState((state) => ({
     title: describeMix(state.sounds),
-    statusText: describeStatus(state),
+    statusText: describeFocusStatus(state),
     sceneId: state.sceneId,
     isFinished: state.finishedMinutes !== null,
   }));

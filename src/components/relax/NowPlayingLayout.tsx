@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BottomBarContext } from '@/components/common/Screen';
 import { useFocusState } from '@/hooks/relax/useFocusSession';
 
-import { describeStatus, NowPlayingBar } from './NowPlayingBar';
+import { describeFocusStatus } from './describeFocusStatus';
+import { NowPlayingBar } from './NowPlayingBar';
 
 type NowPlayingLayoutProps = { route: { name: string }; children: ReactNode };
 
@@ -14,7 +15,7 @@ const EXCLUDED_ROUTE_NAMES = ['(tabs)', 'relax/focus'];
 /** The `screenLayout` of the member's stack. It adds the now-playing bar below each screen. */
 export function NowPlayingLayout({ route, children }: NowPlayingLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const hasStatus = useFocusState((state) => describeStatus(state) !== null);
+  const hasStatus = useFocusState((state) => describeFocusStatus(state) !== null);
   const isBarVisible = hasStatus && !EXCLUDED_ROUTE_NAMES.includes(route.name);
   return (
     <BottomBarContext value={isBarVisible}>

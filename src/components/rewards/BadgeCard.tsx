@@ -8,7 +8,7 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import type { Badge } from '@/data/badges';
 import { useProfile } from '@/hooks/useProfile';
 import { useRecord, useStoreSelector } from '@/hooks/useRecords';
-import { formatLocalDate, getLocalDate } from '@/logic/dates';
+import { formatShortDateWithYear, getLocalDate } from '@/logic/dates';
 import { getBadgeProgress } from '@/services/rewards/badges';
 import { spacing } from '@/theme/tokens';
 
@@ -34,7 +34,7 @@ function BadgeProgress({ badge }: { badge: Badge }): ReactElement {
 export function BadgeCard({ badge }: { badge: Badge }): ReactElement {
   const userBadge = useRecord('userBadge', badge.id);
   const { timezone } = useProfile();
-  const earnedDate = userBadge && getLocalDate(new Date(userBadge.earnedAt), timezone);
+  const earnedDate = userBadge && getLocalDate(userBadge.earnedAt, timezone);
 
   return (
     <Card style={styles.card}>
@@ -47,7 +47,7 @@ export function BadgeCard({ badge }: { badge: Badge }): ReactElement {
         {earnedDate ? (
           <Pill
             icon="checkmark"
-            label={`Earned ${formatLocalDate(earnedDate, 'd MMM yyyy')}`}
+            label={`Earned ${formatShortDateWithYear(earnedDate)}`}
             style={styles.earnedPill}
           />
         ) : (

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { Chevron } from '@/components/common/Chevron';
 import { Icon } from '@/components/common/Icon';
 import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
-import { PlanProgressBar } from '@/components/rooms/plan/PlanProgressBar';
 import { usePlanProgress, useTimeline } from '@/hooks/rooms/useRoomQueries';
 import { getRoomPath } from '@/logic/rooms/paths';
 import { isRated, type RoomPhoto } from '@/logic/rooms/photos';
@@ -16,6 +16,7 @@ import { formatCount } from '@/logic/text';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii, spacing } from '@/theme/tokens';
 
+import { PlanProgressBar } from './plan/PlanProgressBar';
 import { RoomPhotoImage } from './RoomPhotoImage';
 import { SeverityPill } from './SeverityPill';
 
@@ -64,7 +65,7 @@ export function RoomCard({ room }: { room: Room }): ReactElement {
         </AppText>
         {progress && <PlanProgressBar progress={progress} />}
       </View>
-      <Icon name="chevron-forward" size={20} color="onSurfaceVariant" />
+      <Chevron />
     </Card>
   );
 }

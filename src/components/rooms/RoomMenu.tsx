@@ -36,7 +36,7 @@ export function RoomMenu({ room }: { room: Room }): ReactElement {
         key={nameSheet.openCount}
         visible={nameSheet.isVisible}
         room={room}
-        onSubmit={(name) => store.updateRecord('room', room.id, { name })}
+        onSave={(name) => store.updateRecord('room', room.id, { name })}
         onClose={nameSheet.closeSheet}
       />
     </>

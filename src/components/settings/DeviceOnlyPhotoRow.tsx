@@ -9,7 +9,7 @@ import { PhotoImage } from '@/components/photos/PhotoImage';
 import { useProfile } from '@/hooks/useProfile';
 import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
-import { formatLocalDate, getLocalDate } from '@/logic/dates';
+import { formatShortDateWithYear, getLocalDate } from '@/logic/dates';
 import { getErrorMessage } from '@/services/api/errors';
 import type { LocalOnlyPhoto } from '@/services/photos/localOnlyPhotos';
 import { radii } from '@/theme/tokens';
@@ -18,10 +18,7 @@ export function DeviceOnlyPhotoRow({ photo, uri }: LocalOnlyPhoto): ReactElement
   const { fileSharing } = useServices();
   const { showToast } = useToast();
   const roomName = useRecord('room', photo.roomId)?.name ?? 'Room';
-  const dateText = formatLocalDate(
-    getLocalDate(photo.takenAt, useProfile().timezone),
-    'd MMM yyyy',
-  );
+  const dateText = formatShortDateWithYear(getLocalDate(photo.takenAt, useProfile().timezone));
   const sharing = useMutation({
     mutationFn: () => fileSharing.shareFile(uri, 'image/jpeg'),
     onError: (error) => showToast(getErrorMessage(error)),

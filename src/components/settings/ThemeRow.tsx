@@ -1,14 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { ListRow, type ListRowContent } from '@/components/common/ListRow';
 import { OptionCard } from '@/components/common/OptionCard';
+import { OptionGroup } from '@/components/common/OptionGroup';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { useRecordStore } from '@/hooks/useRecords';
 import { themePreferenceValue } from '@/services/settings/themePreference';
 import type { ThemePreference } from '@/theme/ThemeProvider';
-import { spacing } from '@/theme/tokens';
 
 const THEME_OPTIONS: Record<ThemePreference, ListRowContent> = {
   system: {
@@ -35,7 +34,7 @@ export function ThemeRow(): ReactElement {
         onPress={() => setIsSheetVisible(true)}
       />
       <BottomSheet visible={isSheetVisible} onClose={() => setIsSheetVisible(false)} title="Theme">
-        <View role="radiogroup" aria-label="Theme" style={styles.options}>
+        <OptionGroup label="Theme">
           {(Object.keys(THEME_OPTIONS) as ThemePreference[]).map((option) => (
             <OptionCard
               key={option}
@@ -44,12 +43,8 @@ export function ThemeRow(): ReactElement {
               onPress={() => store.setLocalValue(themePreferenceValue, option)}
             />
           ))}
-        </View>
+        </OptionGroup>
       </BottomSheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { gap: spacing.sm },
-});

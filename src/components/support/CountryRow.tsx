@@ -6,8 +6,8 @@ import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
 import { Icon } from '@/components/common/Icon';
 import { OptionCard } from '@/components/common/OptionCard';
+import { OptionGroup } from '@/components/common/OptionGroup';
 import { SUPPORT_COUNTRIES, type SupportCountry } from '@/data/support/supportLines';
-import { spacing } from '@/theme/tokens';
 
 interface CountryRowProps {
   country: SupportCountry;
@@ -39,7 +39,7 @@ export function CountryRow({ country, onSelect }: CountryRowProps): ReactElement
         visible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
       >
-        <View role="radiogroup" aria-label="Country" style={styles.options}>
+        <OptionGroup label="Country">
           {SUPPORT_COUNTRIES.map(({ code, name }) => (
             <OptionCard
               key={code}
@@ -48,7 +48,7 @@ export function CountryRow({ country, onSelect }: CountryRowProps): ReactElement
               onPress={() => selectCountry(code)}
             />
           ))}
-        </View>
+        </OptionGroup>
       </BottomSheet>
     </View>
   );
@@ -57,5 +57,4 @@ export function CountryRow({ country, onSelect }: CountryRowProps): ReactElement
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   name: { flex: 1, marginHorizontal: 6 },
-  options: { gap: spacing.sm },
 });

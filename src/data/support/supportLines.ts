@@ -1,6 +1,6 @@
 export type ContactMethod = 'call' | 'text';
 
-export interface SupportLine {
+interface SupportLine {
   name: string;
   description: string;
   /** As printed locally, with spaces. */

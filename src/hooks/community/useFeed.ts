@@ -1,19 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { useRecordStore } from '@/hooks/useRecords';
 import { sortBy } from '@/logic/collections';
 import type { Post } from '@/logic/community/content';
-import { type FeedFilter, omitNewPosts } from '@/logic/community/feed';
+import { omitNewPosts, type FeedFilter } from '@/logic/community/feed';
+import { flattenPages, removeDuplicateItems, type PagedData } from '@/services/api/pagination';
 import type { operations } from '@/services/api/schema.generated';
 import { listOfflinePosts, saveOfflinePosts } from '@/services/community/offlinePosts';
-import {
-  flattenPages,
-  type PagedData,
-  removeDuplicateItems,
-} from '@/services/community/pagination';
 import { getFeedKey } from '@/services/community/queryCache';
-
-import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 interface Feed {
   query: PagedQuery<Post>;

@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useToast } from '@/components/common/ToastProvider';
@@ -7,22 +7,22 @@ import { GuidelinesSheet } from '@/components/community/GuidelinesSheet';
 import { useMember } from '@/hooks/useMember';
 import { usePreferences } from '@/hooks/useProfile';
 import { useServices } from '@/hooks/useServices';
-import { type Content, getMediaIds, getTargetType } from '@/logic/community/content';
+import { getMediaIds, getTargetType, type Content } from '@/logic/community/content';
 import {
-  type ContentDraft,
-  type DraftLimits,
   getPhotoError,
   getTextError,
   getUploadedMediaIds,
+  type ContentDraft,
+  type DraftLimits,
 } from '@/logic/community/draft';
 import type { Schemas } from '@/logic/records';
 import { normalizeText } from '@/logic/text';
 import { getErrorCode, getErrorMessage } from '@/services/api/errors';
 import type { DraftEditor } from '@/services/community/drafts';
+import { acceptGuidelines, hasAcceptedGuidelines } from '@/services/community/guidelines';
 import { NOTICES_KEY } from '@/services/community/queryCache';
 import { createId } from '@/services/ids';
 
-const GUIDELINES_ID = 'guidelines';
 const ERROR_MESSAGES = {
   not_found: 'This post is no longer available.',
   media_unavailable: 'Your photos needed uploading again. Please check them, then try once more.',
@@ -112,16 +112,15 @@ export function usePublish({
     setShowsValidation(!isValid);
     if (!textError) Keyboard.dismiss();
     if (!isValid) return;
-    if (store.getRecord('guidelinesAcceptance', GUIDELINES_ID)) {
+    if (hasAcceptedGuidelines(store)) {
       mutation.mutate(undefined, { onSuccess: (isPublished) => isPublished && onPublished() });
     } else {
       setShowsGuidelines(true);
     }
   }
 
-  function acceptGuidelines(): void {
-    const acceptedAt = new Date().toISOString();
-    store.saveRecord('guidelinesAcceptance', { id: GUIDELINES_ID, acceptedAt });
+  function acceptGuidelinesAndPublish(): void {
+    acceptGuidelines(store);
     setShowsGuidelines(false);
     publishDraft();
   }
@@ -141,7 +140,7 @@ export function usePublish({
       <GuidelinesSheet
         visible={showsGuidelines}
         onClose={() => setShowsGuidelines(false)}
-        onAccept={acceptGuidelines}
+        onAccept={acceptGuidelinesAndPublish}
       />
     ),
   };

@@ -1,13 +1,8 @@
+import { usePagedQuery, type PagedQuery } from '@/hooks/usePagedQuery';
 import { sortBy } from '@/logic/collections';
 import type { Reply } from '@/logic/community/content';
-import {
-  flattenPages,
-  type PagedData,
-  removeDuplicateItems,
-} from '@/services/community/pagination';
+import { flattenPages, removeDuplicateItems, type PagedData } from '@/services/api/pagination';
 import { getRepliesKey } from '@/services/community/queryCache';
-
-import { type PagedQuery, usePagedQuery } from './usePagedQuery';
 
 function selectReplies(data: PagedData<Reply>): Reply[] {
   return sortBy(removeDuplicateItems(flattenPages(data)), (reply) => reply.createdAt);

@@ -1,8 +1,5 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-
-import { useCompletionFeedback } from '@/hooks/useCompletion';
 import { useTodayGoals } from '@/hooks/goals/useTodayGoals';
+import { useCompletionFeedback } from '@/hooks/useCompletion';
 import { useRecord, useRecordStore, useStoreSelector } from '@/hooks/useRecords';
 import { setGoalCompleted } from '@/services/goals/goals';
 import { setPlanStepDone } from '@/services/rooms/planSteps';
@@ -51,23 +48,4 @@ export function useFocusTask(): FocusTask | undefined {
       if (shouldComplete) playCompletionFeedback(sourceType);
     },
   };
-}
-
-/** Deselects a completed task when the screen loses focus, so the next visit shows an unfinished goal. */
-export function useCompletedTaskReset(): void {
-  const store = useRecordStore();
-  const session = useFocusSession();
-  useFocusEffect(
-    useCallback(() => {
-      return function deselectCompletedTask(): void {
-        const { taskId } = session.store.getState();
-        if (
-          taskId &&
-          (isCompleted(store, 'goal', taskId) || isCompleted(store, 'plan_step', taskId))
-        ) {
-          session.setTaskId(null);
-        }
-      };
-    }, [store, session]),
-  );
 }

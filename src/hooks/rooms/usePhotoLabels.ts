@@ -1,6 +1,11 @@
 import { useProfile } from '@/hooks/useProfile';
 import { useToday } from '@/hooks/useToday';
-import { formatLocalDate, getEpochDay, getLocalDate } from '@/logic/dates';
+import {
+  countDaysBetween,
+  formatShortDate,
+  formatShortDateWithYear,
+  getLocalDate,
+} from '@/logic/dates';
 import { PHOTO_KIND_LABELS, type PhotoKind, type RoomPhoto } from '@/logic/rooms/photos';
 
 interface PhotoLabels {
@@ -18,8 +23,10 @@ export function usePhotoLabels(): PhotoLabels {
 
   function formatPhotoDate(photo: RoomPhoto): string {
     const date = getLocalDate(photo.takenAt, timezone);
-    const ageInDays = getEpochDay(today) - getEpochDay(date);
-    return formatLocalDate(date, ageInDays > MAX_DAYS_WITHOUT_YEAR ? 'd MMM yyyy' : 'd MMM');
+    const ageInDays = countDaysBetween(date, today);
+    return ageInDays > MAX_DAYS_WITHOUT_YEAR
+      ? formatShortDateWithYear(date)
+      : formatShortDate(date);
   }
 
   return {

@@ -1,4 +1,5 @@
-import { clampValue, type Region, type Size } from '@/logic/photos/geometry';
+import { clampValue } from '@/logic/numbers';
+import type { Region, Size } from '@/logic/photos/geometry';
 
 export const MAX_COVER_COUNT = 50;
 

@@ -1,8 +1,7 @@
 import { groupBy, sortBy } from '@/logic/collections';
 import type { LocalDate } from '@/logic/dates';
+import { calculateMean } from '@/logic/numbers';
 import type { RecordOf } from '@/logic/records';
-
-import { calculateMean } from './statistics';
 
 export interface DailyMood {
   date: LocalDate;

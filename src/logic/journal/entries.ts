@@ -1,7 +1,7 @@
 import { findExercise, ratingKeys } from '@/data/modules';
 import { sortBy } from '@/logic/collections';
 import { listQuestions } from '@/logic/learn/exercises';
-import { parseRating } from '@/logic/learn/ratings';
+import { parseRating } from '@/logic/ratings';
 import type { RecordOf } from '@/logic/records';
 
 export type JournalEntry = RecordOf<'journalEntry'>;

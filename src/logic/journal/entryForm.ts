@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import type { Exercise, Question } from '@/data/modules';
 import { listQuestions } from '@/logic/learn/exercises';
-import type { Answers } from '@/logic/learn/ratings';
+import type { Answers } from '@/logic/ratings';
 import { createTextSchema } from '@/logic/text';
 
 const MAX_ENTRY_TEXT_LENGTH = 20_000;

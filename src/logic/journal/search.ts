@@ -1,6 +1,6 @@
 import { findExercise } from '@/data/modules';
 import { memoizeByReference } from '@/logic/collections';
-import { normalizeSearchText } from '@/logic/text';
+import { normalizeSearchText } from '@/logic/searchText';
 
 import { listEntryTexts, type JournalEntry } from './entries';
 

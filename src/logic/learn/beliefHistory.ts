@@ -1,8 +1,7 @@
 import { findExercise, ratingKeys } from '@/data/modules';
 import type { LocalDate } from '@/logic/dates';
 import { sortNewestFirst, type JournalEntry } from '@/logic/journal/entries';
-
-import { parseRating } from './ratings';
+import { parseRating } from '@/logic/ratings';
 
 export interface BeliefRating {
   entryId: string;

@@ -1,6 +1,8 @@
-interface DeviceVoice {
+export interface DeviceVoice {
   id: string;
+  /** Display name. Android has none and repeats `id`. */
   name: string;
+  /** BCP 47 tag, such as `en-GB`. */
   language: string;
 }
 

@@ -1,4 +1,6 @@
-import { clampValue, type Region } from './geometry';
+import { clampValue } from '@/logic/numbers';
+
+import type { Region } from './geometry';
 
 export type CropCorner = 'topLeft' | 'topRight' | 'bottomLeft' | 'bottomRight';
 

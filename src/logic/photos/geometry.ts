@@ -11,11 +11,6 @@ export interface Region extends Size {
 
 export const FULL_REGION: Region = { x: 0, y: 0, width: 1, height: 1 };
 
-export function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(Math.max(value, min), max);
-}
-
 /** Returns the largest size with the aspect ratio of `size` that fits inside `bounds`. */
 export function fitSize(size: Size, bounds: Size): Size {
   const scale = Math.min(bounds.width / size.width, bounds.height / size.height);

@@ -1,4 +1,6 @@
-import { clampValue, type Size } from './geometry';
+import { clampValue } from '@/logic/numbers';
+
+import type { Size } from './geometry';
 
 /** A scale around the centre of a viewport, followed by a translation in points. */
 export type Zoom = {

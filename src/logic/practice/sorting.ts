@@ -1,4 +1,5 @@
 import { SORTING_CHOICES, type SortingChoice } from '@/data/practice';
+import { calculateSum } from '@/logic/numbers';
 import { formatCount } from '@/logic/text';
 
 export type SortingCounts = Record<`${SortingChoice}Count`, number>;
@@ -53,7 +54,7 @@ export function countChoices(decisions: SortingDecision[]): SortingCounts {
 }
 
 export function countSortedItems(counts: SortingCounts): number {
-  return SORTING_CHOICES.reduce((total, choice) => total + counts[`${choice}Count`], 0);
+  return calculateSum(SORTING_CHOICES.map((choice) => counts[`${choice}Count`]));
 }
 
 /** Sums the intervals between actions. An interval over 20 minutes is a break and is excluded. */

@@ -6,7 +6,7 @@ export interface MixSound {
 }
 
 export const MAX_MIX_SOUND_COUNT = 3;
-export const DEFAULT_SOUND_VOLUME = 0.7;
+const DEFAULT_SOUND_VOLUME = 0.7;
 
 export function hasSound(sounds: MixSound[], soundId: SoundId): boolean {
   return sounds.some((sound) => sound.soundId === soundId);

@@ -1,4 +1,4 @@
-import { createFocusTimer, formatCountdown, getRemainingSeconds, restoreTimer } from './timer';
+import { createFocusTimer, getRemainingSeconds, restoreTimer } from './timer';
 
 it.each([
   [2, 5],
@@ -10,14 +10,6 @@ it.each([
 
 it('reports 1 remaining second until the timer has finished', () => {
   expect(getRemainingSeconds({ durationMinutes: 5, remainingMs: 1 })).toBe(1);
-});
-
-it.each([
-  [5400, '90:00'],
-  [1104, '18:24'],
-  [5, '0:05'],
-])('formats %i seconds as %s', (totalSeconds, expectedText) => {
-  expect(formatCountdown(totalSeconds)).toBe(expectedText);
 });
 
 describe('restoreTimer', () => {

@@ -1,5 +1,7 @@
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 
+import { clampValue } from '@/logic/numbers';
+
 export interface FocusTimer {
   durationMinutes: number;
   remainingMs: number;
@@ -15,7 +17,7 @@ export const MAX_TIMER_MINUTES = 90;
 
 /** Creates a timer of `minutes`, clamped to the supported range. */
 export function createFocusTimer(minutes: number): FocusTimer {
-  const durationMinutes = Math.min(MAX_TIMER_MINUTES, Math.max(MIN_TIMER_MINUTES, minutes));
+  const durationMinutes = clampValue(minutes, MIN_TIMER_MINUTES, MAX_TIMER_MINUTES);
   return { durationMinutes, remainingMs: minutesToMilliseconds(durationMinutes) };
 }
 
@@ -32,9 +34,4 @@ export function restoreTimer(
 /** Rounds up, so that 0 is shown only when the timer has finished. */
 export function getRemainingSeconds(timer: FocusTimer): number {
   return Math.ceil(timer.remainingMs / 1000);
-}
-
-/** Formats `totalSeconds` as minutes and seconds, such as "90:00" or "0:05". */
-export function formatCountdown(totalSeconds: number): string {
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
 }

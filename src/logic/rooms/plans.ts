@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { groupBy, memoizeByReference, sortBy } from '@/logic/collections';
+import { calculateSum } from '@/logic/numbers';
 import type { RecordOf, Schemas } from '@/logic/records';
 import { createTextSchema, formatCount } from '@/logic/text';
 
@@ -89,7 +90,7 @@ export function describeStep({ estMinutes, area }: SuggestedStep): string {
 }
 
 export function describeSteps(steps: readonly SuggestedStep[]): string {
-  const totalMinutes = steps.reduce((total, step) => total + step.estMinutes, 0);
+  const totalMinutes = calculateSum(steps.map((step) => step.estMinutes));
   const roundedMinutes = Math.ceil(totalMinutes / 5) * 5;
   return `${formatCount(steps.length, 'step')} · about ${roundedMinutes} minutes, on any days you like`;
 }

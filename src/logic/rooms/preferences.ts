@@ -1,3 +1,5 @@
+import { joinCaptionParts } from '@/logic/text';
+
 import type { PlanPreferences } from './rooms';
 
 export const ROOM_TYPE_OPTIONS = [
@@ -60,5 +62,5 @@ export function describePreferences(preferences: PlanPreferences): string {
     preferences.isExitBlocked && 'Way out first',
     preferences.isHeatSourceBlocked && 'Space around heat',
   ];
-  return labels.filter(Boolean).join(' · ');
+  return joinCaptionParts(labels);
 }

@@ -1,5 +1,3 @@
-import { z } from 'zod/v3';
-
 import type { RecordOf, Schemas } from '@/logic/records';
 import { createTextSchema } from '@/logic/text';
 
@@ -8,10 +6,8 @@ export type PlanPreferences = Schemas['PlanPreferences'];
 
 export const ROOM_NAME_MAX_LENGTH = 40;
 
-export const roomFormSchema = z.object({
-  name: createTextSchema({
-    minLength: 1,
-    maxLength: ROOM_NAME_MAX_LENGTH,
-    tooShortMessage: 'Give this room a name.',
-  }),
+export const roomNameSchema = createTextSchema({
+  minLength: 1,
+  maxLength: ROOM_NAME_MAX_LENGTH,
+  tooShortMessage: 'Give this room a name.',
 });

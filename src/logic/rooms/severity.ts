@@ -9,14 +9,19 @@ export const SEVERITY_LEVELS = [
 export const MIN_SEVERITY = 1;
 export const MAX_SEVERITY = 5;
 
-export function isValidSeverity(value: number): boolean {
-  return SEVERITY_LEVELS.some(({ severity }) => severity === value);
+function getSeverityLevel(severity: number): (typeof SEVERITY_LEVELS)[number] {
+  const level = SEVERITY_LEVELS.find((candidate) => candidate.severity === severity);
+  if (!level) throw new RangeError(`severity must be between 1 and 5, got ${severity}`);
+  return level;
+}
+
+/** Throws a RangeError unless `severity` is an integer from 1 to 5. */
+export function validateSeverity(severity: number): void {
+  getSeverityLevel(severity);
 }
 
 export function getSeverityWord(severity: number): string {
-  const level = SEVERITY_LEVELS[severity - MIN_SEVERITY];
-  if (!level) throw new RangeError(`severity must be between 1 and 5, got ${severity}`);
-  return level.word;
+  return getSeverityLevel(severity).word;
 }
 
 /** Returns the number and its word, for example "2 · Mild". */

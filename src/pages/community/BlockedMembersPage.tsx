@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { EmptyState } from '@/components/common/EmptyState';
+import { PagedList } from '@/components/common/PagedList';
 import { Screen } from '@/components/common/Screen';
 import { BlockedMemberCard } from '@/components/community/BlockedMemberCard';
-import { PagedList } from '@/components/community/PagedList';
-import { usePagedQuery } from '@/hooks/community/usePagedQuery';
+import { usePagedQuery } from '@/hooks/usePagedQuery';
 import type { Schemas } from '@/logic/records';
 import { BLOCKS_KEY } from '@/services/community/queryCache';
 

@@ -1,21 +1,20 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useRef } from 'react';
+import { useRef, type ReactElement } from 'react';
 import type { FlatList, TextInputInstance } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
+import { QueryErrorState } from '@/components/common/QueryErrorState';
 import { Screen } from '@/components/common/Screen';
 import { Skeleton } from '@/components/common/Skeleton';
-import { QueryErrorState } from '@/components/community/QueryErrorState';
 import { ReplyComposer } from '@/components/community/ReplyComposer';
 import { ReplyList } from '@/components/community/ReplyList';
 import { SuspensionNotice } from '@/components/community/SuspensionNotice';
 import { useContentMenu } from '@/hooks/community/useContentMenu';
 import { usePost } from '@/hooks/community/usePost';
+import { useHasDraft } from '@/hooks/useHasDraft';
 import { useAccountStatus } from '@/hooks/useProfile';
-import { useStoreSelector } from '@/hooks/useRecords';
 import type { Reply } from '@/logic/community/content';
 import { getReplyDraftKey } from '@/logic/community/draft';
-import { hasDraft } from '@/storage/drafts';
 
 // Allows the keyboard to close and the new reply to be laid out.
 const SCROLL_DELAY_MS = 350;
@@ -29,7 +28,7 @@ export function PostPage(): ReactElement {
   const query = usePost(postId);
   const post = query.data;
   const { suspended } = useAccountStatus();
-  const hasReplyDraft = useStoreSelector((store) => hasDraft(store, getReplyDraftKey(postId)));
+  const hasReplyDraft = useHasDraft(getReplyDraftKey(postId));
   const listRef = useRef<FlatList<Reply>>(null);
   const inputRef = useRef<TextInputInstance>(null);
   const { openMenu, menu } = useContentMenu((removedContent) => {

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { EntryForm } from '@/components/journal/EntryForm';
-import { EntryNotFound } from '@/components/journal/EntryNotFound';
+import { EntryNotFoundScreen } from '@/components/journal/EntryNotFoundScreen';
 import { findExercise } from '@/data/modules';
 import { useRecordStore } from '@/hooks/useRecords';
 import { createEmptyAnswers, UNSELECTED_MOOD } from '@/logic/journal/entryForm';
@@ -31,7 +31,7 @@ export function EditJournalEntryPage(): ReactElement {
   const [entry] = useState(() => findOriginalEntry(store, entryId));
 
   if (!entry) {
-    return <EntryNotFound />;
+    return <EntryNotFoundScreen />;
   }
   const exercise = findExercise(entry.exerciseId);
   const answers = { ...createEmptyAnswers(listQuestions(exercise)), ...entry.answers };

@@ -6,7 +6,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { navigateBack } from '@/components/common/navigateBack';
 import { Screen } from '@/components/common/Screen';
 import { EntryDetails } from '@/components/journal/EntryDetails';
-import { EntryNotFound } from '@/components/journal/EntryNotFound';
+import { EntryNotFoundScreen } from '@/components/journal/EntryNotFoundScreen';
 import { useHasDraft } from '@/hooks/useHasDraft';
 import { useRecord, useRecordStore } from '@/hooks/useRecords';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
@@ -25,7 +25,7 @@ export function JournalEntryPage(): ReactElement {
   const entry = useRecord('journalEntry', entryId) ?? deletedEntry;
 
   if (!entry) {
-    return <EntryNotFound />;
+    return <EntryNotFoundScreen />;
   }
 
   const deleteEntry = (): void => {

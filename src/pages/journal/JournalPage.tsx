@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { DatedList } from '@/components/common/DatedList';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { TextField } from '@/components/common/TextField';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
-import { DatedList } from '@/components/journal/DatedList';
 import { DraftNotice } from '@/components/journal/DraftNotice';
 import { EntryCard } from '@/components/journal/EntryCard';
 import { useJournalSearch } from '@/hooks/journal/useJournalSearch';

@@ -1,10 +1,11 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
+import { ContentNotFoundScreen } from '@/components/learn/ContentNotFoundScreen';
 import { ExerciseForm } from '@/components/learn/ExerciseForm';
 import { ExerciseIntro } from '@/components/learn/ExerciseIntro';
 import { ExerciseSummary } from '@/components/learn/ExerciseSummary';
-import { ContentNotFound, ModuleGuard } from '@/components/learn/ModuleGuard';
+import { ModuleGuard } from '@/components/learn/ModuleGuard';
 import { findExercise, findModule, type CbtModule, type Exercise } from '@/data/modules';
 import { useHasDraft } from '@/hooks/useHasDraft';
 import { getExerciseDraftKey, type ExerciseResult } from '@/services/learn/programme';
@@ -40,7 +41,7 @@ export function ExercisePage(): ReactElement {
   const cbtModule = exercise && findModule(exercise.moduleId);
 
   if (!exercise || !cbtModule) {
-    return <ContentNotFound />;
+    return <ContentNotFoundScreen />;
   }
   return (
     <ModuleGuard cbtModule={cbtModule}>

@@ -7,8 +7,9 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { navigateBack } from '@/components/common/navigateBack';
 import { Screen } from '@/components/common/Screen';
+import { ContentNotFoundScreen } from '@/components/learn/ContentNotFoundScreen';
 import { LessonIllustration } from '@/components/learn/illustrations/LessonIllustration';
-import { ContentNotFound, ModuleGuard } from '@/components/learn/ModuleGuard';
+import { ModuleGuard } from '@/components/learn/ModuleGuard';
 import { NarrationButton } from '@/components/narration/NarrationButton';
 import { findModule, type Lesson } from '@/data/modules';
 import { useCompletedIds } from '@/hooks/learn/useCompletedIds';
@@ -24,7 +25,7 @@ export function LessonPage(): ReactElement {
   const completedIds = useCompletedIds();
 
   if (!cbtModule) {
-    return <ContentNotFound />;
+    return <ContentNotFoundScreen />;
   }
   const { lesson } = cbtModule;
   const { nextExercise, completionPercent } = calculateModuleProgress(cbtModule, completedIds);

@@ -7,11 +7,11 @@ import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
+import { ValueBar } from '@/components/common/ValueBar';
+import { ContentNotFoundScreen } from '@/components/learn/ContentNotFoundScreen';
 import { ExerciseRow } from '@/components/learn/ExerciseRow';
 import { LessonIllustration } from '@/components/learn/illustrations/LessonIllustration';
 import { moduleAppearance } from '@/components/learn/moduleAppearance';
-import { ContentNotFound } from '@/components/learn/ModuleGuard';
-import { ValueBar } from '@/components/learn/ValueBar';
 import { findModule } from '@/data/modules';
 import { useCompletedIds } from '@/hooks/learn/useCompletedIds';
 import { useContinueAction } from '@/hooks/learn/useContinueAction';
@@ -31,7 +31,7 @@ export function ModulePage(): ReactElement {
   const completedIds = useCompletedIds();
 
   if (!cbtModule) {
-    return <ContentNotFound />;
+    return <ContentNotFoundScreen />;
   }
   const progress = calculateModuleProgress(cbtModule, completedIds);
   const isLocked = progress.status === 'locked';

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 
-import { RatingChangeCard } from '@/components/learn/RatingChangeCard';
-import { RelatedGoalCard } from '@/components/learn/RelatedGoalCard';
+import { RelatedGoalCard } from '@/components/goals/RelatedGoalCard';
 import { PauseForm } from '@/components/practice/PauseForm';
 import { PracticeSummary } from '@/components/practice/PracticeSummary';
 import { ResumePrompt } from '@/components/practice/ResumePrompt';
+import { RatingChangeCard } from '@/components/ratings/RatingChangeCard';
 import { PAUSE_DRAFT_KEY } from '@/hooks/practice/usePauseForm';
 import { describePauseDraft, type PauseChoice } from '@/logic/practice/pause';
 import type { RecordOf } from '@/logic/records';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 
+import { DatedList } from '@/components/common/DatedList';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
-import { DatedList } from '@/components/journal/DatedList';
 import { AcquiringPauseCard, SortingSessionCard } from '@/components/practice/PracticeRecordCard';
 import { useRecords } from '@/hooks/useRecords';
 import { sortNewestFirst } from '@/logic/journal/entries';

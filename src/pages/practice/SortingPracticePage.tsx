@@ -3,11 +3,11 @@ import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { RatingChangeCard } from '@/components/learn/RatingChangeCard';
 import { ChoiceCounts } from '@/components/practice/ChoiceCounts';
 import { PracticeSummary } from '@/components/practice/PracticeSummary';
 import { ResumePrompt } from '@/components/practice/ResumePrompt';
 import { SortingForm } from '@/components/practice/SortingForm';
+import { RatingChangeCard } from '@/components/ratings/RatingChangeCard';
 import { SORTING_DRAFT_KEY } from '@/hooks/practice/useSortingDraft';
 import {
   countSortedItems,

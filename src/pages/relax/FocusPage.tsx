@@ -1,9 +1,9 @@
-import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
+import { ScreenWakeLock } from '@/components/common/ScreenWakeLock';
 import { BreathingGuide } from '@/components/relax/BreathingGuide';
 import { FocusScene } from '@/components/relax/FocusScene';
 import { FocusTaskCard } from '@/components/relax/FocusTaskCard';
@@ -14,12 +14,6 @@ import { TimerFinishedDialog } from '@/components/relax/TimerFinishedDialog';
 import { usePlaybackFlags } from '@/hooks/relax/useFocusSession';
 import { usePlanStepTimer } from '@/hooks/relax/usePlanStepTimer';
 import { radii } from '@/theme/tokens';
-
-function ScreenWakeLock(): null {
-  // Android rejects the release when the activity is already destroyed, which frees the lock anyway.
-  useKeepAwake('focus', { suppressDeactivateWarnings: true });
-  return null;
-}
 
 /** The scene, timer and current task, without the mixer or the tab bar. */
 export function FocusPage(): ReactElement {

@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { router, Stack, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useToast } from '@/components/common/ToastProvider';
 import { CameraStep } from '@/components/rooms/capture/CameraStep';
 import { ConsentStep } from '@/components/rooms/capture/ConsentStep';
 import { CropStep } from '@/components/rooms/capture/CropStep';
-import { MissingRecordScreen } from '@/components/rooms/MissingRecordScreen';
+import { RecordNotFoundScreen } from '@/components/rooms/RecordNotFoundScreen';
 import { useTemporaryImage } from '@/hooks/photos/useTemporaryImage';
 import { useTimeline } from '@/hooks/rooms/useRoomQueries';
 import { useRecord, useRecordStore } from '@/hooks/useRecords';
@@ -53,7 +53,7 @@ export function AnalysePage(): ReactElement {
       showToast('We couldn’t save your photo. Free some space on your phone, then try again.'),
   });
 
-  if (!room) return <MissingRecordScreen noun="room" />;
+  if (!room) return <RecordNotFoundScreen noun="room" />;
   if (!capturedImage) {
     const beforePhoto = findBeforePhoto(timeline.filter((photo) => photo !== retakenPhoto));
     return <CameraStep title={room.name} beforePhoto={beforePhoto} onCapture={setCapturedImage} />;

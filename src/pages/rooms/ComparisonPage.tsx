@@ -8,7 +8,7 @@ import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { ComparisonSlider } from '@/components/rooms/comparison/ComparisonSlider';
 import { SideBySide } from '@/components/rooms/comparison/SideBySide';
-import { MissingRecordScreen } from '@/components/rooms/MissingRecordScreen';
+import { RecordNotFoundScreen } from '@/components/rooms/RecordNotFoundScreen';
 import { useTimeline } from '@/hooks/rooms/useRoomQueries';
 import { describeComparison, findComparison } from '@/logic/rooms/photos';
 
@@ -18,7 +18,7 @@ export function ComparisonPage(): ReactElement {
     afterPhotoId?: string;
   }>();
   const comparison = findComparison(useTimeline(roomId), afterPhotoId);
-  if (!comparison) return <MissingRecordScreen noun="photo" />;
+  if (!comparison) return <RecordNotFoundScreen noun="photo" />;
 
   const description = describeComparison(comparison);
   const params = { beforePhotoId: comparison.before.id, afterPhotoId: comparison.after.id };

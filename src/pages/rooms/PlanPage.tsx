@@ -1,16 +1,16 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollViewInstance } from 'react-native';
 
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { HeaderMenu } from '@/components/rooms/HeaderMenu';
-import { MissingRecordScreen } from '@/components/rooms/MissingRecordScreen';
 import { NextPlanRow } from '@/components/rooms/plan/NextPlanRow';
 import { NextStepCard } from '@/components/rooms/plan/NextStepCard';
 import { PlanFinishedCard } from '@/components/rooms/plan/PlanFinishedCard';
 import { PlanStepList } from '@/components/rooms/plan/PlanStepList';
 import { SafetyNotice } from '@/components/rooms/plan/SafetyNotice';
+import { RecordNotFoundScreen } from '@/components/rooms/RecordNotFoundScreen';
 import { usePlanProgress } from '@/hooks/rooms/useRoomQueries';
 import { useRecord, useRecordStore } from '@/hooks/useRecords';
 import { getAnalysePath } from '@/logic/rooms/paths';
@@ -28,7 +28,7 @@ export function PlanPage(): ReactElement {
     if (progress?.isFinished) scrollRef.current?.scrollTo({ y: 0 });
   }, [progress?.isFinished]);
 
-  if (!room) return <MissingRecordScreen noun="room" />;
+  if (!room) return <RecordNotFoundScreen noun="room" />;
 
   if (!progress) {
     return (

@@ -8,10 +8,10 @@ import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { PhotoCard } from '@/components/rooms/analysis/PhotoCard';
 import { ComparisonSlider } from '@/components/rooms/comparison/ComparisonSlider';
-import { MissingRecordScreen } from '@/components/rooms/MissingRecordScreen';
 import { PhotoTimeline } from '@/components/rooms/PhotoTimeline';
 import { NextPlanRow } from '@/components/rooms/plan/NextPlanRow';
 import { PlanSummaryCard } from '@/components/rooms/plan/PlanSummaryCard';
+import { RecordNotFoundScreen } from '@/components/rooms/RecordNotFoundScreen';
 import { RoomMenu } from '@/components/rooms/RoomMenu';
 import { SeverityChartCard } from '@/components/rooms/SeverityChartCard';
 import { usePlanProgress, useTimeline } from '@/hooks/rooms/useRoomQueries';
@@ -26,7 +26,7 @@ export function RoomPage(): ReactElement {
   const room = useRecord('room', roomId);
   const timeline = useTimeline(roomId);
   const progress = usePlanProgress(roomId);
-  if (!room) return <MissingRecordScreen noun="room" />;
+  if (!room) return <RecordNotFoundScreen noun="room" />;
 
   const latestPhoto = timeline.at(-1);
   // An unrated photo keeps its card, which shows the state of its analysis.

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { Screen } from '@/components/common/Screen';
 import { PhotoActions } from '@/components/rooms/analysis/PhotoActions';
@@ -8,7 +8,7 @@ import { PhotoMenu } from '@/components/rooms/analysis/PhotoMenu';
 import { PhotoPlanSection } from '@/components/rooms/analysis/PhotoPlanSection';
 import { RetakeNotice } from '@/components/rooms/analysis/RetakeNotice';
 import { SideBySide } from '@/components/rooms/comparison/SideBySide';
-import { MissingRecordScreen } from '@/components/rooms/MissingRecordScreen';
+import { RecordNotFoundScreen } from '@/components/rooms/RecordNotFoundScreen';
 import { RoomPhotoViewer } from '@/components/rooms/RoomPhotoViewer';
 import { usePlanProgress, useTimeline } from '@/hooks/rooms/useRoomQueries';
 import { useRecord } from '@/hooks/useRecords';
@@ -22,7 +22,7 @@ export function RoomPhotoPage(): ReactElement {
   const progress = usePlanProgress(roomId);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const photo = timeline.find(({ id }) => id === photoId);
-  if (!room || !photo) return <MissingRecordScreen noun="photo" />;
+  if (!room || !photo) return <RecordNotFoundScreen noun="photo" />;
 
   const comparison = findComparison(timeline, photo.id);
   // A retake deletes this photo, so it is offered only while the room can still look the same.

@@ -53,7 +53,7 @@ export function RoomsPage(): ReactElement {
       <RoomNameSheet
         key={nameSheet.openCount}
         visible={nameSheet.isVisible}
-        onSubmit={(name) => router.navigate(getRoomPath(addRoom(store, name).id))}
+        onSave={(name) => router.navigate(getRoomPath(addRoom(store, name).id))}
         onClose={nameSheet.closeSheet}
       />
     </Screen>

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AppLockRow } from '@/components/appLock/AppLockRow';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/common/Screen';
@@ -8,12 +9,11 @@ import { BlockedMembersRow } from '@/components/community/BlockedMembersRow';
 import { FaceBlurRow } from '@/components/community/FaceBlurRow';
 import { NarrationRow } from '@/components/narration/NarrationRow';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
-import { AppLockRow } from '@/components/settings/AppLockRow';
 import { DeleteAccountRow } from '@/components/settings/DeleteAccountRow';
 import { ProfileGroup } from '@/components/settings/ProfileGroup';
 import { SignOutOthersRow } from '@/components/settings/SignOutOthersRow';
 import { ThemeRow } from '@/components/settings/ThemeRow';
-import { useChangeCount } from '@/hooks/settings/useChangeCount';
+import { useChangeCount } from '@/hooks/useChangeCount';
 import { useMember } from '@/hooks/useMember';
 
 export function SettingsPage(): ReactElement {

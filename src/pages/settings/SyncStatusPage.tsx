@@ -9,7 +9,7 @@ import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { PageIntroduction } from '@/components/settings/PageIntroduction';
 import { RECORD_LABELS } from '@/components/settings/recordLabels';
-import { useChangeCount } from '@/hooks/settings/useChangeCount';
+import { useChangeCount } from '@/hooks/useChangeCount';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { useMember } from '@/hooks/useMember';
 import { useStoreQuery } from '@/hooks/useStoreQuery';

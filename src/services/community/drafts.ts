@@ -1,9 +1,9 @@
 import { isAxiosError } from 'axios';
 
 import {
+  EMPTY_DRAFT,
   type ContentDraft,
   type DraftPhoto,
-  EMPTY_DRAFT,
   type PhotoUpload,
 } from '@/logic/community/draft';
 import { convertRegionToPixels } from '@/logic/photos/geometry';
@@ -11,7 +11,7 @@ import type { ApiClient } from '@/services/api/client';
 import type { LocalImage } from '@/services/device/imageProcessor';
 import type { PhotoFiles } from '@/services/device/photoFiles';
 import { deleteDraftPhoto, saveDraftPhoto } from '@/services/photos/draftPhotos';
-import { defineDraft, removeDraft, saveDraft } from '@/storage/drafts';
+import { getDraft, removeDraft, saveDraft } from '@/storage/drafts';
 import type { RecordStore } from '@/storage/recordStore';
 
 import { coverMediaRegions, deleteUnpublishedMedia } from './requests';
@@ -26,7 +26,7 @@ export class DraftEditor {
   ) {}
 
   getDraft(): ContentDraft {
-    return this.store.getLocalValue(defineDraft<ContentDraft>(this.draftKey)) ?? EMPTY_DRAFT;
+    return getDraft<ContentDraft>(this.store, this.draftKey) ?? EMPTY_DRAFT;
   }
 
   updateDraft(changes: Partial<ContentDraft>): void {

@@ -1,7 +1,7 @@
+import { calculateBackoffMs } from '@/logic/backoff';
 import type { AppServices } from '@/services/device/appServices';
 
-const MIN_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 30_000;
+const RETRY_BACKOFF = { minDelayMs: 1_000, maxDelayMs: 30_000 };
 
 /** `ready` follows each successful connection; events sent before it were missed. */
 export type FeedEvent =
@@ -11,8 +11,7 @@ export type FeedEvent =
 
 /** Exponential backoff with jitter, so that phones do not all reconnect at the same instant. */
 function calculateRetryDelayMs(failureCount: number): number {
-  const maxDelayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** failureCount, MAX_RETRY_DELAY_MS);
-  return maxDelayMs * (0.5 + Math.random() / 2);
+  return calculateBackoffMs(failureCount, RETRY_BACKOFF) * (0.5 + Math.random() / 2);
 }
 
 /** Keeps a socket to `/ws` open until the returned function is called. */

@@ -1,10 +1,10 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
 import type { Content, Post, Reply } from '@/logic/community/content';
-import { type FeedFilter, matchesFilter } from '@/logic/community/feed';
+import { matchesFilter, type FeedFilter } from '@/logic/community/feed';
 import type { ApiClient } from '@/services/api/client';
+import { flattenPages, mapPages, upsertItem, type PagedData } from '@/services/api/pagination';
 
-import { flattenPages, mapPages, type PagedData, upsertItem } from './pagination';
 import { fetchPost } from './requests';
 
 export const COMMUNITY_KEY = ['community'];

@@ -1,10 +1,4 @@
-export interface SpeechVoice {
-  id: string;
-  /** Display name. Android has none and repeats `id`. */
-  name: string;
-  /** BCP 47 tag, such as `en-GB`. */
-  language: string;
-}
+import type { DeviceVoice } from '@/logic/narration/voices';
 
 export interface SpeechOptions {
   /** The `id` of a listed voice, or null for the engine's default English voice. */
@@ -15,7 +9,7 @@ export interface SpeechOptions {
 
 /** The device's text-to-speech engine. */
 export interface Speech {
-  listVoices(): Promise<SpeechVoice[]>;
+  listVoices(): Promise<DeviceVoice[]>;
   /** Resolves when `text` has been spoken or was stopped, and rejects on an engine error. */
   speakText(text: string, options: SpeechOptions): Promise<void>;
   stopSpeaking(): Promise<void>;

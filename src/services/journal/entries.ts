@@ -2,7 +2,7 @@ import type { EntryTimestamps, JournalEntry } from '@/logic/journal/entries';
 import { omitEmptyAnswers, type EntryValues } from '@/logic/journal/entryForm';
 import { createId } from '@/services/ids';
 import { getToday } from '@/services/profile';
-import { defineDraft, listDraftKeys } from '@/storage/drafts';
+import { getDraft, listDraftKeys } from '@/storage/drafts';
 import type { RecordStore } from '@/storage/recordStore';
 
 /** An unsaved edit. It holds the whole entry, so that it can restore one that sync deleted. */
@@ -16,12 +16,12 @@ export function getEditDraftKey(entryId: string): string {
 }
 
 export function getEditDraft(store: RecordStore, entryId: string): EditDraft | undefined {
-  return store.getLocalValue(defineDraft<EditDraft>(getEditDraftKey(entryId)));
+  return getDraft<EditDraft>(store, getEditDraftKey(entryId));
 }
 
 export function findFirstEditDraft(store: RecordStore): EditDraft | undefined {
   const draftKey = listDraftKeys(store).find((key) => key.startsWith(EDIT_DRAFT_KEY_PREFIX));
-  return draftKey ? store.getLocalValue(defineDraft<EditDraft>(draftKey)) : undefined;
+  return draftKey ? getDraft<EditDraft>(store, draftKey) : undefined;
 }
 
 /** `entryDate` is fixed at creation, so a later time zone change does not move the record. */

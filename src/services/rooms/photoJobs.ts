@@ -9,7 +9,7 @@ import type { RecordStore } from '@/storage/recordStore';
 
 import { photoQueueStatus } from './photoQueueStatus';
 import { saveSuggestedPlan } from './plans';
-import { fetchAnalysis, fetchSuggestedPlan } from './roomsApi';
+import { fetchAnalysis, fetchSuggestedPlan } from './requests';
 
 export interface JobContext extends Pick<MemberSession, 'api' | 'store' | 'sync'> {
   services: PhotoServices;

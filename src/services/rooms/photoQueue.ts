@@ -1,17 +1,17 @@
 import { AppState } from 'react-native';
 
+import { calculateBackoffMs } from '@/logic/backoff';
 import { isAwaitingAnalysis, isRated, type RoomPhoto } from '@/logic/rooms/photos';
 import type { AppServices } from '@/services/device/appServices';
 import { deleteTombstonedPhotos } from '@/services/photos/deleteMemberPhotos';
 import type { PhotoServices } from '@/services/photos/preparePhoto';
 import type { MemberSession } from '@/services/session/memberSession';
 
-import { type JobContext, type JobOutcome, runAnalysisJob, runPlanJob } from './photoJobs';
+import { runAnalysisJob, runPlanJob, type JobContext, type JobOutcome } from './photoJobs';
 import { photoQueueStatus } from './photoQueueStatus';
 import { deleteOrphanedPhotos } from './rooms';
 
-const MIN_RETRY_DELAY_MS = 1_000;
-const MAX_RETRY_DELAY_MS = 60_000;
+const RETRY_BACKOFF = { minDelayMs: 1_000, maxDelayMs: 60_000 };
 
 function hasJob(photo: RoomPhoto): boolean {
   return isAwaitingAnalysis(photo) || photo.isPlanRequested;
@@ -63,8 +63,7 @@ export function startPhotoQueue(
     if (isRunRequested) {
       requestRun();
     } else if (outcome === 'retry') {
-      const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** (failureCount - 1), MAX_RETRY_DELAY_MS);
-      timer = setTimeout(runQueue, delayMs);
+      timer = setTimeout(runQueue, calculateBackoffMs(failureCount - 1, RETRY_BACKOFF));
     }
   }
 

@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 
+import { calculateBackoffMs } from '@/logic/backoff';
 import type { NetworkMonitor } from '@/services/device/network';
 import type { RecordStore } from '@/storage/recordStore';
 
@@ -8,8 +9,7 @@ import type { SyncClient } from './syncClient';
 
 const EDIT_DEBOUNCE_MS = 800;
 const POLL_INTERVAL_MS = 120_000;
-const MIN_RETRY_DELAY_MS = 2_000;
-const MAX_RETRY_DELAY_MS = 60_000;
+const RETRY_BACKOFF = { minDelayMs: 2_000, maxDelayMs: 60_000 };
 
 /**
  * Syncs at start, after edits, on reconnection, when the app enters or leaves the foreground and
@@ -21,7 +21,7 @@ export function startAutoSync(
   network: NetworkMonitor,
 ): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let retryDelayMs = MIN_RETRY_DELAY_MS;
+  let failureCount = 0;
   let isStopped = false;
 
   function scheduleSync(delayMs: number): void {
@@ -32,11 +32,11 @@ export function startAutoSync(
   async function runSync(): Promise<void> {
     clearTimeout(timer);
     if (await sync.syncRecords()) {
-      retryDelayMs = MIN_RETRY_DELAY_MS;
+      failureCount = 0;
       scheduleSync(POLL_INTERVAL_MS);
     } else {
-      scheduleSync(retryDelayMs);
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      scheduleSync(calculateBackoffMs(failureCount, RETRY_BACKOFF));
+      failureCount += 1;
     }
   }
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -11,7 +11,7 @@ import { ProgressBar } from '@/components/common/ProgressBar';
 import { RowText } from '@/components/common/RowText';
 import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { CONSENT_MESSAGE, CONSENT_TITLE } from '@/components/rooms/capture/consentText';
-import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
+import { useIsPhotoAvailable } from '@/hooks/rooms/useIsPhotoAvailable';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRecordStore } from '@/hooks/useRecords';
 import type { RoomPhoto } from '@/logic/rooms/photos';
@@ -55,7 +55,7 @@ export function AnalysisStatus({
 }): ReactElement {
   const store = useRecordStore();
   const isOnline = useIsOnline();
-  const canAnalyse = usePhotoUri(photo.id) !== null || photo.mediaId !== null;
+  const canAnalyse = useIsPhotoAvailable(photo);
   const uploadProgress = useStore(photoQueueStatus, ({ upload }) =>
     upload?.photoId === photo.id ? upload.progress : 0,
   );

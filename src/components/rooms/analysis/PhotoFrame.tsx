@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AspectFitView } from '@/components/photos/AspectFitView';
 import { RoomPhotoImage } from '@/components/rooms/RoomPhotoImage';
-import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
-import { clampValue, type Region } from '@/logic/photos/geometry';
+import { useIsPhotoAvailable } from '@/hooks/rooms/useIsPhotoAvailable';
+import { clampValue } from '@/logic/numbers';
+import type { Region } from '@/logic/photos/geometry';
 import type { RoomPhoto } from '@/logic/rooms/photos';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { spacing } from '@/theme/tokens';
@@ -24,11 +25,11 @@ interface PhotoFrameProps {
 /** Shows the whole of `photo`, over a blurred copy that fills the frame. */
 export function PhotoFrame({ photo, startRegion }: PhotoFrameProps): ReactElement {
   const styles = useStyles();
-  const window = useWindowDimensions();
-  const hasImage = usePhotoUri(photo.id) !== null || photo.mediaId !== null;
+  const windowSize = useWindowDimensions();
+  const hasImage = useIsPhotoAvailable(photo);
   const photoAspectRatio = photo.width / photo.height;
   const minAspectRatio =
-    (window.width - 2 * spacing.lg) / (window.height * MAX_WINDOW_HEIGHT_FRACTION);
+    (windowSize.width - 2 * spacing.lg) / (windowSize.height * MAX_WINDOW_HEIGHT_FRACTION);
   const aspectRatio = clampValue(photoAspectRatio, minAspectRatio, MAX_FRAME_ASPECT_RATIO);
 
   if (!hasImage) {

@@ -1,16 +1,17 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
 import { OptionCard } from '@/components/common/OptionCard';
+import { OptionGroup } from '@/components/common/OptionGroup';
 import { useRecordStore } from '@/hooks/useRecords';
 import type { RoomPhoto } from '@/logic/rooms/photos';
 import { SEVERITY_LEVELS } from '@/logic/rooms/severity';
 import { ratePhoto } from '@/services/rooms/roomPhotos';
 import { getSeverityColor } from '@/theme/colors';
-import { radii, spacing } from '@/theme/tokens';
+import { radii } from '@/theme/tokens';
 
 interface SeveritySheetProps {
   visible: boolean;
@@ -36,7 +37,7 @@ export function SeveritySheet({ visible, photo, onClose }: SeveritySheetProps): 
         <Button label="Save rating" disabled={selectedSeverity === null} onPress={saveRating} />
       }
     >
-      <View role="radiogroup" aria-label="Severity" style={styles.options}>
+      <OptionGroup label="Severity">
         {SEVERITY_LEVELS.map(({ severity, word, description }) => (
           <OptionCard
             key={severity}
@@ -53,13 +54,12 @@ export function SeveritySheet({ visible, photo, onClose }: SeveritySheetProps): 
             }
           />
         ))}
-      </View>
+      </OptionGroup>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  options: { gap: spacing.sm },
   number: {
     minWidth: 44,
     minHeight: 44,

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
@@ -8,16 +8,16 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { createAdjustableProps } from '@/components/common/adjustableProps';
 import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { RoomPhotoImage } from '@/components/rooms/RoomPhotoImage';
 import { usePhotoLabels } from '@/hooks/rooms/usePhotoLabels';
-import { clampValue } from '@/logic/photos/geometry';
+import { clampValue } from '@/logic/numbers';
 import type { PhotoComparison } from '@/logic/rooms/photos';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii, spacing } from '@/theme/tokens';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_PERCENT = 25;
 const INITIAL_PERCENT = 50;
 const MAX_ASPECT_RATIO = 1.8;
@@ -67,17 +67,11 @@ export function ComparisonSlider({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        accessible
-        // On iOS, role="slider" maps to no trait and overrides accessibilityRole.
-        accessibilityRole="adjustable"
-        aria-label="How much of the before photo shows"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={announcedPercent}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          moveHandle(nativeEvent.actionName === 'increment' ? 1 : -1)
-        }
+        {...createAdjustableProps({
+          label: 'How much of the before photo shows',
+          percent: announcedPercent,
+          onAdjust: moveHandle,
+        })}
         onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         style={[styles.frame, { aspectRatio }]}
       >

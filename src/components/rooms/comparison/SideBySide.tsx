@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -7,7 +7,7 @@ import { RoomPhotoImage } from '@/components/rooms/RoomPhotoImage';
 import { RoomPhotoViewer } from '@/components/rooms/RoomPhotoViewer';
 import { SeverityPill } from '@/components/rooms/SeverityPill';
 import { usePhotoLabels } from '@/hooks/rooms/usePhotoLabels';
-import { clampValue } from '@/logic/photos/geometry';
+import { clampValue } from '@/logic/numbers';
 import type { PhotoComparison } from '@/logic/rooms/photos';
 import { spacing } from '@/theme/tokens';
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -11,7 +11,7 @@ import { PhotoFrame } from '@/components/rooms/analysis/PhotoFrame';
 import { useStepCompletion } from '@/hooks/rooms/useStepCompletion';
 import type { RoomPhoto } from '@/logic/rooms/photos';
 import { describeStep, type PlanStep } from '@/logic/rooms/plans';
-import { XP_AMOUNTS } from '@/logic/xp';
+import { formatXpReward } from '@/logic/xp';
 import { spacing } from '@/theme/tokens';
 
 // The next step replaces this one under the finger, so a double tap would complete both.
@@ -37,7 +37,7 @@ export function NextStepCard({ step, sourcePhoto }: NextStepCardProps): ReactEle
   function completeStep(): void {
     setIsCooldownActive(true);
     setStepDone(step, true);
-    showToast(`Step ${step.order} done. +${XP_AMOUNTS.plan_step} XP`, {
+    showToast(`Step ${step.order} done. ${formatXpReward('plan_step')}`, {
       label: 'Undo',
       onPress: () => setStepDone(step, false),
     });

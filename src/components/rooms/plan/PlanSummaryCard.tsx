@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
-import { Icon } from '@/components/common/Icon';
+import { Chevron } from '@/components/common/Chevron';
 import { RowText } from '@/components/common/RowText';
 import { getPlanPath } from '@/logic/rooms/paths';
 import { describePlanProgress, type PlanProgress } from '@/logic/rooms/plans';
@@ -20,7 +20,7 @@ export function PlanSummaryCard({ progress }: { progress: PlanProgress }): React
     <Card onPress={() => router.navigate(getPlanPath(progress.plan.roomId))}>
       <View style={styles.row}>
         <RowText title={title} caption={caption} />
-        <Icon name="chevron-forward" size={20} color="onSurfaceVariant" />
+        <Chevron />
       </View>
       <PlanProgressBar progress={progress} />
     </Card>

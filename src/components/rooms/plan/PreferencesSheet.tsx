@@ -1,12 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
 import { Chip } from '@/components/common/Chip';
+import { ChipField } from '@/components/common/ChipField';
 import type { ChipOption } from '@/components/common/ChipGroup';
 import { ListGroup } from '@/components/common/ListGroup';
 import { SwitchRow } from '@/components/common/SwitchRow';
-import { ChipField } from '@/components/goals/ChipField';
 import {
   CONTENTS_OPTIONS,
   INTENDED_USE_OPTIONS,

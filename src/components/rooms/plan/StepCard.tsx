@@ -4,7 +4,7 @@ import { TaskCard } from '@/components/common/TaskCard';
 import { useStepCompletion } from '@/hooks/rooms/useStepCompletion';
 import { useIsCompleted } from '@/hooks/useCompletion';
 import { describeStep, type PlanStep } from '@/logic/rooms/plans';
-import { XP_AMOUNTS } from '@/logic/xp';
+import { formatXpReward } from '@/logic/xp';
 
 export function StepCard({
   step,
@@ -18,14 +18,14 @@ export function StepCard({
   const isSkipped = step.isSkipped && !isDone;
   // The reward pill and the menu button together leave the title too little width.
   const hasRewardPill = !isSkipped && !onMenuPress;
-  const rewardCaption = hasRewardPill ? '' : ` · +${XP_AMOUNTS.plan_step} XP`;
+  const rewardCaption = hasRewardPill ? '' : ` · ${formatXpReward('plan_step')}`;
 
   return (
     <TaskCard
       title={step.text}
       caption={isSkipped ? 'Skipped for now' : describeStep(step) + rewardCaption}
       checked={isDone}
-      xpAmount={hasRewardPill ? XP_AMOUNTS.plan_step : undefined}
+      rewardLabel={hasRewardPill ? formatXpReward('plan_step') : undefined}
       onToggle={(shouldComplete) => setStepDone(step, shouldComplete)}
       onMenuPress={onMenuPress}
     />

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
-import { ProgressBar } from '@/components/common/ProgressBar';
 import type { ColorName } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
+import { ProgressBar } from './ProgressBar';
 
 interface ValueBarProps {
   /** From 0 to 100. */

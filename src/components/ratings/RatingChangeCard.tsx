@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { ValueBar } from '@/components/common/ValueBar';
 import { SupportNotice } from '@/components/support/SupportNotice';
-import type { RatingChange } from '@/logic/learn/ratings';
-
-import { ValueBar } from './ValueBar';
+import type { RatingChange } from '@/logic/ratings';
 
 const SUPPORT_RATING_THRESHOLD = 85;
 

@@ -6,7 +6,7 @@ import { Card } from '@/components/common/Card';
 import { Chip } from '@/components/common/Chip';
 import { Slider } from '@/components/common/Slider';
 import type { RatingScale } from '@/data/modules';
-import { MAX_RATING } from '@/logic/learn/ratings';
+import { MAX_RATING } from '@/logic/ratings';
 import { spacing } from '@/theme/tokens';
 
 interface RatingInputProps {

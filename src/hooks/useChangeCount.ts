@@ -1,5 +1,6 @@
-import { useStoreSelector } from '@/hooks/useRecords';
 import { listChanges } from '@/services/sync/pushBatch';
+
+import { useStoreSelector } from './useRecords';
 
 export function useChangeCount(syncState: 'pending' | 'rejected'): number {
   return useStoreSelector((store) => listChanges(store, syncState).length);

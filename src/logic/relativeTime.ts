@@ -1,7 +1,7 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
-import { formatLocalDate, getEpochDay, getLocalDate } from '@/logic/dates';
+import { countDaysBetween, formatShortDateWithYear, getLocalDate } from './dates';
 
 /** Returns "Just now", "12 min ago", "3 h ago", "Yesterday", "4 days ago" or a short date. */
 export function formatRelativeTime(instant: string, now: Date, timeZone: string): string {
@@ -12,9 +12,9 @@ export function formatRelativeTime(instant: string, now: Date, timeZone: string)
 
   const date = getLocalDate(instant, timeZone);
   const today = getLocalDate(now, timeZone);
-  const dayCount = getEpochDay(today) - getEpochDay(date);
+  const dayCount = countDaysBetween(date, today);
   if (hourCount < 24 || dayCount === 0) return `${hourCount} h ago`;
   if (dayCount === 1) return 'Yesterday';
   if (dayCount < 7) return `${dayCount} days ago`;
-  return formatLocalDate(date, 'd MMM yyyy');
+  return formatShortDateWithYear(date);
 }

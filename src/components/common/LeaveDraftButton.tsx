@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
-import { IconButton } from '@/components/common/IconButton';
-import { navigateBack } from '@/components/common/navigateBack';
-import { OptionSheet } from '@/components/common/OptionSheet';
-import { useToast } from '@/components/common/ToastProvider';
 import { useHasDraft } from '@/hooks/useHasDraft';
 import { useRecordStore } from '@/hooks/useRecords';
 import { defineDraft, removeDraft } from '@/storage/drafts';
+
+import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
+import { OptionSheet } from './OptionSheet';
+import { useToast } from './ToastProvider';
 
 /** Leaves a multi-step form. If the form has a draft, it first asks whether to keep it. */
 export function LeaveDraftButton({ draftKey }: { draftKey: string }): ReactElement {

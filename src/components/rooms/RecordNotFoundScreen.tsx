@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 
-export function MissingRecordScreen({ noun }: { noun: 'room' | 'photo' }): ReactElement {
+export function RecordNotFoundScreen({ noun }: { noun: 'room' | 'photo' }): ReactElement {
   return (
     <Screen title="Rooms">
       <EmptyState

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ErrorState } from '@/components/common/ErrorState';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/api/errors';
+
+import { ErrorState } from './ErrorState';
 
 interface QueryErrorStateProps {
   query: { error: unknown; refetch: () => unknown };

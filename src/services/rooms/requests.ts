@@ -1,5 +1,5 @@
 import type { Schemas } from '@/logic/records';
-import { isValidSeverity } from '@/logic/rooms/severity';
+import { validateSeverity } from '@/logic/rooms/severity';
 import type { ApiClient } from '@/services/api/client';
 
 // The server holds each request for 3 s and expires an attempt after 30 s.
@@ -16,9 +16,7 @@ export async function fetchAnalysis(
   for (let requestCount = 0; requestCount < MAX_ANALYSIS_REQUEST_COUNT; requestCount += 1) {
     const { status, data } = await api.post<Schemas['AnalysisResult']>(path, body, { signal });
     if (status === 202) continue;
-    if (!isValidSeverity(data.severity)) {
-      throw new RangeError(`severity must be between 1 and 5, got ${data.severity}`);
-    }
+    validateSeverity(data.severity);
     return data;
   }
   throw new Error(`${path} answered 202 to ${MAX_ANALYSIS_REQUEST_COUNT} requests`);

@@ -1,17 +1,18 @@
 import {
-  type QueryKey,
   useInfiniteQuery,
+  type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import { useApi } from '@/hooks/useMember';
 import {
-  type Cursor,
   flattenPages,
   getNextCursor,
+  type Cursor,
   type Page,
   type PagedData,
-} from '@/services/community/pagination';
+} from '@/services/api/pagination';
+
+import { useApi } from './useMember';
 
 interface PagedQueryOptions<Item> {
   queryKey: QueryKey;

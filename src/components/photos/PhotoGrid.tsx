@@ -1,11 +1,12 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Touchable } from '@/components/common/Touchable';
-import { MediaImage } from '@/components/photos/MediaImage';
-import { PhotoViewer } from '@/components/photos/PhotoViewer';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii } from '@/theme/tokens';
+
+import { MediaImage } from './MediaImage';
+import { PhotoViewer } from './PhotoViewer';
 
 /** Thumbnails, two to a row, that open the full-screen viewer. */
 export function PhotoGrid({ mediaIds }: { mediaIds: readonly string[] }): ReactElement | null {

@@ -1,15 +1,15 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 
-import { Notice } from '@/components/common/Notice';
-import { Skeleton } from '@/components/common/Skeleton';
-import type { PagedQuery } from '@/hooks/community/usePagedQuery';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { getErrorMessage } from '@/services/api/errors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { screenContentStyle, spacing } from '@/theme/tokens';
 
+import { Notice } from './Notice';
 import { QueryErrorState } from './QueryErrorState';
+import { Skeleton } from './Skeleton';
 
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;

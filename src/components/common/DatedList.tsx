@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { useToday } from '@/hooks/useToday';
 import { formatDayLabel, type LocalDate } from '@/logic/dates';
 import { screenContentStyle, spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
 
 interface DatedListProps<Item> {
   /** Ordered by `entryDate`. */

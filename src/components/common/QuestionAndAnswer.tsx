@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { spacing } from '@/theme/tokens';
 
+import { AppText } from './AppText';
 import { ValueBar } from './ValueBar';
 
 interface QuestionAndAnswerProps {

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
 
 interface QuotedTextProps {
   text: string;

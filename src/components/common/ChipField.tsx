@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
 import { spacing } from '@/theme/tokens';
+
+import { AppText } from './AppText';
 
 export function ChipField({
   label,

@@ -5,7 +5,7 @@ import { useToast } from '@/components/common/ToastProvider';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { useRecordStore } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
-import { isAppLockEnabledValue, requestUnlock } from '@/services/settings/appLock';
+import { isAppLockEnabledValue, requestUnlock } from '@/services/appLock/appLock';
 
 export function AppLockRow(): ReactElement {
   const store = useRecordStore();

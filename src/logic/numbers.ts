@@ -1,3 +1,8 @@
+export function clampValue(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
+
 export function calculateSum(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }

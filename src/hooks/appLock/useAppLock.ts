@@ -3,7 +3,7 @@ import { AppState, Keyboard } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 import { useSessionSelector } from '@/hooks/useSessionSelector';
-import { isAppLockEnabledValue, requestUnlock } from '@/services/settings/appLock';
+import { isAppLockEnabledValue, requestUnlock } from '@/services/appLock/appLock';
 
 /** While app lock is enabled, locks at launch and in the background, and prompts on return. */
 export function useAppLock(): { isLocked: boolean; unlockApp: () => void } {

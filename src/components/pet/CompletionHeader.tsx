@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { MemberPet } from '@/components/pet/MemberPet';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii, spacing } from '@/theme/tokens';
+
+import { MemberPet } from './MemberPet';
 
 interface CompletionHeaderProps {
   title: string;

@@ -1,8 +1,9 @@
 import { useSyncExternalStore } from 'react';
 
-import { useProfile } from '@/hooks/useProfile';
-import { subscribeToClock } from '@/hooks/useToday';
-import { formatRelativeTime } from '@/logic/community/relativeTime';
+import { formatRelativeTime } from '@/logic/relativeTime';
+import { subscribeToClock } from '@/services/clock';
+
+import { useProfile } from './useProfile';
 
 /** Returns a label such as "12 min ago", and re-renders when it changes. */
 export function useRelativeTime(instant: string): string {

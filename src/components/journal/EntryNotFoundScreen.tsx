@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 
-export function EntryNotFound(): ReactElement {
+export function EntryNotFoundScreen(): ReactElement {
   return (
     <Screen title="Journal entry">
       <EmptyState
