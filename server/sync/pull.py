@@ -76,6 +76,6 @@ def _load_records(user: User, versions: list[VersionRow]) -> dict[str, list[Json
     for version in versions:
         record_ids_by_type[version.type_name].append(version.record_id)
     return {
-        type_name: list(RECORD_TYPES[type_name].read_records(user, record_id__any=record_ids))
+        type_name: RECORD_TYPES[type_name].list_records(user, record_ids)
         for type_name, record_ids in record_ids_by_type.items()
     }

@@ -1,6 +1,6 @@
 """The record types that `POST /sync` serves. Each app registers its own in `records.py`."""
 
-from collections.abc import Callable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from dataclasses import dataclass
 from typing import Any
 
@@ -32,24 +32,34 @@ class RecordType:
     def model(self) -> type[SyncRecord]:
         return self.serializer_class.Meta.model
 
-    def read_records(self, user: User, **filters: object) -> Iterator[dict[str, Any]]:
-        """Yield the JSON form of the matching records of `user`, in the order of first sync."""
-        # Each field maps to one column, so tuples replace model instances and attribute lookups.
-        fields = get_shared_serializer(self.serializer_class).fields
-        names = list(fields)
+    def read_records(self, user: User) -> Iterator[dict[str, Any]]:
+        """Yield the JSON form of every record of `user`, through a server-side cursor."""
+        return self._serialize_rows(self._select_rows(user).iterator(ROW_BATCH_SIZE))
+
+    def list_records(self, user: User, record_ids: list[str]) -> list[dict[str, Any]]:
+        """Return the JSON form of the records with `record_ids`, in one round trip."""
+        return list(self._serialize_rows(self._select_rows(user).filter(record_id__any=record_ids)))
+
+    def _select_rows(self, user: User) -> QuerySet[SyncRecord, tuple[Any, ...]]:
+        """Select one column per serializer field, in the order of first sync."""
         columns = [
             FormatTimestamp(field.source)
             if isinstance(field, TimestampField)
             else str(field.source)
-            for field in fields.values()
+            for field in get_shared_serializer(self.serializer_class).fields.values()
         ]
+        return self.model.objects.filter(user=user).order_by("pk").values_list(*columns)
+
+    def _serialize_rows(self, rows: Iterable[tuple[Any, ...]]) -> Iterator[dict[str, Any]]:
+        # Tuples avoid the cost of model instances and of the serializer's attribute lookups.
+        fields = get_shared_serializer(self.serializer_class).fields
+        names = list(fields)
         converted_fields = [
             (name, field)
             for name, field in fields.items()
             if not isinstance(field, PLAIN_FIELD_CLASSES)
         ]
-        rows = self.model.objects.filter(user=user, **filters).order_by("pk").values_list(*columns)
-        for row in rows.iterator(ROW_BATCH_SIZE):
+        for row in rows:
             record = dict(zip(names, row, strict=True))
             for name, field in converted_fields:
                 if record[name] is not None:
