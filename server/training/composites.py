@@ -55,7 +55,7 @@ class Compositor:
         self._tidy_scenes = [scene for scene in source_scenes if scene.severity == 1]
         self._tidy_source = CutoutSource(self._tidy_scenes, CLEAR)
 
-    def pick_background(self) -> Scene:
+    def sample_background(self) -> Scene:
         scene_index = self._rng.integers(len(self._tidy_scenes))
         return reframe_scene(self._tidy_scenes[scene_index], self._rng)
 
@@ -63,14 +63,14 @@ class Compositor:
         """Fill background from the bottom to about pile_height, a fraction of the image."""
         rng = self._rng
         canvas = Canvas(background, rng)
-        create_sprite = self._choose_materials()
-        skyline = self._create_skyline(pile_height)
+        create_sprite = self._sample_sprite_factory()
+        pile_boundary = self._sample_pile_boundary(pile_height)
         near_size = rng.uniform(55, 210)
-        y = float(skyline.min())
+        y = float(pile_boundary.min())
         while y < IMAGE_SIZE + near_size / 3:
             size = near_size * (0.55 + 0.45 * max(y, 0) / IMAGE_SIZE)
             for x in np.arange(-rng.uniform(0, size / 2), IMAGE_SIZE + size / 4, size / 2):
-                if y - size / 3 >= skyline[int(np.clip(x, 0, IMAGE_SIZE - 1))]:
+                if y - size / 3 >= pile_boundary[int(np.clip(x, 0, IMAGE_SIZE - 1))]:
                     sprite = self._transform_sprite(create_sprite(), size)
                     canvas.paste_sprite(sprite, float(x), y + rng.normal(0, size / 12), PILED)
             y += size / 3
@@ -80,7 +80,7 @@ class Compositor:
     def add_scattered_items(self, background: Scene) -> Scene:
         """Spread flat items over the floor, which is severity 2 whatever area they cover."""
         canvas = Canvas(background, self._rng)
-        create_sprite = self._choose_materials()
+        create_sprite = self._sample_sprite_factory()
         # The floor reaches higher in the frame when the camera points downward.
         floor_top = self._rng.uniform(0.2, 0.7)
         for _ in range(self._rng.integers(6, 30)):
@@ -97,7 +97,7 @@ class Compositor:
             canvas.paste_sprite(self._tidy_source.cut_sprite(self._rng), x, y, CLEAR)
         return canvas.create_scene(severity=1)
 
-    def _choose_materials(self) -> SpriteFactory:
+    def _sample_sprite_factory(self) -> SpriteFactory:
         """Return a factory with a random mix of materials, so that some scenes hold one kind."""
         factories = (
             self._pile_source.cut_sprite,
@@ -109,7 +109,7 @@ class Compositor:
         probabilities = self._rng.dirichlet((0.9, 0.5, 0.3, 0.3, 0.2))
         return lambda: factories[self._rng.choice(len(factories), p=probabilities)](self._rng)
 
-    def _create_skyline(self, pile_height: float) -> FloatArray:
+    def _sample_pile_boundary(self, pile_height: float) -> FloatArray:
         """Return the y coordinate of the top of the piles for each pixel column."""
         knot_heights = pile_height + self._rng.normal(0, 0.12, self._rng.integers(3, 8))
         knot_columns = np.linspace(0, IMAGE_SIZE, len(knot_heights))

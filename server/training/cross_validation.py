@@ -58,7 +58,7 @@ class HeldOutRater:
         compositor = Compositor(get_room_scenes(photos), self.rng)
         series = []
         for _ in range(SERIES_PER_FOLD):
-            background = compositor.pick_background()
+            background = compositor.sample_background()
             steps = [background, compositor.add_scattered_items(background)]
             steps += [compositor.add_piles(background, height) for height in SERIES_PILE_HEIGHTS]
             series.append([self._rate_degraded_scene(step) for step in steps])

@@ -36,7 +36,7 @@ class Category(StrEnum):
 
     TIDY = "rooms/tidy"
     CLUTTERED = "rooms/cluttered"
-    BUSY = "rooms/hard_negatives"
+    HARD_NEGATIVE = "rooms/hard_negatives"
     LISTING = "rooms/listings"
     NON_ROOM = "non_room_images"
 

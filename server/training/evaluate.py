@@ -1,4 +1,4 @@
-"""Cross-validate the analyser and print its measures as a Markdown table."""
+"""Cross-validate the analyser and print its metrics as a Markdown table."""
 
 import logging
 import subprocess
@@ -14,8 +14,8 @@ from training.augmentation import encode_jpeg
 from training.cross_validation import GRADED_CATEGORIES, HeldOutRater, PhotoResult
 from training.dataset import Photo, load_photos, split_into_folds
 from training.fitting import exclude_fold, fit_head
-from training.measures import (
-    Measure,
+from training.metrics import (
+    Metric,
     measure_accuracy,
     measure_composites,
     measure_retakes,
@@ -29,7 +29,7 @@ logger = logging.getLogger(__name__)
 SEVERITIES = (1, 2, 3, 4, 5)
 
 
-def measure_resource_usage(photo: Photo) -> Iterator[Measure]:
+def measure_resource_usage(photo: Photo) -> Iterator[Metric]:
     # Tiles keep the detail that makes a JPEG slow to decode; an enlarged photo would not.
     tiled_pixels = np.tile(photo.scene.pixels, (7, 5, 1))[:2048, :1536]
     output = subprocess.check_output(
@@ -37,8 +37,8 @@ def measure_resource_usage(photo: Photo) -> Iterator[Measure]:
         input=encode_jpeg(Image.fromarray(tiled_pixels), quality=85).getvalue(),
     )
     duration_ms, memory_mb = map(float, output.split())
-    yield Measure("CPU time for one 2048 px photo, in ms", duration_ms, ".0f", maximum=150)
-    yield Measure("Memory of a worker process, in MB", memory_mb, ".0f", maximum=400)
+    yield Metric("CPU time for one 2048 px photo, in ms", duration_ms, ".0f", maximum=150)
+    yield Metric("Memory of a worker process, in MB", memory_mb, ".0f", maximum=400)
 
 
 def print_confusion_matrix(results: list[PhotoResult]) -> None:
@@ -70,15 +70,15 @@ def main() -> None:
         results += [rater.rate_photo(photo) for photo in held_out_photos]
         series += rater.rate_composite_series(held_out_photos)
 
-    print("| Measure | Result | Target |\n|---|---|---|")
-    for measure in (
+    print("| Metric | Result | Target |\n|---|---|---|")
+    for metric in (
         *measure_accuracy(results),
         *measure_stability(results),
         *measure_composites(series),
         *measure_retakes(results),
         *measure_resource_usage(photos[0]),
     ):
-        print(measure.format_row())
+        print(metric.format_row())
     print_confusion_matrix(results)
 
 

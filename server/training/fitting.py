@@ -14,7 +14,7 @@ from training.samples import Sample, SampleKind
 CLUTTERED_PHOTO_WEIGHT = 2.5
 NON_ROOM_WEIGHT = 5
 
-# Composites are easy to tell from tidy rooms, so photos decide the boundary of severities 1 and 2.
+# Composites separate easily from tidy rooms, so photos set the boundary of severities 1 and 2.
 UNTIDY_COMPOSITE_WEIGHT = 0.3
 
 HEIGHT_PENALTY = 10

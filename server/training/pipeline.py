@@ -1,6 +1,7 @@
 """The arguments and data preparation that the train and evaluate commands share."""
 
 import argparse
+import hashlib
 import logging
 import os
 import pickle
@@ -22,7 +23,7 @@ def parse_arguments(description: str | None) -> argparse.Namespace:
     parser.add_argument(
         "--cache-directory",
         type=Path,
-        help="keeps features between runs; delete it after changing photos, labels or features",
+        help="keeps features between runs; delete it after changing the code that creates them",
     )
     return parser.parse_args()
 
@@ -44,7 +45,9 @@ def prepare_folds(
 def load_samples(
     photos: list[Photo], fold_index: int, cache_directory: Path | None
 ) -> list[Sample]:
-    cache_path = cache_directory / f"fold_{fold_index}.pickle" if cache_directory else None
+    # Samples cached for another split would leak held-out photos into the training folds.
+    cache_name = f"fold_{fold_index}_{hash_photos(photos)}.pickle"
+    cache_path = cache_directory / cache_name if cache_directory else None
     if cache_path and cache_path.exists():
         return list(pickle.loads(cache_path.read_bytes()))
     logger.info("Extracting the features of fold %d from %d photos", fold_index, len(photos))
@@ -53,3 +56,11 @@ def load_samples(
         cache_path.parent.mkdir(parents=True, exist_ok=True)
         cache_path.write_bytes(pickle.dumps(samples))
     return samples
+
+
+def hash_photos(photos: list[Photo]) -> str:
+    digest = hashlib.sha256()
+    for photo in photos:
+        digest.update(f"{photo.category}:{photo.scene.severity}".encode())
+        digest.update(photo.scene.pixels.tobytes() + photo.scene.mask.tobytes())
+    return digest.hexdigest()

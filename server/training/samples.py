@@ -17,7 +17,7 @@ from training.dataset import PILED, SCATTERED, Category, Photo, Scene, get_room_
 REFRAMED_COPY_COUNTS = {
     Category.CLUTTERED: 6,
     Category.TIDY: 3,
-    Category.BUSY: 2,
+    Category.HARD_NEGATIVE: 2,
     Category.LISTING: 0,
     Category.NON_ROOM: 1,
 }
@@ -73,11 +73,14 @@ def generate_scenes(photos: list[Photo], rng: Generator) -> Iterator[tuple[Sampl
 
     compositor = Compositor(get_room_scenes(photos), rng)
     for pile_height in np.linspace(0.1, 1.1, PILE_COMPOSITE_COUNT).tolist():
-        yield SampleKind.COMPOSITE, compositor.add_piles(compositor.pick_background(), pile_height)
+        yield (
+            SampleKind.COMPOSITE,
+            compositor.add_piles(compositor.sample_background(), pile_height),
+        )
     for _ in range(SCATTERED_COMPOSITE_COUNT):
-        yield SampleKind.COMPOSITE, compositor.add_scattered_items(compositor.pick_background())
+        yield SampleKind.COMPOSITE, compositor.add_scattered_items(compositor.sample_background())
     for _ in range(CONTROL_COUNT):
-        yield SampleKind.COMPOSITE, compositor.add_tidy_patches(compositor.pick_background())
+        yield SampleKind.COMPOSITE, compositor.add_tidy_patches(compositor.sample_background())
 
 
 def calculate_cell_targets(mask: Pixels) -> FloatArray:

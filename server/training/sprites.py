@@ -58,7 +58,7 @@ def draw_outline(size: int, rng: Generator) -> Image.Image:
 
 def draw_box(rng: Generator) -> Image.Image:
     sprite = Image.new("RGBA", SPRITE_SHAPE)
-    colour = rng.choice([CARDBOARD_COLOUR, PAPER_COLOUR, pick_colour(rng)], p=(0.6, 0.2, 0.2))
+    colour = rng.choice([CARDBOARD_COLOUR, PAPER_COLOUR, sample_colour(rng)], p=(0.6, 0.2, 0.2))
     corner = np.array((48.0, 42.0))
     left = rng.uniform((-46, -20), (-18, -4))
     right = rng.uniform((18, -20), (46, -4))
@@ -69,7 +69,7 @@ def draw_box(rng: Generator) -> Image.Image:
         for _ in range(rng.integers(4)):
             label_corner = corner + rng.uniform(0.05, 0.5, 2) @ edges
             label_edges = edges * rng.uniform(0.06, 0.45, (2, 1))
-            fill_parallelogram(sprite, label_corner, label_edges, pick_colour(rng) * brightness)
+            fill_parallelogram(sprite, label_corner, label_edges, sample_colour(rng) * brightness)
     return add_creases(sprite, 0.06, rng)
 
 
@@ -83,20 +83,20 @@ def draw_newspaper(rng: Generator) -> Image.Image:
     for _ in range(rng.integers(4, 24)):
         is_picture = rng.random() < 0.15
         print_size = rng.uniform(0.15, 0.35, (2, 1)) * [[1], [1 if is_picture else 0.1]]
-        ink_colour = pick_colour(rng) if is_picture else PAPER_COLOUR * rng.uniform(0.2, 0.75)
+        ink_colour = sample_colour(rng) if is_picture else PAPER_COLOUR * rng.uniform(0.2, 0.75)
         print_corner = corner + rng.uniform(0.03, 0.65, 2) @ edges
         fill_parallelogram(sprite, print_corner, edges * print_size, ink_colour)
     return add_creases(sprite, 0.1, rng)
 
 
 def draw_bag(rng: Generator) -> Image.Image:
-    colour = rng.choice([PAPER_COLOUR, PAPER_COLOUR * 0.2, pick_colour(rng)])
+    colour = rng.choice([PAPER_COLOUR, PAPER_COLOUR * 0.2, sample_colour(rng)])
     sprite = Image.new("RGB", SPRITE_SHAPE, convert_to_fill(colour))
     sprite.putalpha(draw_outline(SPRITE_SIZE, rng))
     return add_creases(sprite, 0.3, rng)
 
 
-def pick_colour(rng: Generator) -> FloatArray:
+def sample_colour(rng: Generator) -> FloatArray:
     return rng.uniform(30, 210) + rng.normal(0, 40, 3)
 
 

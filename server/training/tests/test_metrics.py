@@ -1,6 +1,6 @@
 import pytest
 
-from training.measures import Measure
+from training.metrics import Metric
 
 
 @pytest.mark.parametrize(
@@ -14,4 +14,4 @@ from training.measures import Measure
     ],
 )
 def test_format_target_states_whether_the_value_meets_it(target, expected_text):
-    assert Measure("Agreement", 0.5, **target).format_target() == expected_text
+    assert Metric("Agreement", 0.5, **target).format_target() == expected_text
