@@ -3,6 +3,8 @@ import uuid
 from django.db import models
 from django.utils import timezone
 
+PET_STAGES = ["egg", "baby", "young", "adult"]
+
 
 class User(models.Model):
     """A member's account. It holds everything that a sync without changes reads."""
@@ -39,7 +41,7 @@ class AuthToken(models.Model):
 class DeletedAccountToken(models.Model):
     """The digest of a deleted account's token, with no link to the account.
 
-    It outlives the purge, so a phone that reconnects much later is still told to wipe itself.
+    It remains after the purge, so a client that reconnects later still gets `account_deleted`.
     """
 
     digest = models.CharField(primary_key=True, max_length=64)

@@ -18,6 +18,9 @@ class EmailAddressField(TextField, serializers.EmailField):
 
     def to_internal_value(self, data: Any) -> str:
         address = super().to_internal_value(data).lower()
+        # Validators run after this method, and the time of `punycode` is quadratic in the length.
+        if len(address) > MAX_EMAIL_LENGTH:
+            self.fail("max_length", max_length=MAX_EMAIL_LENGTH)
         try:
             # Django's validator accepts some domains that its SMTP backend cannot encode.
             punycode(address.rpartition("@")[2])

@@ -22,7 +22,7 @@ def check_media_references(
         if media_id is None or change.values is None:
             accepted_changes.append(change)
         elif (media := media_by_id.get(media_id)) is None:
-            # Another phone deleted the photo. The edit is kept, because a retry could not succeed.
+            # Another client deleted the upload. The edit is kept, because no retry could succeed.
             accepted_changes.append(replace(change, values={**change.values, "media_id": None}))
         elif media.owner_id == user.id and media.purpose == MediaPurpose.ROOM:
             accepted_changes.append(change)

@@ -36,7 +36,7 @@ class AnyLookup(models.Lookup):
 
 
 class SyncRecord(models.Model):
-    """A member's private record. Write it only through `sync.push`, or phones will not pull it."""
+    """A member's private record. Write it only through `sync.push`, or no client will pull it."""
 
     # The unique constraint's index also serves lookups by user.
     user = models.ForeignKey(User, on_delete=models.CASCADE, db_index=False)

@@ -2,6 +2,7 @@
 
 from typing import Any
 
+from django.contrib.postgres.fields import ArrayField
 from rest_framework import serializers
 
 from core.fields import TextField
@@ -30,6 +31,13 @@ class RecordSerializer(CamelCaseModelSerializer):
         for field in fields.values():
             field.required = True
         return fields
+
+    def build_standard_field(self, field_name: str, model_field: Any) -> tuple[Any, dict[str, Any]]:
+        field_class, field_options = super().build_standard_field(field_name, model_field)
+        if isinstance(model_field, ArrayField):
+            # DRF checks `max_length` before it validates each item, but `size` only afterwards.
+            field_options["max_length"] = model_field.size
+        return field_class, field_options
 
 
 class MediaRecordSerializer(RecordSerializer):

@@ -5,6 +5,7 @@ from typing import Any
 from drf_spectacular.utils import extend_schema_field
 from rest_framework import serializers
 
+from accounts.models import PET_STAGES
 from core.fields import TextField, TimestampField
 from core.serializers import CamelCaseSerializer
 from sync.record_serializers import RecordIdField
@@ -69,7 +70,7 @@ class ProgressSnapshotSerializer(CamelCaseSerializer):
     longest_streak = CountField()
     last_active_date = serializers.DateField(allow_null=True)
     level = CountField()
-    stage = serializers.ChoiceField(["egg", "baby", "young", "adult"])
+    stage = serializers.ChoiceField(PET_STAGES)
 
 
 class SyncRequestSerializer(CamelCaseSerializer):

@@ -30,7 +30,7 @@ def sync_records(
     tombstones: list[JsonObject],
     snapshot: JsonObject | None,
 ) -> SyncResult:
-    """Push a phone's changes, then pull one page of changes after `cursor`."""
+    """Push a client's changes, then pull one page of changes after `cursor`."""
     start_cursor = _resolve_cursor(user, cursor, sync_epoch)
     changes, rejections = parse_changes(records, tombstones)
     changes, media_rejections = check_media_references(user, changes)
@@ -47,7 +47,7 @@ def _resolve_cursor(user: User, cursor: int, sync_epoch: str | None) -> int:
     if sync_epoch != str(user.sync_epoch):
         return 0
     if cursor > user.sync_revision:
-        # The phone has seen revisions that this database lacks, so a backup was restored.
+        # The client has pulled revisions that this database lacks, so a backup was restored.
         user.sync_epoch = uuid.uuid4()
         user.save(update_fields=["sync_epoch"])
         return 0

@@ -8,5 +8,5 @@ def read_login_code():
     return re.search(r"\b\d{6}\b", mail.outbox[-1].body)[0]
 
 
-def build_wrong_code():
+def build_incorrect_code():
     return f"{(int(read_login_code()) + 1) % 1_000_000:06d}"

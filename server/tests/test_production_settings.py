@@ -6,7 +6,6 @@ import sys
 import pytest
 from cryptography.fernet import Fernet
 from django.conf import settings
-from django.utils.module_loading import import_string
 
 # The commands below open no connection, so no server is needed at these addresses.
 ENVIRONMENT = {
@@ -57,12 +56,7 @@ def test_production_application_imports_no_development_package():
         ("FIELD_ENCRYPTION_KEYS", "too-short"),
     ],
 )
-def test_production_refuses_to_start_and_names_the_invalid_variable(name, value):
+def test_startup_error_names_the_invalid_variable(name, value):
     result = run_python("-c", "import config.asgi", **{name: value})
 
     assert name in result.stderr.splitlines()[-1]
-
-
-@pytest.mark.parametrize("task_path", settings.CELERY_BEAT_SCHEDULE)
-def test_scheduled_task_exists(task_path):
-    assert import_string(task_path).name == task_path

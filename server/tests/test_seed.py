@@ -13,7 +13,7 @@ def count_rows():
     return {model: model._default_manager.count() for model in apps.get_models()}
 
 
-def test_seeded_history_reaches_a_phone():
+def test_sync_pulls_the_seeded_history():
     call_command("seed_database")
 
     client = create_client(User.objects.get(email="member@sunpatch.test"))

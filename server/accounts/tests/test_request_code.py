@@ -1,6 +1,7 @@
 import re
 import socket
 from datetime import timedelta
+from unittest.mock import Mock
 
 import bcrypt
 import pytest
@@ -84,7 +85,7 @@ def test_response_is_the_same_with_and_without_an_account(member):
     assert [(response.status_code, response.content) for response in responses] == [(204, b"")] * 2
 
 
-def test_mail_does_not_reveal_what_the_app_is_for(mailoutbox):
+def test_mail_does_not_mention_hoarding_or_clutter(mailoutbox):
     request_code()
 
     assert not re.search("hoard|clutter", mailoutbox[0].subject + mailoutbox[0].body, re.IGNORECASE)
@@ -97,6 +98,14 @@ def test_request_returns_400_for_an_invalid_address(address):
     response = request_code(address)
 
     assert (response.status_code, list(response.json()["fields"])) == (400, ["email"])
+
+
+def test_oversized_address_is_rejected_before_its_domain_is_encoded(monkeypatch):
+    monkeypatch.setattr("accounts.serializers.punycode", Mock(side_effect=AssertionError))
+
+    response = request_code(f"ada@{'例' * 100_000}.com")
+
+    assert "no more than 254 characters" in response.json()["message"]
 
 
 def test_resend_within_60_seconds_returns_429_with_retry_after():
@@ -115,7 +124,7 @@ def test_resend_is_allowed_after_60_seconds():
     assert request_code().status_code == 204
 
 
-def test_resend_is_allowed_at_once_after_the_code_was_used():
+def test_resend_is_allowed_immediately_after_the_code_was_used():
     request_code()
     verify_code(read_login_code())
 

@@ -6,7 +6,7 @@ from accounts.models import AuthToken
 from accounts.tests.requests import EMAIL, backdate_login_codes, request_code, verify_code
 from tests.concurrency import run_concurrently
 from tests.factories import MemberFactory, UserFactory
-from tests.mail import build_wrong_code, read_login_code
+from tests.mail import build_incorrect_code, read_login_code
 
 pytestmark = pytest.mark.django_db
 
@@ -16,15 +16,15 @@ def sign_in():
     return verify_code(read_login_code()).json()
 
 
-def submit_wrong_codes(attempt_count):
+def submit_incorrect_codes(attempt_count):
     for _ in range(attempt_count):
-        verify_code(build_wrong_code())
+        verify_code(build_incorrect_code())
 
 
 def reach_daily_failure_limit():
     for _ in range(4):
         request_code()
-        submit_wrong_codes(5)
+        submit_incorrect_codes(5)
         backdate_login_codes(timedelta(minutes=1))
 
 
@@ -72,10 +72,10 @@ def test_verify_returns_400_for_a_code_that_is_not_six_digits(code):
     assert verify_code(code).status_code == 400
 
 
-def test_verify_returns_401_for_a_wrong_code():
+def test_verify_returns_401_for_an_incorrect_code():
     request_code()
 
-    response = verify_code(build_wrong_code())
+    response = verify_code(build_incorrect_code())
 
     assert (response.status_code, response.json()["code"]) == (401, "invalid_code")
 
@@ -111,12 +111,12 @@ def test_code_works_once_under_concurrent_requests():
 @pytest.mark.parametrize(("failure_count", "expected_status"), [(4, 200), (5, 401)])
 def test_code_allows_five_attempts(failure_count, expected_status):
     request_code()
-    submit_wrong_codes(failure_count)
+    submit_incorrect_codes(failure_count)
 
     assert verify_code(read_login_code()).status_code == expected_status
 
 
-def test_address_is_refused_after_20_failures():
+def test_address_is_rejected_after_20_failures():
     reach_daily_failure_limit()
 
     response = request_code()

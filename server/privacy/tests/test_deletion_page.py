@@ -4,7 +4,7 @@ from django.test import Client
 from accounts.models import User
 from accounts.throttles import LoginCodeThrottle
 from privacy.models import DeletionRequest
-from tests.mail import build_wrong_code, read_login_code
+from tests.mail import build_incorrect_code, read_login_code
 
 pytestmark = pytest.mark.django_db
 
@@ -31,10 +31,10 @@ def test_code_and_confirmation_in_any_case_delete_the_account(member):
     assert DeletionRequest.objects.get().user_id == member.id
 
 
-def test_wrong_code_deletes_nothing(member):
+def test_incorrect_code_deletes_nothing(member):
     submit_email(member.email)
 
-    response = submit_code(member.email, build_wrong_code())
+    response = submit_code(member.email, build_incorrect_code())
 
     assert "it has expired" in response.text
     assert not DeletionRequest.objects.exists()

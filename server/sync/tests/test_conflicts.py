@@ -79,7 +79,8 @@ def test_superseded_push_returns_the_stored_tombstone(member_client):
 
 def test_newest_of_several_versions_in_one_push_wins(member_client):
     goals = [
-        build_record("goal", title=time, updatedAt=time) for time in [AT_1000, AT_1100, AT_0900]
+        build_record("goal", title=timestamp, updatedAt=timestamp)
+        for timestamp in [AT_1000, AT_1100, AT_0900]
     ]
 
     post_sync(member_client, records={"goal": goals})

@@ -110,10 +110,10 @@ def test_cursor_ahead_of_the_server_rotates_the_epoch(member_client):
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_writers_skip_no_record(member):
-    def push_and_collect_ids(client, phone_index):
+    def push_and_collect_ids(client, client_index):
         page, pulled_ids = {"cursor": 0, "syncEpoch": None}, []
         for index in range(10):
-            goal = build_record("goal", id=f"{phone_index}-{index}")
+            goal = build_record("goal", id=f"{client_index}-{index}")
             page = continue_sync(client, page, records={"goal": [goal]})
             pulled_ids += list_goal_ids(page)
         return page, pulled_ids

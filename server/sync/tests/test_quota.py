@@ -6,7 +6,7 @@ DELETED_AT = "2100-01-01T00:00:00.000Z"
 
 
 @pytest.fixture(autouse=True)
-def full_account(member_client, monkeypatch):
+def _exhaust_quota(member_client, monkeypatch):
     monkeypatch.setattr("sync.quota.MAX_RECORD_BYTE_COUNT", 10_000)
     push_record(member_client, "journalEntry", text="a" * 10_000)
 

@@ -78,6 +78,17 @@ def test_rejection_names_the_invalid_field(member_client, type_name, field, valu
     assert rejection["message"].startswith(field)
 
 
+@pytest.mark.parametrize(
+    ("type_name", "field"), [("goalSchedule", "weekdays"), ("pet", "accessories")]
+)
+def test_oversized_array_is_rejected_before_its_items_are_validated(
+    member_client, type_name, field
+):
+    [rejection] = push_record(member_client, type_name, **{field: [None] * 1000})["rejections"]
+
+    assert rejection["message"].startswith(f"{field}: Ensure this field has no more than")
+
+
 def test_record_of_an_unknown_type_is_rejected(member_client):
     page = post_sync(member_client, records={"future": [{"id": "1"}]}).json()
 

@@ -32,7 +32,9 @@ def list_string_paths(value, path):
     if not isinstance(value, dict):
         return []
     return [
-        found for key, child in value.items() for found in list_string_paths(child, (*path, key))
+        string_path
+        for key, child in value.items()
+        for string_path in list_string_paths(child, (*path, key))
     ]
 
 

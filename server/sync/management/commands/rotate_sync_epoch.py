@@ -7,7 +7,7 @@ from accounts.models import User
 
 
 class Command(BaseCommand):
-    help = "Makes every phone push and pull all of its records. Run it after restoring a backup."
+    help = "Makes every client push and pull all of its records. Run it after restoring a backup."
 
     def handle(self, *args: Any, **options: Any) -> None:
         user_count = User.objects.update(sync_epoch=uuid.uuid4())
