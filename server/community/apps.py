@@ -2,7 +2,7 @@ from django.apps import AppConfig
 from django.core import checks
 
 from community.faces.detection import MODEL_FILE_NAME
-from rooms.analysis.checks import check_model_file
+from core.checks import check_model_file
 
 
 def check_face_model_file(**kwargs: object) -> list[checks.CheckMessage]:

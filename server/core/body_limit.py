@@ -1,4 +1,4 @@
-"""Request size limits. Django's ASGI handler reads a whole body before any view can refuse it."""
+"""Request size limits. Django's ASGI handler reads a whole body before any view can reject it."""
 
 import json
 from collections.abc import Awaitable, Callable, Mapping

@@ -15,8 +15,6 @@ class ApiError(APIException):
         retry_after_seconds: int | None = None,
     ) -> None:
         super().__init__(detail=message, code=code)
-        self.code = code
-        self.message = message
         self.status_code = status_code
         # DRF's exception handler copies `wait` to the Retry-After header.
         self.wait = retry_after_seconds

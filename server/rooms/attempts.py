@@ -74,11 +74,11 @@ def wait_for_attempt(attempt: AnalysisAttempt) -> AnalysisAttempt:
 
 def reload_attempt(attempt: AnalysisAttempt) -> AnalysisAttempt:
     # The row is absent when the member has deleted the photo in the meantime.
-    current = AnalysisAttempt.objects.filter(pk=attempt.pk).first()
-    if current is None or current.status == AnalysisAttempt.Status.FAILED:
+    stored_attempt = AnalysisAttempt.objects.filter(pk=attempt.pk).first()
+    if stored_attempt is None or stored_attempt.status == AnalysisAttempt.Status.FAILED:
         message = "We couldn't read that photo. It's saved, so you can try again."
         raise ApiError("analysis_failed", message, status_code=502)
-    if current.status == AnalysisAttempt.Status.PENDING and current.is_expired:
+    if stored_attempt.status == AnalysisAttempt.Status.PENDING and stored_attempt.is_expired:
         message = "That took longer than it should. Your photo is saved, so you can try again."
         raise ApiError("analysis_timeout", message, status_code=504)
-    return current
+    return stored_attempt

@@ -6,6 +6,7 @@ from typing import IO
 from PIL import ExifTags, Image, UnidentifiedImageError
 
 from core.errors import ApiError
+from core.images import convert_to_rgb
 
 ACCEPTED_FORMATS = ["JPEG", "PNG", "WEBP"]
 MAX_PIXEL_COUNT = 25_000_000
@@ -43,7 +44,7 @@ def decode_image(file: IO[bytes]) -> Image.Image:
         # Pillow's parsers have no common exception type for malformed input.
         raise ApiError("corrupt_image", "That photo is incomplete or damaged.") from error
 
-    rgb_image = _limit_long_edge(_convert_to_rgb(image), MAX_LONG_EDGE)
+    rgb_image = _limit_long_edge(convert_to_rgb(image), MAX_LONG_EDGE)
     transposition = TRANSPOSITIONS_BY_ORIENTATION.get(orientation)
     return rgb_image if transposition is None else rgb_image.transpose(transposition)
 
@@ -53,15 +54,6 @@ def _limit_long_edge(image: Image.Image, long_edge: int) -> Image.Image:
     scale = min(1, long_edge / max(image.size))
     width, height = (max(1, round(edge * scale)) for edge in image.size)
     return image.resize((width, height), reducing_gap=1)
-
-
-def _convert_to_rgb(image: Image.Image) -> Image.Image:
-    if image.mode == "I;16":
-        # A direct conversion clips 16-bit samples to white.
-        image = image.point(lambda sample: sample / 256)
-    if image.has_transparency_data:
-        image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
-    return image if image.mode == "RGB" else image.convert("RGB")
 
 
 def create_thumbnail(image: Image.Image) -> Image.Image:

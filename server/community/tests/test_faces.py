@@ -55,10 +55,15 @@ def test_blank_image_has_no_faces(size):
     assert detect_faces(Image.new("RGB", size, BACKGROUND)) == []
 
 
-def test_blurred_face_keeps_no_eyes():
-    blurred_image, face_count = blur_faces(draw_face())
+def test_blurring_returns_face_count():
+    _, face_count = blur_faces(draw_face())
 
     assert face_count == 1
+
+
+def test_blurring_removes_dark_pixels_of_eyes():
+    blurred_image, _ = blur_faces(draw_face())
+
     assert all(blurred_image.convert("L").getpixel(centre) > 100 for centre in EYE_CENTRES)
 
 
@@ -82,9 +87,5 @@ def test_command_reports_boxes_in_pixels_of_full_size_file(tmp_path):
 
 
 def test_command_names_unreadable_file(tmp_path):
-    errors = io.StringIO()
-
-    with pytest.raises(CommandError):
-        call_command("detect_faces", tmp_path / "absent.jpg", stderr=errors)
-
-    assert "absent.jpg" in errors.getvalue()
+    with pytest.raises(CommandError, match=r"absent\.jpg"):
+        call_command("detect_faces", tmp_path / "absent.jpg")

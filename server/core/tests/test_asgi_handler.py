@@ -3,6 +3,7 @@ import threading
 
 import pytest
 from asgiref.testing import ApplicationCommunicator
+from django.db import connections
 from django.http import HttpResponse
 from django.urls import path
 
@@ -23,16 +24,47 @@ def wait_for_other_request(request):
     return HttpResponse()
 
 
-urlpatterns = [path("thread", get_thread_name), path("wait", wait_for_other_request)]
+def hold_connection(request):
+    """Open a database connection, then wait at `barrier` twice."""
+    connections["default"].ensure_connection()
+    request.scope["connection"] = connections["default"]
+    barrier.wait()
+    barrier.wait()
+    return HttpResponse()
 
 
-async def send_request(handler, request_path):
+urlpatterns = [
+    path("thread", get_thread_name),
+    path("wait", wait_for_other_request),
+    path("connection", hold_connection),
+]
+
+
+async def start_request(handler, request_path):
     scope = {"type": "http", "method": "GET", "path": request_path, "headers": []}
     communicator = ApplicationCommunicator(handler, scope)
     await communicator.send_input({"type": "http.request"})
+    return communicator
+
+
+async def send_request(handler, request_path):
+    communicator = await start_request(handler, request_path)
     response = await communicator.receive_output(60) | await communicator.receive_output(60)
     await communicator.wait(60)
     return response
+
+
+async def disconnect_during_view(handler):
+    communicator = await start_request(handler, "/connection")
+    await asyncio.to_thread(barrier.wait)
+    await communicator.send_input({"type": "http.disconnect"})
+    await communicator.receive_nothing()
+    return communicator
+
+
+async def finish_view(communicator):
+    await asyncio.to_thread(barrier.wait)
+    await communicator.wait(60)
 
 
 async def test_consecutive_requests_reuse_a_thread():
@@ -57,3 +89,21 @@ async def test_response_passes_through_the_middleware():
     response = await send_request(SyncViewHandler(), "/thread")
 
     assert (b"X-Frame-Options", b"DENY") in response["headers"]
+
+
+async def test_view_of_a_disconnected_client_does_not_block_another_request():
+    handler = SyncViewHandler()
+    communicator = await disconnect_during_view(handler)
+
+    response = await send_request(handler, "/thread")
+    await finish_view(communicator)
+
+    assert response["status"] == 200
+
+
+async def test_connection_is_released_after_a_client_disconnects():
+    communicator = await disconnect_during_view(SyncViewHandler())
+
+    await finish_view(communicator)
+
+    assert communicator.scope["connection"].connection is None

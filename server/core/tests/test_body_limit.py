@@ -26,13 +26,13 @@ async def post_chunks(path, chunks, headers=()):
 @pytest.mark.parametrize(
     ("path", "byte_count"), [("/sync", MAX_BODY_BYTES + 1), ("/media", 6 * MEBIBYTE)]
 )
-async def test_excessive_content_length_is_refused_before_the_body_arrives(path, byte_count):
+async def test_excessive_content_length_is_rejected_before_the_body_arrives(path, byte_count):
     result = await post_chunks(path, [], headers=[(b"content-length", b"%d" % byte_count)])
 
     assert result == (413, "payload_too_large")
 
 
-async def test_chunked_body_is_refused_as_soon_as_it_exceeds_the_limit():
+async def test_chunked_body_is_rejected_as_soon_as_it_exceeds_the_limit():
     assert await post_chunks("/sync", [bytes(MEBIBYTE)] * 3) == (413, "payload_too_large")
 
 

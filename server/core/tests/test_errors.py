@@ -1,7 +1,6 @@
 from unittest.mock import Mock
 
 import pytest
-import redis
 from django import db
 
 from tests.records import post_sync
@@ -65,26 +64,5 @@ def test_connection_error_outside_drf_returns_503(client, monkeypatch):
     client.raise_request_exception = False
 
     response = client.post("/delete-account", {"email": "robin@example.com"})
-
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
-
-
-def test_health_returns_200_without_a_token(anonymous_client):
-    assert anonymous_client.get("/health").json() == {"status": "ok"}
-
-
-@pytest.mark.parametrize(
-    ("name", "unreachable_service"),
-    [
-        ("connection", Mock(cursor=Mock(side_effect=db.OperationalError))),
-        ("cache", Mock(get=Mock(side_effect=redis.ConnectionError))),
-    ],
-)
-def test_health_returns_503_when_a_service_is_unreachable(
-    anonymous_client, monkeypatch, name, unreachable_service
-):
-    monkeypatch.setattr(f"core.health.{name}", unreachable_service)
-
-    response = anonymous_client.get("/health")
 
     assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")

@@ -1,19 +1,14 @@
 """One room with a completed plan and an after photo, and one with an active plan."""
 
-from django.conf import settings
-
 from core.serializers import serialize_instance
 from dev.seed.history import History
+from dev.seed.images import load_room_image
 from rooms.planning.builder import build_plan
 from rooms.planning.preferences import PlanPreferences
 from rooms.planning.summary import build_summary
 from rooms.serializers import SuggestedStepSerializer
-from uploads.images import decode_image
 from uploads.models import MediaPurpose
 from uploads.services import create_media
-
-PICTURE_DIRECTORY = settings.BASE_DIRECTORY.parent / "dev" / "pictures"
-PICTURE_NAMES_BY_SEVERITY = {4: "room-full.jpg", 3: "room-halfway.jpg", 1: "room-clear.jpg"}
 
 
 def add_rooms(history: History) -> None:
@@ -33,10 +28,8 @@ def add_rooms(history: History) -> None:
 
 
 def _add_photo(history: History, room_id: str, days_ago: int, *, kind: str, severity: int) -> None:
-    with (PICTURE_DIRECTORY / PICTURE_NAMES_BY_SEVERITY[severity]).open("rb") as file:
-        media = create_media(
-            owner=history.user, purpose=MediaPurpose.ROOM, image=decode_image(file)
-        )
+    image = load_room_image(severity)
+    media = create_media(owner=history.user, purpose=MediaPurpose.ROOM, image=image)
     history.add_record(
         "roomPhoto",
         f"{room_id}-{kind}",
@@ -52,7 +45,7 @@ def _add_photo(history: History, room_id: str, days_ago: int, *, kind: str, seve
         analysisErrorCode=None,
         severity=severity,
         severitySource="member",
-        summary=build_summary(severity=severity, fullest_side=None),
+        summary=build_summary(severity=severity, densest_side=None),
         startRegion=None,
         retakeReason=None,
         isPlanRequested=False,

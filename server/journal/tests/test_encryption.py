@@ -57,7 +57,7 @@ def test_old_key_is_not_needed_after_rotation(member_client, settings, type_name
     assert pull_records(member_client, type_name) == [build_record(type_name)]
 
 
-def test_rotation_gives_phones_nothing_to_pull(member_client):
+def test_rotation_creates_no_sync_revision(member_client):
     page = push_record(member_client, "journalEntry")
 
     call_command("rotate_encryption_key")

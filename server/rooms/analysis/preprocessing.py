@@ -5,6 +5,7 @@ from typing import IO
 import numpy as np
 from PIL import Image, ImageOps, UnidentifiedImageError
 
+from core.images import convert_to_rgb
 from rooms.analysis.arrays import FloatArray, Pixels
 from rooms.analysis.interface import UnreadablePhotoError
 
@@ -30,13 +31,6 @@ def decode_photo(photo_file: IO[bytes]) -> Pixels:
         # Malformed input raises a different exception type in each of Pillow's decoders.
         raise UnreadablePhotoError(f"photo_file cannot be decoded: {error}") from error
     return np.asarray(upright_image.resize((IMAGE_SIZE, IMAGE_SIZE), Image.Resampling.BICUBIC))
-
-
-def convert_to_rgb(image: Image.Image) -> Image.Image:
-    # Image.convert clips 16-bit greyscale at 255 instead of scaling it.
-    if image.mode == "I;16":
-        image = image.point(lambda value: value / 256)
-    return image.convert("RGB")
 
 
 def normalise_exposure(pixels: Pixels) -> FloatArray:

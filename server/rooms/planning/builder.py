@@ -8,7 +8,7 @@ from rooms.planning.layout import (
     CoverageGrid,
     Region,
     describe_region,
-    find_fullest_side,
+    find_densest_side,
     find_start_region,
 )
 from rooms.planning.library.template import StepTemplate
@@ -44,10 +44,10 @@ def build_plan(
 ) -> SuggestedPlan:
     """`previous_step_texts` are the steps that the member has done or skipped in this room."""
     room_type = preferences.room_type or infer_room_type(room_name)
-    start_region = fullest_side = None
+    start_region = densest_side = None
     if coverage_grid and severity > 1:
         start_region = find_start_region(coverage_grid)
-        fullest_side = find_fullest_side(coverage_grid)
+        densest_side = find_densest_side(coverage_grid)
 
     outline = build_outline(severity, room_type, preferences)
     templates = select_templates(outline, Counter(previous_step_texts))
@@ -57,11 +57,11 @@ def build_plan(
             order=order,
             preferences=preferences,
             region=start_region if section.is_in_start_region else None,
-            fullest_side=fullest_side,
+            densest_side=densest_side,
         )
         for order, (section, template) in enumerate(zip(outline, templates, strict=True), start=1)
     ]
-    summary = build_summary(severity=severity, fullest_side=fullest_side)
+    summary = build_summary(severity=severity, densest_side=densest_side)
     return SuggestedPlan(severity, summary, start_region, steps)
 
 
@@ -80,13 +80,13 @@ def build_step(
     order: int,
     preferences: PlanPreferences,
     region: Region | None,
-    fullest_side: str | None,
+    densest_side: str | None,
 ) -> SuggestedStep:
     detail = template.detail
     if preferences.has_limited_mobility and template.seated_detail is not None:
         detail = template.seated_detail
-    if region is not None and fullest_side is not None:
-        detail += f" {build_start_advice(start_region=region, fullest_side=fullest_side)}"
+    if region is not None and densest_side is not None:
+        detail += f" {build_start_advice(start_region=region, densest_side=densest_side)}"
     est_minutes = min(template.minutes, preferences.session_minutes or template.minutes)
     if est_minutes < template.minutes:
         detail += f" Stop after {est_minutes} minutes: however far you get counts."

@@ -1,4 +1,4 @@
-"""Derives where to start, and which side holds most, from the analyser's coverage grid."""
+"""Derives the start region and the densest side from the analyser's coverage grid."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -47,8 +47,8 @@ def find_start_region(grid: CoverageGrid) -> Region | None:
     return max(scores, key=lambda region: scores[region], default=None)
 
 
-def find_fullest_side(grid: CoverageGrid) -> str | None:
-    """Return the entry of `SIDES` with the highest coverage, or None if no side stands out."""
+def find_densest_side(grid: CoverageGrid) -> str | None:
+    """Return the entry of `SIDES` with the highest coverage, or None for a near tie."""
     column_count = len(grid[0])
     side_columns = column_count // len(SIDES)
     coverages = {
@@ -56,8 +56,9 @@ def find_fullest_side(grid: CoverageGrid) -> str | None:
         "middle": calculate_coverage(grid, side_columns, column_count - 2 * side_columns),
         "right": calculate_coverage(grid, column_count - side_columns, side_columns),
     }
-    first, second, _ = sorted(SIDES, key=lambda side: coverages[side], reverse=True)
-    return first if coverages[first] - coverages[second] >= MIN_SIDE_DIFFERENCE else None
+    densest_side, second_side, _ = sorted(SIDES, key=lambda side: coverages[side], reverse=True)
+    coverage_difference = coverages[densest_side] - coverages[second_side]
+    return densest_side if coverage_difference >= MIN_SIDE_DIFFERENCE else None
 
 
 def get_region_side(region: Region) -> str:

@@ -11,7 +11,7 @@ from rooms.planning.library.template import StepOptions
 from rooms.planning.library.uses import INTENDED_USE_STEPS
 from rooms.planning.preferences import PlanPreferences, RoomType
 
-# A fuller room has more safety steps, so fewer contents steps keep its plan short.
+# A higher severity has more safety steps, so fewer contents steps keep its plan short.
 MAX_CONTENTS_STEP_COUNT_BY_SEVERITY = {1: 3, 2: 2, 3: 2, 4: 2, 5: 1}
 
 

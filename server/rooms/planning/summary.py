@@ -19,14 +19,14 @@ ENCOURAGEMENTS = {
 }
 
 
-def build_summary(*, severity: int, fullest_side: str | None) -> str:
+def build_summary(*, severity: int, densest_side: str | None) -> str:
     observation = OBSERVATIONS[severity]
-    if fullest_side is not None:
-        observation += f", mostly {describe_side(fullest_side)}"
+    if densest_side is not None:
+        observation += f", mostly {describe_side(densest_side)}"
     return f"{observation}. {ENCOURAGEMENTS[severity]}"
 
 
-def build_start_advice(*, start_region: Region, fullest_side: str) -> str:
-    if get_region_side(start_region) == fullest_side:
+def build_start_advice(*, start_region: Region, densest_side: str) -> str:
+    if get_region_side(start_region) == densest_side:
         return "Most has gathered around here, so each bit you free will show."
-    return f"The fuller part {describe_side(fullest_side)} can wait for another day."
+    return f"The fuller part {describe_side(densest_side)} can wait for another day."

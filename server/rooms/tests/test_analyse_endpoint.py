@@ -41,7 +41,7 @@ def expire_attempts():
     AnalysisAttempt.objects.update(created_at=F("created_at") - ANALYSIS_TIMEOUT)
 
 
-def test_bare_request_returns_severity_4_and_5_steps(request_analysis):
+def test_request_with_only_a_media_id_returns_severity_4_and_5_steps(request_analysis):
     body = request_analysis().json()
 
     assert body["severity"] == 4
@@ -62,8 +62,14 @@ def test_dark_photo_gets_a_rating_and_a_retake_reason(request_analysis, analyse_
     assert (body["severity"], body["retakeReason"]) == (4, "dark")
 
 
-def test_repeated_request_runs_the_analyser_once(request_analysis, analyse_photo):
+def test_repeated_request_returns_the_same_result(request_analysis):
     assert request_analysis().json() == request_analysis().json()
+
+
+def test_repeated_request_runs_the_analyser_once(request_analysis, analyse_photo):
+    request_analysis()
+    request_analysis()
+
     assert analyse_photo.call_count == 1
 
 
@@ -93,7 +99,9 @@ def test_severity_outside_1_to_5_fails_the_attempt(request_analysis, analyse_pho
 def test_new_attempt_id_retries_a_failed_analysis(request_analysis, analyse_photo):
     analyse_photo.side_effect = [UnreadablePhotoError(), FAKE_ANALYSIS]
 
-    status_codes = [request_analysis(attemptId=name).status_code for name in ("a", "a", "b")]
+    status_codes = [
+        request_analysis(attemptId=attempt_id).status_code for attempt_id in ("a", "a", "b")
+    ]
 
     assert status_codes == [502, 502, 200]
 
@@ -150,12 +158,14 @@ def test_no_database_connection_is_held_while_waiting(request_analysis, queue_ta
     assert connections_during_sleep == [None]
 
 
-def test_limit_rejects_a_new_attempt_but_not_a_repeat(request_analysis, monkeypatch):
+@pytest.mark.parametrize(("attempt_id", "expected_status"), [("first", 200), ("second", 429)])
+def test_limit_applies_only_to_a_new_attempt(
+    request_analysis, monkeypatch, attempt_id, expected_status
+):
     monkeypatch.setattr(AnalysisThrottle, "limit", 1)
+    request_analysis(attemptId="first")
 
-    status_codes = [request_analysis(attemptId=name).status_code for name in ("a", "b", "a")]
-
-    assert status_codes == [200, 429, 200]
+    assert request_analysis(attemptId=attempt_id).status_code == expected_status
 
 
 def test_media_of_another_member_returns_404(request_analysis, other_member):

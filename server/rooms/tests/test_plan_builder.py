@@ -124,7 +124,7 @@ def test_step_for_a_reported_hazard_recurs(room_name, hazard, expected_text):
 
 
 @pytest.fixture(scope="module")
-def fully_tailored_plans():
+def plans_with_all_preferences():
     """The steps of four consecutive plans for each severity, room type and combination of flags."""
     plans = []
     for severity, room_type, has_limited_mobility, is_exit_blocked in itertools.product(
@@ -149,17 +149,17 @@ def fully_tailored_plans():
     return plans
 
 
-def test_no_plan_repeats_a_step(fully_tailored_plans):
-    for steps in fully_tailored_plans:
+def test_no_plan_repeats_a_step(plans_with_all_preferences):
+    for steps in plans_with_all_preferences:
         assert len({step.text for step in steps}) == len(steps)
 
 
-def test_no_plan_exceeds_10_steps(fully_tailored_plans):
-    assert max(len(steps) for steps in fully_tailored_plans) == 10
+def test_no_plan_exceeds_10_steps(plans_with_all_preferences):
+    assert max(len(steps) for steps in plans_with_all_preferences) == 10
 
 
-def test_each_detail_fits_a_plan_step_record(fully_tailored_plans):
-    detail_lengths = [len(step.detail) for steps in fully_tailored_plans for step in steps]
+def test_each_detail_fits_a_plan_step_record(plans_with_all_preferences):
+    detail_lengths = [len(step.detail) for steps in plans_with_all_preferences for step in steps]
 
     assert max(detail_lengths) <= MAX_STEP_DETAIL_LENGTH
 
@@ -171,13 +171,13 @@ def test_one_step_names_the_start_region(severity):
     assert [step.area for step in steps if step.area] == ["front left"]
 
 
-def test_start_step_defers_the_fullest_side_when_it_is_elsewhere():
+def test_start_step_defers_the_densest_side_when_it_is_elsewhere():
     path_step = build_steps(4, coverage_grid=UPPER_RIGHT_AND_LOWER_LEFT_GRID)[2]
 
     assert path_step.detail.endswith("The fuller part on the right can wait for another day.")
 
 
-def test_summary_names_the_fullest_side():
+def test_summary_names_the_densest_side():
     plan = build_plan(
         severity=4, room_name="Lounge", preferences=PlanPreferences(), coverage_grid=LOWER_LEFT_GRID
     )
@@ -199,5 +199,5 @@ def test_summary_names_the_fullest_side():
         ("Кухня", "other"),
     ],
 )
-def test_infer_room_type(room_name, expected_room_type):
+def test_room_type_is_inferred_from_the_room_name(room_name, expected_room_type):
     assert infer_room_type(room_name) == expected_room_type

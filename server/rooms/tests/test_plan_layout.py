@@ -1,4 +1,4 @@
-from rooms.planning.layout import Region, describe_region, find_fullest_side, find_start_region
+from rooms.planning.layout import Region, describe_region, find_densest_side, find_start_region
 
 
 def build_grid(is_covered):
@@ -21,12 +21,12 @@ def test_start_region_is_none_when_only_the_top_is_covered():
     assert find_start_region(build_grid(lambda row, column: row < 3)) is None
 
 
-def test_fullest_side_is_the_side_with_the_highest_coverage():
-    assert find_fullest_side(build_grid(lambda row, column: column >= 7)) == "right"
+def test_densest_side_is_the_side_with_the_highest_coverage():
+    assert find_densest_side(build_grid(lambda row, column: column >= 7)) == "right"
 
 
-def test_fullest_side_is_none_for_uniform_coverage():
-    assert find_fullest_side(build_grid(lambda row, column: row >= 5)) is None
+def test_densest_side_is_none_for_uniform_coverage():
+    assert find_densest_side(build_grid(lambda row, column: row >= 5)) is None
 
 
 def test_region_above_the_foreground_is_described_by_its_side():

@@ -32,10 +32,12 @@ def get_max_minutes(response):
     return max(step["estMinutes"] for step in response.json()["steps"])
 
 
-def test_plan_without_media_has_steps_and_no_start_region(request_plan):
-    body = request_plan().json()
+def test_plan_without_media_has_steps(request_plan):
+    assert len(request_plan().json()["steps"]) == 5
 
-    assert (len(body["steps"]), body["startRegion"]) == (5, None)
+
+def test_plan_without_media_has_no_start_region(request_plan):
+    assert request_plan().json()["startRegion"] is None
 
 
 def test_analysed_media_supplies_the_start_region(request_plan, media):

@@ -2,8 +2,8 @@ from typing import Any
 
 from django.core.management import BaseCommand
 
-from dev.community_seed import seed_community
 from dev.seed.accounts import seed_member, seed_moderator
+from dev.seed.community import seed_community
 from dev.test_logins import TEST_CODE
 
 

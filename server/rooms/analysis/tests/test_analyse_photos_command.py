@@ -9,7 +9,7 @@ from rooms.analysis.tests.images import draw_piled_room, draw_room
 
 
 @pytest.fixture(autouse=True)
-def create_input_files(tmp_path, monkeypatch):
+def _create_input_files(tmp_path, monkeypatch):
     monkeypatch.chdir(tmp_path)
     draw_room().save("clear.jpg")
     draw_piled_room(pile_height=0.85).save("piled.png")

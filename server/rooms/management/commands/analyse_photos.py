@@ -1,34 +1,19 @@
-import json
-from pathlib import Path
-from typing import Any
+from functools import cached_property
+from typing import IO
 
-from django.core.management.base import BaseCommand, CommandError, CommandParser
-
+from core.commands import ImageFileCommand
 from rooms.analysis.analyser import ModelRoomAnalyser
 from rooms.analysis.interface import UnreadablePhotoError
 
 
-class Command(BaseCommand):
+class Command(ImageFileCommand):
     help = 'Prints one JSON line per image file: {"path", "severity", "clutterCoverage"}.'
+    decoding_error = UnreadablePhotoError
 
-    def add_arguments(self, parser: CommandParser) -> None:
-        parser.add_argument("paths", nargs="+", metavar="PATH")
+    @cached_property
+    def analyser(self) -> ModelRoomAnalyser:
+        return ModelRoomAnalyser()
 
-    def handle(self, *args: Any, **options: Any) -> None:
-        analyser = ModelRoomAnalyser()
-        error_messages = []
-        for path in options["paths"]:
-            try:
-                with Path(path).open("rb") as photo_file:
-                    analysis = analyser.analyse_photo(photo_file)
-            except (OSError, UnreadablePhotoError) as error:
-                error_messages.append(f"{path}: {error}")
-                continue
-            result = {
-                "path": path,
-                "severity": analysis.severity,
-                "clutterCoverage": analysis.clutter_coverage,
-            }
-            self.stdout.write(json.dumps(result))
-        if error_messages:
-            raise CommandError("\n".join(error_messages))
+    def describe_file(self, image_file: IO[bytes]) -> dict[str, object]:
+        analysis = self.analyser.analyse_photo(image_file)
+        return {"severity": analysis.severity, "clutterCoverage": analysis.clutter_coverage}

@@ -1,4 +1,4 @@
-"""Steps for the kinds of belongings that the member says a room holds."""
+"""Steps for each value of `PlanPreferences.contents`."""
 
 from rooms.planning.library.template import StepOptions, StepTemplate
 from rooms.planning.preferences import RoomContents

@@ -1,4 +1,4 @@
-"""Steps towards the use that the member wants back."""
+"""Steps for each value of `PlanPreferences.intended_use`."""
 
 from rooms.planning.library.template import StepOptions, StepTemplate
 from rooms.planning.preferences import IntendedUse

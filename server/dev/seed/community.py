@@ -12,8 +12,7 @@ from community.models import Post, Reply
 from community.moderation.reports import create_report
 from community.publishing import create_post, create_reply
 from dev.seed.accounts import create_onboarded_history
-from dev.seed.rooms import PICTURE_DIRECTORY
-from uploads.images import decode_image
+from dev.seed.images import load_room_image
 from uploads.models import MediaPurpose
 from uploads.services import create_media
 
@@ -26,11 +25,13 @@ def seed_community(*, member: User, moderator: User) -> None:
     joan = _create_member("Joan", species="plant", level=12, stage="adult")
     dennis = _create_member("Dennis", species="dog", level=7, stage="young")
     priya = _create_member("Priya", species="cat", level=4, stage="baby")
-    trader = _create_member("Clearances", species="dog", level=1, stage="egg")
+    spammer = _create_member("Clearances", species="dog", level=1, stage="egg")
 
-    advert = _add_post(trader, "advice", 3000, "Whole houses emptied in a day. Ask for a quote!")
+    spam_post = _add_post(
+        spammer, "advice", 3000, "Whole houses emptied in a day. Ask for a quote!"
+    )
     for reporter in [joan, dennis, priya]:
-        create_report(reporter=reporter, target_type="post", target_id=advert.id, reason="spam")
+        create_report(reporter=reporter, target_type="post", target_id=spam_post.id, reason="spam")
 
     post = _add_post(
         priya,
@@ -60,7 +61,7 @@ def seed_community(*, member: User, moderator: User) -> None:
         "wins",
         25,
         "I sat on my own sofa tonight. It took five weeks of ten-minute steps.",
-        picture_names=("room-full.jpg", "room-clear.jpg"),
+        photo_severities=(4, 1),
     )
     _add_hearts(post, [dennis, priya, member, moderator])
     _add_reply(post, dennis, "Look at that floor! This has made my evening.")
@@ -75,10 +76,13 @@ def _create_member(name: str, *, species: str, level: int, stage: str) -> User:
 
 
 def _add_post(
-    author: User, category: str, minutes_ago: int, text: str, picture_names: tuple[str, ...] = ()
+    author: User, category: str, minutes_ago: int, text: str, photo_severities: tuple[int, ...] = ()
 ) -> Post:
     post_id = uuid.uuid4()
-    media_ids = [_upload_picture(author, name) for name in picture_names]
+    media_ids = [
+        create_media(owner=author, purpose=MediaPurpose.COMMUNITY, image=image).id
+        for image in map(load_room_image, photo_severities)
+    ]
     create_post(
         author=author, content_id=post_id, category=category, text=text, media_ids=media_ids
     )
@@ -98,9 +102,3 @@ def _add_reply(post: Post, author: User, text: str) -> None:
 def _add_hearts(post: Post, users: list[User]) -> None:
     for user in users:
         set_heart(user=user, post_id=post.id, is_hearted=True)
-
-
-def _upload_picture(owner: User, name: str) -> uuid.UUID:
-    with (PICTURE_DIRECTORY / name).open("rb") as file:
-        image = decode_image(file)
-    return create_media(owner=owner, purpose=MediaPurpose.COMMUNITY, image=image).id
