@@ -34,7 +34,9 @@ class FeedConsumer(AsyncWebsocketConsumer):
     is_authenticated = False
 
     async def connect(self) -> None:
-        self.close_task = asyncio.create_task(self.close_after(AUTHENTICATION_TIMEOUT_SECONDS))
+        self.close_task = asyncio.create_task(
+            self.close_after_delay(AUTHENTICATION_TIMEOUT_SECONDS)
+        )
         await self.accept()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
@@ -48,7 +50,7 @@ class FeedConsumer(AsyncWebsocketConsumer):
 
         await self.channel_layer.group_add(FEED_GROUP_NAME, self.channel_name)
         self.is_authenticated = True
-        self.close_task = asyncio.create_task(self.close_after(MAX_SESSION_SECONDS))
+        self.close_task = asyncio.create_task(self.close_after_delay(MAX_SESSION_SECONDS))
         await self.send(json.dumps({"type": "ready"}))
 
     async def disconnect(self, code: int) -> None:
@@ -63,6 +65,6 @@ class FeedConsumer(AsyncWebsocketConsumer):
         else:
             await super().dispatch(message)
 
-    async def close_after(self, delay_seconds: float) -> None:
+    async def close_after_delay(self, delay_seconds: float) -> None:
         await asyncio.sleep(delay_seconds)
         await self.close(CLOSE_CODE_TIMEOUT)

@@ -15,7 +15,7 @@ from uploads.services import create_media, open_media_image
 def cover_regions(*, owner: User, media_id: UUID, boxes: list[Box]) -> Media:
     """Replace an unpublished community upload with a copy in which `boxes` are blurred.
 
-    The copy has a new id, so no image cache can show the uncovered version in its place.
+    The copy has a new id, so no image cache can return the uncovered version.
     """
     uploads = lock_unattached_media(owner, [media_id])
     if not uploads:

@@ -5,8 +5,8 @@ import unicodedata
 
 from django.conf import settings
 
-# Each term is aimed at another person. Words that members use about themselves are absent,
-# because holding a post about shame or distress would silence someone who needs a reply.
+# Each term addresses another person. Words that members use about themselves are absent,
+# because holding a post about distress would delay its replies.
 DEFAULT_HELD_TERMS = [
     "kill yourself",
     "kys",

@@ -18,7 +18,7 @@ class Category(models.TextChoices):
 
 class ContentState(models.TextChoices):
     VISIBLE = "visible"
-    # Hidden by a held term or by reports, until a moderator rules on it.
+    # Hidden by a held term or by reports, until a moderator decides on it.
     UNDER_REVIEW = "under_review"
     HIDDEN = "hidden"
     # The row keeps no text or photos. It remains so that the daily limits count it.
@@ -201,7 +201,7 @@ class Report(models.Model):
     case = models.ForeignKey(
         ModerationCase, on_delete=models.CASCADE, related_name="reports", db_index=False
     )
-    # Null after the reporter's account is purged; the report itself still needs a ruling.
+    # Null after the reporter's account is purged; the report itself still needs a decision.
     reporter = models.ForeignKey(User, on_delete=models.SET_NULL, null=True)
     reason = models.CharField(max_length=16, choices=ReportReason)
     state = models.CharField(max_length=16, choices=ReportState, default=ReportState.OPEN)

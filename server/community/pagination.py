@@ -2,6 +2,7 @@ from collections.abc import Callable
 from typing import Any
 
 from django.core.exceptions import ValidationError
+from django.db import DataError
 from django.db.models import QuerySet
 from drf_spectacular.utils import OpenApiParameter, inline_serializer
 from rest_framework import serializers
@@ -27,7 +28,7 @@ def create_page_response(
     paginator.ordering = ordering
     try:
         rows = paginator.paginate_queryset(queryset, request) or []
-    except ValidationError as error:
+    except (ValidationError, DataError) as error:
         # DRF passes the position in the cursor to the ORM without validating it.
         raise NotFound(paginator.invalid_cursor_message) from error
     return Response({"results": list(map(serialize_row, rows)), "next": paginator.get_next_link()})

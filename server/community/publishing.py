@@ -32,7 +32,9 @@ def create_post(
     """Create a post. Return False if `author` had already created one with `content_id`."""
     if _is_retry(Post, content_id, author=author):
         return False
-    _publish(Post(id=content_id, author=author, category=category, text=text, media_ids=media_ids))
+    _publish_content(
+        Post(id=content_id, author=author, category=category, text=text, media_ids=media_ids)
+    )
     return True
 
 
@@ -49,7 +51,7 @@ def create_reply(
         # The message does not reveal the block.
         raise ApiError("replies_closed", "This post isn't open for replies.", status_code=403)
     media_ids = [media_id] if media_id else []
-    _publish(Reply(id=content_id, author=author, post=post, text=text, media_ids=media_ids))
+    _publish_content(Reply(id=content_id, author=author, post=post, text=text, media_ids=media_ids))
     return True
 
 
@@ -68,7 +70,7 @@ def delete_content(*, user: User, target_type: str, target_id: UUID) -> None:
     set_content_state(content, ContentState.DELETED)
     close_case_of_deleted_content(content)
     if isinstance(content, Post):
-        _erase_replies(content)
+        _delete_replies(content)
 
 
 @transaction.atomic
@@ -86,7 +88,7 @@ def lock_unattached_media(owner: User, media_ids: list[UUID]) -> list[Media]:
     return list(Media.objects.filter(pk__in=locked_ids, attachment=None))
 
 
-def _erase_replies(post: Post) -> None:
+def _delete_replies(post: Post) -> None:
     """Erase the replies of a deleted `post`, which their authors can no longer open to delete.
 
     Replies with a moderation case remain for the moderators. `authored_reply_count` is unchanged.
@@ -109,7 +111,7 @@ def _is_retry(model: type[Content], content_id: UUID, **expected_fields: object)
     raise ApiError("id_conflict", "That couldn't be shared. Please try again.", status_code=409)
 
 
-def _publish(content: Post | Reply) -> None:
+def _publish_content(content: Post | Reply) -> None:
     profile = Profile.objects.filter(user=content.author).first()
     if profile is None:
         raise ApiError("profile_required", "Choose a display name first.", status_code=403)

@@ -1,6 +1,6 @@
 """Builds the JSON of posts, replies and blocks from `values()` rows.
 
-The feed is the hottest read path. Model instances and DRF serializers would cost several times
+The feed is the most frequent read. Model instances and DRF serializers would cost several times
 more than its query, so `community.serializers` only describes these responses.
 """
 

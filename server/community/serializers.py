@@ -5,6 +5,7 @@ from typing import Any
 
 from rest_framework import serializers
 
+from accounts.models import PET_STAGES
 from community.models import Category, ReportReason, TargetType
 from core.fields import TextField, TimestampField
 from core.serializers import CamelCaseSerializer
@@ -90,7 +91,7 @@ class CoverResponseSerializer(CamelCaseSerializer):
 
 class MemberPetSerializer(CamelCaseSerializer):
     species = serializers.ChoiceField(PetSpecies.choices)
-    stage = serializers.ChoiceField(["egg", "baby", "young", "adult"])
+    stage = serializers.ChoiceField(PET_STAGES)
     accessories = serializers.ListField(child=serializers.CharField())
 
 

@@ -9,6 +9,7 @@ from django.core.validators import MinLengthValidator, RegexValidator
 from django.db import models
 
 from accounts.models import User
+from community.held_terms import contains_held_term
 from sync.models import SyncRecord, create_record_id_field
 
 PROFILE_ID = "profile"
@@ -24,9 +25,17 @@ def validate_timezone(name: str) -> None:
         raise ValidationError("Enter an IANA time zone name, such as Europe/London.")
 
 
+def validate_display_name(display_name: str) -> None:
+    # Existing posts and replies show a new name immediately, without a review.
+    if contains_held_term(display_name):
+        raise ValidationError("Other members see this name, so please choose a different one.")
+
+
 class Profile(SyncRecord):
     user = models.OneToOneField(User, on_delete=models.CASCADE, related_name="profile")
-    display_name = models.CharField(max_length=30, validators=[MinLengthValidator(2)])
+    display_name = models.CharField(
+        max_length=30, validators=[MinLengthValidator(2), validate_display_name]
+    )
     timezone = models.CharField(max_length=64, validators=[validate_timezone])
     reminder_time = models.CharField(
         max_length=5,

@@ -1,4 +1,4 @@
-"""Finds faces in two stages: a multi-scale scan proposes, and close-up views confirm."""
+"""Finds faces in two stages: a multi-scale scan for candidates, then a score of crops of each."""
 
 import math
 import threading
@@ -106,17 +106,17 @@ def _find_candidates(
 
 
 def _score_candidate(network: FaceNetwork, pyramid: ImagePyramid, candidate: Detection) -> float:
-    """Average the scan's score with the best score in two close-ups of `candidate`."""
+    """Average the scan's score with the best score in two crops of `candidate`."""
     face = candidate.square
-    # The second close-up ignores the estimated roll, which is unreliable for a partly hidden face.
+    # The second crop ignores the estimated roll, which is unreliable for a partly hidden face.
     windows = [replace(face, size=face.size * 5), replace(face, size=face.size * 4, roll_degrees=0)]
-    close_up_scores = [
+    crop_scores = [
         detection.score
         for window in windows
         for detection in network.detect_in_window(pyramid, window, min_score=MIN_CANDIDATE_SCORE)
         if _is_same_face(detection.square, face)
     ]
-    return (candidate.score + max(close_up_scores, default=0)) / 2
+    return (candidate.score + max(crop_scores, default=0)) / 2
 
 
 def _is_same_face(first: Square, second: Square) -> bool:

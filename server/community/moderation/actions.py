@@ -1,7 +1,7 @@
 """Moderators' actions and their reversal.
 
-Hide and dismiss are rulings: they resolve the open reports and close the case. Suspend affects
-only the author, so the content still needs a ruling and each can be reverted on its own.
+Hide and dismiss are decisions: they resolve the open reports and close the case. Suspend affects
+only the author, so the content still needs a decision and each can be reverted on its own.
 """
 
 from django.db import transaction
@@ -23,7 +23,7 @@ from community.models import (
 from community.moderation.cases import open_case, set_moderated_state
 from core.errors import ApiError
 
-CONTENT_AND_REPORT_STATES_BY_RULING: dict[str, tuple[str, str]] = {
+CONTENT_AND_REPORT_STATES_BY_DECISION: dict[str, tuple[str, str]] = {
     ActionKind.HIDE: (ContentState.HIDDEN, ReportState.ACTIONED),
     ActionKind.DISMISS: (ContentState.VISIBLE, ReportState.DISMISSED),
 }
@@ -37,7 +37,7 @@ def apply_action(*, moderator: User, case_id: int, kind: str) -> ModerationActio
     if kind == ActionKind.SUSPEND:
         _apply_suspension(action, case)
     else:
-        _apply_ruling(action, case)
+        _apply_decision(action, case)
     return action
 
 
@@ -51,7 +51,7 @@ def revert_action(*, moderator: User, action_id: int) -> ModerationAction:
     if action.kind == ActionKind.SUSPEND:
         User.objects.filter(pk=action.author_id).update(suspended=False)
     else:
-        _revert_ruling(action)
+        _revert_decision(action)
     action.reverted_by = moderator
     action.reverted_at = timezone.now()
     action.save()
@@ -81,26 +81,26 @@ def _apply_suspension(action: ModerationAction, case: ModerationCase) -> None:
     action.save()
 
 
-def _apply_ruling(action: ModerationAction, case: ModerationCase) -> None:
+def _apply_decision(action: ModerationAction, case: ModerationCase) -> None:
     content = _lock_case_content(case)
     if not case.is_open:
         raise ApiError("case_closed", "This has already been dealt with.", status_code=409)
     action.previous_content_state = content.state
     action.save()
 
-    content_state, report_state = CONTENT_AND_REPORT_STATES_BY_RULING[action.kind]
+    content_state, report_state = CONTENT_AND_REPORT_STATES_BY_DECISION[action.kind]
     case.reports.filter(state=ReportState.OPEN).update(state=report_state, resolving_action=action)
     case.is_open = False
     case.save(update_fields=["is_open"])
     set_moderated_state(case, content, content_state)
 
 
-def _revert_ruling(action: ModerationAction) -> None:
+def _revert_decision(action: ModerationAction) -> None:
     case = action.case
     if case is None or (content := _lock_case_content(case)).state == ContentState.DELETED:
         raise ApiError("content_deleted", "This has since been deleted.", status_code=409)
-    active_rulings = case.actions.filter(reverted_at=None).exclude(kind=ActionKind.SUSPEND)
-    if active_rulings.filter(pk__gt=action.pk).exists():
+    active_decisions = case.actions.filter(reverted_at=None).exclude(kind=ActionKind.SUSPEND)
+    if active_decisions.filter(pk__gt=action.pk).exists():
         raise ApiError(
             "action_superseded", "Undo the later decision on this first.", status_code=409
         )

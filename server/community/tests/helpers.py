@@ -24,9 +24,9 @@ def send_block(client, user):
     return client.post("/blocks", {"blockedId": str(user.id)})
 
 
-def add_reports(content, count=1, reason="unkind"):
-    """Report `content` as `count` new members, and return their clients."""
-    clients = [create_client(reporter) for reporter in MemberFactory.create_batch(count)]
+def add_reports(content, reporter_count=1, reason="unkind"):
+    """Report `content` as `reporter_count` new members, and return their clients."""
+    clients = [create_client(reporter) for reporter in MemberFactory.create_batch(reporter_count)]
     for client in clients:
         assert send_report(client, content, reason).status_code == 201
     return clients

@@ -1,4 +1,4 @@
-"""Every endpoint as anonymous, owner, outsider, suspended member and moderator."""
+"""Every endpoint as anonymous, owner, other member, suspended member and moderator."""
 
 import re
 
@@ -16,7 +16,7 @@ from community.tests.helpers import (
 from community.urls import urlpatterns
 from tests.factories import MemberFactory, create_client
 
-ROLES = ["anonymous", "owner", "outsider", "suspended", "moderator"]
+ROLES = ["anonymous", "owner", "other_member", "suspended", "moderator"]
 EXPECTED_STATUSES = {
     "GET /posts": [401, 200, 200, 200, 200],
     "POST /posts": [401, 201, 201, 403, 201],

@@ -52,12 +52,17 @@ def test_unblock_restores_posts(member, other_client, post):
     assert get_result_ids(other_client) == [post["id"]]
 
 
-def test_blocked_member_can_neither_see_nor_remove_block(member_client, other_member, other_client):
+def test_blocked_member_cannot_list_block(member_client, other_member, other_client):
+    send_block(member_client, other_member)
+
+    assert get_results(other_client, "/blocks") == []
+
+
+def test_blocked_member_cannot_remove_block(member_client, other_member, other_client):
     send_block(member_client, other_member)
 
     other_client.delete(f"/blocks/{other_member.id}")
 
-    assert get_results(other_client, "/blocks") == []
     assert len(get_results(member_client, "/blocks")) == 1
 
 

@@ -17,11 +17,17 @@ def test_export_holds_only_what_member_created(member, other_member, other_clien
     send_report(other_client, post)
     send_block(other_client, member)
 
-    data = export_community_data(other_member)
+    export = export_community_data(other_member)
 
-    row_counts = {name: len(rows) for name, rows in data.items()}
+    row_counts = {name: len(rows) for name, rows in export.items()}
     assert row_counts == {"posts": 0, "replies": 1, "blocks": 1, "hearts": 1, "reports": 1}
-    assert post["text"] not in json.dumps(data)
+
+
+def test_export_omits_text_of_post_by_another_member(other_member, other_client, post, reply):
+    other_client.put(f"/posts/{post['id']}/heart")
+    send_report(other_client, post)
+
+    assert post["text"] not in json.dumps(export_community_data(other_member))
 
 
 def test_purge_corrects_counts_on_other_posts(

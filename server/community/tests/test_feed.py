@@ -17,9 +17,9 @@ from community.tests.helpers import (
 )
 
 
-def insert_posts(author, count):
+def insert_posts(author, post_count):
     Post.objects.bulk_create(
-        Post(author=author, category="wins", text=str(index)) for index in range(count)
+        Post(author=author, category="wins", text=str(index)) for index in range(post_count)
     )
 
 
@@ -85,7 +85,7 @@ def test_malformed_cursor_returns_404(member_client, cursor):
 
 
 @pytest.mark.parametrize("post_count", [1, 3 * PAGE_SIZE])
-def test_page_takes_only_the_authentication_query_besides_its_prepared_query(
+def test_page_runs_only_the_authentication_query_besides_its_prepared_query(
     member, other_client, post_count, django_assert_num_queries
 ):
     insert_posts(member, post_count)

@@ -11,6 +11,7 @@ from community.tests.helpers import (
     send_reply,
 )
 from tests.factories import MemberFactory, create_client
+from tests.records import push_record
 
 
 @pytest.mark.parametrize(
@@ -25,7 +26,7 @@ from tests.factories import MemberFactory, create_client
         "gó dié",
     ],
 )
-def test_term_matches_whatever_its_case_spacing_or_accents(text):
+def test_term_matches_regardless_of_case_spacing_or_accents(text):
     assert contains_held_term(text)
 
 
@@ -64,3 +65,9 @@ def test_held_term_in_display_name_holds_reply(post):
     client = create_client(MemberFactory(profile__display_name=HELD_TEXT))
 
     assert send_reply(client, post).json()["isUnderReview"] is True
+
+
+def test_display_name_cannot_change_to_held_term(member_client):
+    [rejection] = push_record(member_client, "profile", displayName=HELD_TEXT)["rejections"]
+
+    assert rejection["message"].startswith("displayName")

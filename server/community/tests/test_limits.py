@@ -1,30 +1,23 @@
-from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from functools import partial
 
 import pytest
-from django.db import connection
 from django.utils import timezone
 
 from community.models import Post, Reply
 from community.tests.helpers import get_post, send_post, send_reply, send_report
+from tests.concurrency import run_concurrently
 from tests.factories import MemberFactory, create_client
 
 
-def send_posts(client, count):
-    return [send_post(client).json() for _ in range(count)]
+def send_posts(client, post_count):
+    return [send_post(client).json() for _ in range(post_count)]
 
 
-def send_concurrently(send_request, clients):
-    """Call `send_request` with each client on parallel connections; return sorted statuses."""
-
-    def get_status(client):
-        try:
-            return send_request(client).status_code
-        finally:
-            connection.close()
-
-    with ThreadPoolExecutor(max_workers=8) as executor:
-        return sorted(executor.map(get_status, clients))
+def send_concurrently(send_request, users):
+    """Call `send_request` once as each of `users`, and return the sorted status codes."""
+    responses = run_concurrently([partial(send_request, create_client(user)) for user in users])
+    return sorted(response.status_code for response in responses)
 
 
 def test_eleventh_post_in_24_hours_returns_429_with_retry_after(member_client):
@@ -73,27 +66,25 @@ def test_fifty_first_reply_in_24_hours_returns_429(other_member, other_client, p
 
 @pytest.mark.django_db(transaction=True)
 def test_concurrent_posts_do_not_exceed_limit(member):
-    statuses = send_concurrently(send_post, [create_client(member) for _ in range(16)])
+    statuses = send_concurrently(send_post, [member] * 16)
 
     assert statuses == [201] * 10 + [429] * 6
 
 
 @pytest.mark.django_db(transaction=True)
-def test_concurrent_replies_and_hearts_keep_exact_counts(member_client, post):
+@pytest.mark.parametrize("counter_name", ["replyCount", "heartCount"])
+def test_counter_is_exact_under_concurrent_replies_and_hearts(member_client, post, counter_name):
     def send_reply_and_heart(client):
         send_reply(client, post)
         return client.put(f"/posts/{post['id']}/heart")
 
-    send_concurrently(send_reply_and_heart, list(map(create_client, MemberFactory.create_batch(8))))
+    send_concurrently(send_reply_and_heart, MemberFactory.create_batch(8))
 
-    updated_post = get_post(member_client, post)
-    assert (updated_post["replyCount"], updated_post["heartCount"]) == (8, 8)
+    assert get_post(member_client, post)[counter_name] == 8
 
 
 @pytest.mark.django_db(transaction=True)
 def test_three_concurrent_reports_hide_post(member_client, post):
-    clients = list(map(create_client, MemberFactory.create_batch(3)))
-
-    send_concurrently(lambda client: send_report(client, post), clients)
+    send_concurrently(lambda client: send_report(client, post), MemberFactory.create_batch(3))
 
     assert get_post(member_client, post)["status"] == "hidden"

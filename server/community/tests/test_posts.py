@@ -4,7 +4,7 @@ import pytest
 
 from accounts.models import User
 from community.models import Post
-from community.tests.helpers import create_media_id, get_post, get_result_ids, send_post
+from community.tests.helpers import create_media_id, get_result_ids, send_post
 from tests.factories import UserFactory, create_client, create_test_media
 from uploads.models import Media
 
@@ -79,19 +79,24 @@ def test_user_without_profile_cannot_post(db):
     assert send_post(create_client(UserFactory())).json()["code"] == "profile_required"
 
 
-def test_deleted_post_leaves_every_list(member_client, post):
+def test_deleted_post_is_in_no_list(member_client, post):
     member_client.delete(f"/posts/{post['id']}")
 
     assert get_result_ids(member_client) == []
     assert get_result_ids(member_client, "/posts?mine=true") == []
 
 
-def test_deleted_post_keeps_no_text_or_photos(member, member_client):
+def test_deleted_post_keeps_no_text(member_client, post):
+    member_client.delete(f"/posts/{post['id']}")
+
+    assert Post.objects.get().text == ""
+
+
+def test_deleted_post_keeps_no_photos(member, member_client):
     post = send_post(member_client, mediaIds=[create_media_id(member)]).json()
 
     member_client.delete(f"/posts/{post['id']}")
 
-    assert Post.objects.get().text == ""
     assert not Media.objects.exists()
 
 
@@ -99,28 +104,3 @@ def test_suspended_member_can_delete_own_post(member, member_client, post):
     User.objects.filter(pk=member.pk).update(suspended=True)
 
     assert member_client.delete(f"/posts/{post['id']}").status_code == 204
-
-
-def test_repeated_heart_counts_once(other_client, post):
-    other_client.put(f"/posts/{post['id']}/heart")
-    other_client.put(f"/posts/{post['id']}/heart")
-
-    assert get_post(other_client, post)["heartCount"] == 1
-
-
-def test_is_hearted_is_true_only_for_the_member_who_hearted(member_client, other_client, post):
-    other_client.put(f"/posts/{post['id']}/heart")
-
-    assert get_post(other_client, post)["isHearted"] is True
-    assert get_post(member_client, post)["isHearted"] is False
-
-
-def test_repeated_heart_removal_keeps_other_hearts(member_client, other_client, post):
-    heart_path = f"/posts/{post['id']}/heart"
-    member_client.put(heart_path)
-    other_client.put(heart_path)
-
-    other_client.delete(heart_path)
-    other_client.delete(heart_path)
-
-    assert get_post(other_client, post)["heartCount"] == 1

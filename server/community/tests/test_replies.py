@@ -1,4 +1,7 @@
 import uuid
+from base64 import b64encode
+
+import pytest
 
 from community.models import Reply
 from community.serializers import ReplySerializer
@@ -44,6 +47,15 @@ def test_replies_are_listed_oldest_first(member_client, post, reply):
     assert texts == [reply["text"], "Thank you."]
 
 
+@pytest.mark.parametrize("position", ["yesterday", "2027-01-09T12:00-23:59"])
+def test_cursor_with_invalid_position_returns_404(member_client, post, position):
+    cursor = b64encode(f"p={position}".encode()).decode()
+
+    response = member_client.get(f"/posts/{post['id']}/replies", {"cursor": cursor})
+
+    assert response.status_code == 404
+
+
 def test_reply_holds_at_most_1000_code_points(other_client, post):
     assert send_reply(other_client, post, text="🌱" * 1000).status_code == 201
     assert send_reply(other_client, post, text="🌱" * 1001).status_code == 400
@@ -87,14 +99,19 @@ def test_deleted_reply_decrements_authored_reply_count(other_member, other_clien
     assert get_authored_reply_count(other_member) == 0
 
 
-def test_deleting_post_erases_text_and_photos_of_its_replies(
+def test_deleting_post_deletes_text_of_its_replies(member_client, post, reply):
+    member_client.delete(f"/posts/{post['id']}")
+
+    assert Reply.objects.get().text == ""
+
+
+def test_deleting_post_deletes_photos_of_its_replies(
     member_client, other_member, other_client, post
 ):
     send_reply(other_client, post, mediaId=create_media_id(other_member))
 
     member_client.delete(f"/posts/{post['id']}")
 
-    assert Reply.objects.get().text == ""
     assert not Media.objects.exists()
 
 

@@ -32,6 +32,11 @@ def test_three_reporters_hide_reply(member_client, post, reply):
     add_reports(reply, 3)
 
     assert get_replies(member_client, post) == []
+
+
+def test_hidden_reply_is_not_counted(member_client, post, reply):
+    add_reports(reply, 3)
+
     assert get_post(member_client, post)["replyCount"] == 0
 
 

@@ -3,7 +3,7 @@ import pytest
 from tests.factories import UserFactory, create_client
 from tests.records import post_sync
 
-ANSWERS = {
+REQUEST_BODY = {
     "displayName": "Ada",
     "timezone": "Europe/London",
     "reminderTime": None,
@@ -17,27 +17,27 @@ def new_client(db):
 
 
 def test_onboarding_returns_the_records_that_sync_pulls(new_client):
-    body = new_client.post("/profile", ANSWERS).json()
+    body = new_client.post("/profile", REQUEST_BODY).json()
 
     expected_records = {"profile": [body["profile"]], "pet": [body["pet"]]}
     assert post_sync(new_client).json()["records"] == expected_records
 
 
 def test_repeated_onboarding_returns_the_existing_records(new_client):
-    first_response = new_client.post("/profile", ANSWERS)
+    first_response = new_client.post("/profile", REQUEST_BODY)
 
-    response = new_client.post("/profile", ANSWERS | {"displayName": "Grace"})
+    response = new_client.post("/profile", REQUEST_BODY | {"displayName": "Grace"})
 
     assert (response.status_code, response.json()) == (201, first_response.json())
 
 
 @pytest.mark.parametrize("timezone", ["UTC", "Asia/Calcutta", "Europe/Kyiv", "Etc/GMT+5"])
-def test_onboarding_accepts_the_time_zone_aliases_that_phones_report(new_client, timezone):
-    assert new_client.post("/profile", ANSWERS | {"timezone": timezone}).status_code == 201
+def test_onboarding_accepts_the_time_zone_aliases_that_devices_report(new_client, timezone):
+    assert new_client.post("/profile", REQUEST_BODY | {"timezone": timezone}).status_code == 201
 
 
 @pytest.mark.parametrize(
-    ("answers", "expected_field"),
+    ("fields", "expected_field"),
     [
         ({"displayName": " A "}, "displayName"),
         ({"displayName": "A" * 31}, "displayName"),
@@ -47,7 +47,7 @@ def test_onboarding_accepts_the_time_zone_aliases_that_phones_report(new_client,
         ({"pet": {"name": "Rex", "species": "dragon"}}, "pet.species"),
     ],
 )
-def test_onboarding_names_the_invalid_field(new_client, answers, expected_field):
-    response = new_client.post("/profile", ANSWERS | answers)
+def test_onboarding_names_the_invalid_field(new_client, fields, expected_field):
+    response = new_client.post("/profile", REQUEST_BODY | fields)
 
     assert (response.status_code, list(response.json()["fields"])) == (400, [expected_field])
