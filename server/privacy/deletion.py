@@ -10,7 +10,7 @@ from accounts.models import LoginCode, User
 from accounts.tokens import revoke_deleted_account_tokens
 from community.purge import purge_member_content
 from privacy.models import DeletionRequest, DeletionState
-from uploads.services import delete_stored_files
+from uploads.storage import delete_stored_files
 
 logger = logging.getLogger(__name__)
 

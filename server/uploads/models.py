@@ -34,3 +34,9 @@ class Media(models.Model):
     def url(self) -> str:
         """The path of the image, relative to the API's origin."""
         return f"/media/{self.id}"
+
+
+class FileDeletion(models.Model):
+    """A file of a deleted Media row. This row exists until the storage has deleted the file."""
+
+    path = models.CharField(max_length=200)

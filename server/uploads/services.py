@@ -1,6 +1,6 @@
 """Storage of validated images."""
 
-from uuid import UUID, uuid4
+from uuid import uuid4
 
 from django.core.files.base import ContentFile
 from django.core.files.storage import default_storage
@@ -51,19 +51,3 @@ def create_media(
 def open_media_image(media: Media) -> Image.Image:
     with media.file.open("rb") as file:
         return Image.open(file).convert("RGB")
-
-
-def list_stored_files(owner_id: UUID) -> set[str]:
-    """Return the storage path of every file of a member, whether or not it has a Media row."""
-    try:
-        _, file_names = default_storage.listdir(str(owner_id))
-    except FileNotFoundError:
-        # A local directory exists only after the member's first upload.
-        return set()
-    return {f"{owner_id}/{file_name}" for file_name in file_names}
-
-
-def delete_stored_files(owner_id: UUID) -> None:
-    for path in list_stored_files(owner_id):
-        default_storage.delete(path)
-    default_storage.delete(str(owner_id))

@@ -44,7 +44,7 @@ class UploadView(APIView):
 
         image, blurred_face_count = decode_image(upload["file"]), 0
         if upload["purpose"] == MediaPurpose.COMMUNITY and upload["blur_faces"]:
-            image, blurred_face_count = _blur_faces_or_fail(image)
+            image, blurred_face_count = _blur_faces_or_raise(image)
         record_id = upload.get("room_photo_id")
         media = create_media(
             owner=user,
@@ -91,7 +91,7 @@ class MediaView(APIView):
         return Response(status=204)
 
 
-def _blur_faces_or_fail(image: Image.Image) -> tuple[Image.Image, int]:
+def _blur_faces_or_raise(image: Image.Image) -> tuple[Image.Image, int]:
     try:
         return blur_faces(image)
     except FaceDetectionError as error:

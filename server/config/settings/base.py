@@ -112,6 +112,7 @@ CELERY_BEAT_SCHEDULE = {
         ("privacy.tasks.purge_deleted_accounts", timedelta(minutes=10)),
         ("rooms.tasks.delete_orphaned_attempts", timedelta(hours=1)),
         ("uploads.tasks.delete_unattached_media", timedelta(hours=1)),
+        ("uploads.tasks.retry_file_deletions", timedelta(hours=1)),
     ]
 }
 

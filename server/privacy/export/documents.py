@@ -1,4 +1,4 @@
-"""The JSON and HTML documents of an export, generated in fragments so that memory stays flat."""
+"""The JSON and HTML documents of an export, generated in fragments to bound its memory use."""
 
 import json
 from collections.abc import Iterable, Iterator

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from accounts.models import User
 from rooms.models import Room, RoomPhoto
 from uploads.models import Media, MediaPurpose
-from uploads.services import list_stored_files
+from uploads.storage import list_stored_files
 
 # Path separators, control characters, and the characters that Windows forbids in a name.
 UNSAFE_CHARACTERS = re.compile(r'[\x00-\x1f\x7f/\\:*?"<>|]')

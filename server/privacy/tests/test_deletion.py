@@ -12,7 +12,7 @@ from tests.factories import MemberFactory, create_client, create_test_media
 from tests.records import post_sync, push_every_record_type
 
 
-def test_deletion_tells_a_second_phone_that_the_account_is_deleted(member, member_client):
+def test_token_of_a_second_device_fails_with_account_deleted(member, member_client):
     second_client = create_client(member)
 
     member_client.delete("/account")
@@ -21,7 +21,7 @@ def test_deletion_tells_a_second_phone_that_the_account_is_deleted(member, membe
     assert (response.status_code, response.json()["code"]) == (401, "account_deleted")
 
 
-def test_phone_that_reconnects_after_the_purge_is_still_told(member_client):
+def test_token_still_fails_with_account_deleted_after_the_purge(member_client):
     member_client.delete("/account")
 
     run_purge_after_delay()
@@ -73,14 +73,21 @@ def test_request_stays_pending_when_storage_fails(member, member_client, monkeyp
     assert DeletionRequest.objects.get().state == "pending"
 
 
-def test_purge_keeps_the_data_of_other_members(member_client, other_member, other_client):
+def test_purge_keeps_the_records_of_other_members(member_client, other_client):
     expected_records = push_every_record_type(other_client)["records"]
-    media = create_test_media(other_member)
     member_client.delete("/account")
 
     run_purge_after_delay()
 
     assert post_sync(other_client).json()["records"] == expected_records
+
+
+def test_purge_keeps_the_files_of_other_members(member_client, other_member, other_client):
+    media = create_test_media(other_member)
+    member_client.delete("/account")
+
+    run_purge_after_delay()
+
     assert other_client.get(media.url).status_code == 200
 
 

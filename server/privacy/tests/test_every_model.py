@@ -29,6 +29,7 @@ UNEXPORTED_MODEL_REASONS = {
     "accounts.LoginCode": "A short-lived secret",
     "accounts.DeletedAccountToken": "Exists only after deletion",
     "privacy.DeletionRequest": "Exists only after deletion",
+    "uploads.FileDeletion": "Exists only after deletion",
     "sync.RecordVersion": "An index of the exported records",
     "rooms.AnalysisAttempt": "Its result is in the exported RoomPhoto",
     "community.ModerationCase": "The moderators' record; reporters stay anonymous",
@@ -68,7 +69,11 @@ def test_fixture_has_a_row_of_every_model():
 
     empty_labels = all_labels - list_labels_of_models_with_rows()
 
-    assert empty_labels == {"accounts.DeletedAccountToken", "privacy.DeletionRequest"}
+    assert empty_labels == {
+        "accounts.DeletedAccountToken",
+        "privacy.DeletionRequest",
+        "uploads.FileDeletion",
+    }
 
 
 def test_every_model_is_exported_or_has_a_reason_not_to_be(member_client):
@@ -82,10 +87,13 @@ def test_every_model_is_exported_or_has_a_reason_not_to_be(member_client):
     assert all_labels - exported_labels == set(UNEXPORTED_MODEL_REASONS)
 
 
-def test_purge_leaves_only_the_deletion_request_and_token_digests(member_client, blocked_user):
+def test_purge_leaves_only_the_deletion_request_and_token_digests(
+    member_client, blocked_user, django_capture_on_commit_callbacks
+):
     member_client.delete("/account")
 
-    run_purge_after_delay()
+    with django_capture_on_commit_callbacks(execute=True):
+        run_purge_after_delay()
 
     assert list(User.objects.all()) == [blocked_user]
     assert list_labels_of_models_with_rows() == {

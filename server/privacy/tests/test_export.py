@@ -70,15 +70,25 @@ def test_photo_index_locates_room_community_and_unattached_photos(member, member
     assert contents == {str(media.id): media.file.read() for media in all_media}
 
 
-def test_regression_case_15_room_names_are_intact_in_a_valid_zip(member, member_client):
+@pytest.fixture
+def two_room_archive(member, member_client):
     add_room_with_photo(member, "Hall/Stairs", "room-1")
     add_room_with_photo(member, "Кухня", "room-2")
+    return download_archive(member_client)
 
-    archive = download_archive(member_client)
 
-    assert archive.testzip() is None
-    assert [room["name"] for room in read_json(archive, "room")] == ["Hall/Stairs", "Кухня"]
-    assert list_photo_paths(archive) == [
+def test_regression_case_15_zip_is_valid(two_room_archive):
+    assert two_room_archive.testzip() is None
+
+
+def test_regression_case_15_room_names_are_intact(two_room_archive):
+    room_names = [room["name"] for room in read_json(two_room_archive, "room")]
+
+    assert room_names == ["Hall/Stairs", "Кухня"]
+
+
+def test_regression_case_15_each_room_has_one_photo_directory(two_room_archive):
+    assert list_photo_paths(two_room_archive) == [
         "photos/rooms/Hall-Stairs/2026-03-01-before-1.jpg",
         "photos/rooms/Кухня/2026-03-01-before-2.jpg",
     ]
@@ -132,7 +142,7 @@ def test_suspended_member_without_a_profile_can_export(db):
     assert read_json(download_archive(create_client(user)), "account")["email"] == user.email
 
 
-def test_memory_stays_far_below_the_size_of_the_photos(member, member_client):
+def test_peak_memory_is_below_a_quarter_of_the_archive_size(member, member_client):
     noise = Image.frombytes("RGB", (512, 512), os.urandom(512 * 512 * 3))
     download_archive(member_client)
     for _ in range(60):

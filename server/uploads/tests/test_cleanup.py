@@ -1,14 +1,15 @@
 from datetime import timedelta
-from unittest.mock import Mock
+from unittest.mock import Mock, patch
 
 import pytest
+from django.core.files.storage import FileSystemStorage
 from django.utils import timezone
 
 from community.models import Attachment, Post
 from tests.factories import create_test_media
 from tests.records import push_record
 from uploads.models import Media
-from uploads.tasks import delete_unattached_media
+from uploads.tasks import delete_unattached_media, retry_file_deletions
 from uploads.tests.requests import upload_file
 
 
@@ -54,3 +55,18 @@ def test_upload_of_a_post_is_kept(member):
     run_cleanup_after(8)
 
     assert Media.objects.exists()
+
+
+def test_files_are_deleted_after_a_storage_failure(
+    member, media_directory, django_capture_on_commit_callbacks
+):
+    media = create_test_media(member)
+    with (
+        patch.object(FileSystemStorage, "delete", side_effect=OSError),
+        django_capture_on_commit_callbacks(execute=True),
+    ):
+        media.delete()
+
+    retry_file_deletions()
+
+    assert list(media_directory.rglob("*.jpg")) == []
