@@ -15,13 +15,12 @@ import { usePet } from '@/hooks/useProfile';
 import { useProgress } from '@/hooks/useProgress';
 import { useToday } from '@/hooks/useToday';
 import { getDailyContent } from '@/logic/challenges/dailyContent';
-import { formatCount } from '@/logic/text';
+import { formatCount } from '@/logic/formatting';
 
 export function HomePage(): ReactElement {
   const pet = usePet();
   const progress = useProgress();
   const { quote } = getDailyContent(useToday());
-  const isReturning = progress.currentStreak === 0 && progress.lastActiveDate !== null;
 
   return (
     <Screen header={<HomeHeader progress={progress} />}>
@@ -30,7 +29,7 @@ export function HomePage(): ReactElement {
         <AppText variant="bodyStrong">{quote}</AppText>
         <NarrationButton text={quote} variant="text" />
       </PetScene>
-      {isReturning && (
+      {progress.isReturning && (
         <Notice
           icon="sunny"
           title="Welcome back"
