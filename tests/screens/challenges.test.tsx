@@ -6,16 +6,16 @@ import { PROFILE_ID } from '@/logic/records';
 import { getToday } from '@/services/profile';
 import { getProgress, grantXp } from '@/services/xpAwards';
 
-import { openHeadlessSession, syncOrThrow } from '../support/accounts';
+import { openHeadlessSession } from '../support/accounts';
 import { pressButton, pressControl, setAppState, setSystemDate } from '../support/interactions';
-import { renderApp } from '../support/renderApp';
+import { listSyncedRecords, renderApp } from '../support/renderApp';
 
 function getChallenge(store, dayOffset = 0) {
   return getDailyContent(addLocalDays(getToday(store), dayOffset)).challenge;
 }
 
 /** Opens the archive of a member who joined five years ago and completed yesterday's challenge. */
-async function openArchive() {
+async function renderArchive() {
   const app = await renderApp({
     route: '/challenges',
     isOnline: false,
@@ -47,8 +47,8 @@ describe('today’s challenge', () => {
     expect(await screen.findByText(getChallenge(app.store).description)).toBeOnTheScreen();
   });
 
-  it('removes the XP on Undo', async () => {
-    const app = await renderApp({ route: '/challenges' });
+  it.each(['/', '/challenges'])('removes the XP on Undo at %s', async (route) => {
+    const app = await renderApp({ route });
     await pressButton('Mark done');
 
     await pressButton('Undo');
@@ -64,7 +64,7 @@ describe('today’s challenge', () => {
 
     await app.setOnline(true);
     await app.syncRecords();
-    await syncOrThrow(secondPhone);
+    await secondPhone.sync.syncRecordsOrThrow();
     await app.syncRecords();
 
     expect([app.store, secondPhone.store].map((store) => getProgress(store).totalXp)).toEqual([
@@ -88,19 +88,19 @@ describe('today’s challenge', () => {
 
 describe('archive', () => {
   it('shows the total', async () => {
-    await openArchive();
+    await renderArchive();
 
     expect(screen.getByText('1 challenge done')).toBeOnTheScreen();
   });
 
   it('marks only the completed date', async () => {
-    await openArchive();
+    await renderArchive();
 
     expect(screen.getByText(/· Done$/)).toHaveTextContent('Yesterday · Done');
   });
 
   it('opens the description of a past challenge', async () => {
-    const app = await openArchive();
+    const app = await renderArchive();
 
     await pressButton(/Yesterday/);
 
@@ -108,7 +108,7 @@ describe('archive', () => {
   });
 
   it('renders only the first rows of five years', async () => {
-    await openArchive();
+    await renderArchive();
 
     expect(screen.getAllByRole('button').length).toBeLessThan(30);
   });
@@ -132,10 +132,8 @@ describe('tips', () => {
     const app = await renderApp({ route: '/challenges/tips/letting-go' });
 
     await pressButton('Practise on the easy things, New');
-    await app.syncRecords();
 
-    const secondPhone = await openHeadlessSession(app.account);
-    expect(secondPhone.store.listRecords('tipRead')).toMatchObject([{ id: 'easy-first' }]);
+    expect(await listSyncedRecords(app, 'tipRead')).toMatchObject([{ id: 'easy-first' }]);
   });
 
   it('redirects an unknown topic to Challenges & tips', async () => {

@@ -5,17 +5,24 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { useToast } from '@/components/common/ToastProvider';
 import { Touchable } from '@/components/common/Touchable';
-import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
 import { useTodayChallenge } from '@/hooks/challenges/useTodayChallenge';
+import { useIsNarrowLayout } from '@/hooks/common/useIsNarrowLayout';
 
 import { CompletionPill } from './CompletionPill';
 
 /** The compact card on Home. Its text opens the full challenge. */
 export function TodayChallengeCard(): ReactElement {
-  const { challenge, isCompleted, completeChallenge } = useTodayChallenge();
+  const { challenge, isCompleted, completeChallenge, uncompleteChallenge } = useTodayChallenge();
+  const { showToast } = useToast();
   const isNarrow = useIsNarrowLayout();
   const caption = `Today’s challenge · ${challenge.estMinutes} min`;
+
+  function completeWithUndo(): void {
+    completeChallenge();
+    showToast('Challenge done', { label: 'Undo', onPress: uncompleteChallenge });
+  }
 
   return (
     <Card variant="accent" style={!isNarrow && styles.row}>
@@ -33,7 +40,7 @@ export function TodayChallengeCard(): ReactElement {
       {isCompleted ? (
         <CompletionPill />
       ) : (
-        <Button label="Mark done" compact onPress={completeChallenge} />
+        <Button label="Mark done" compact onPress={completeWithUndo} />
       )}
     </Card>
   );
