@@ -1,34 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { router } from 'expo-router';
+import { act, screen } from '@testing-library/react-native';
 
-import { addGoal, setGoalCompleted } from '@/services/goals/goals';
 import { startNarration, stopNarration } from '@/services/narration/narrator';
-import { isCompleted } from '@/services/xpAwards';
 
-import { openHeadlessSession } from '../support/accounts';
-import { fillField, pressButton, pressControl } from '../support/interactions';
-import { mockPlaybackClock } from '../support/playbackClock';
-import { FOCUS_PRESET, PLAN_STEP } from '../support/relaxFixtures';
-import { renderApp } from '../support/renderApp';
-
-const PLAN_STEP_ROUTE = `/relax/focus?planStepId=${PLAN_STEP.id}`;
+import { incrementSlider, pressButton, pressControl } from '../support/interactions';
+import { navigateTo, renderRelax, toggleSounds } from '../support/relaxSteps';
 
 afterEach(() => jest.restoreAllMocks());
-
-async function renderRelax(options = {}) {
-  const app = await renderApp({ route: '/relax', ...options });
-  const { audio } = app.services;
-  const advanceClock = mockPlaybackClock(audio);
-  return { app, audio, advancePlayback: (duration) => act(() => advanceClock(duration)) };
-}
-
-async function toggleSounds(...soundNames) {
-  for (const soundName of soundNames) await pressControl('checkbox', soundName);
-}
-
-function navigateTo(route) {
-  return act(async () => router.navigate(route));
-}
 
 describe('mixer', () => {
   it('explains the limit when a fourth sound is pressed', async () => {
@@ -46,20 +23,27 @@ describe('mixer', () => {
     const { audio } = await renderRelax();
     await toggleSounds('Rain');
 
-    await fireEvent(screen.getByLabelText('Rain volume'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'increment' },
-    });
+    await incrementSlider(screen.getByLabelText('Rain volume'));
 
     expect(audio.getAudibleVolumes()).toEqual({ rain: 0.75 });
   });
 
-  it('restores the mix after a restart without playing it', async () => {
+  async function restartWhilePlaying() {
     const { app, audio } = await renderRelax();
     await toggleSounds('Waves');
-
     await app.restart('/relax');
+    return { audio };
+  }
+
+  it('restores the mix after a restart', async () => {
+    await restartWhilePlaying();
 
     expect(screen.getByRole('checkbox', { name: 'Waves' })).toBeChecked();
+  });
+
+  it('does not play the restored mix', async () => {
+    const { audio } = await restartWhilePlaying();
+
     expect(audio.getPlayerCount()).toBe(0);
   });
 
@@ -188,179 +172,5 @@ describe('now-playing bar', () => {
     expect(
       screen.queryByText('You gave it 15 minutes', { includeHiddenElements: true }),
     ).not.toBeOnTheScreen();
-  });
-});
-
-describe('plan step', () => {
-  async function startPlanStepTimer() {
-    const result = await renderRelax({
-      route: '/',
-      seed: (store) => store.saveRecord('planStep', PLAN_STEP),
-    });
-    await navigateTo(PLAN_STEP_ROUTE);
-    return result;
-  }
-
-  it('starts the timer with the minutes of the step', async () => {
-    await startPlanStepTimer();
-
-    expect(await screen.findByText('of 10 min')).toBeOnTheScreen();
-    expect(screen.getByRole('checkbox', { name: PLAN_STEP.text })).not.toBeChecked();
-  });
-
-  it.each([
-    ['Tick it off', true],
-    ['Not yet', false],
-  ])(
-    'after "%s" at the end of the timer, completion is %s',
-    async (buttonName, expectedIsCompleted) => {
-      const { app, advancePlayback } = await startPlanStepTimer();
-      await advancePlayback({ minutes: 10 });
-
-      await pressButton(buttonName);
-
-      expect(isCompleted(app.store, 'plan_step', PLAN_STEP.id)).toBe(expectedIsCompleted);
-    },
-  );
-
-  it('restores the step after a restart', async () => {
-    const { app } = await startPlanStepTimer();
-
-    await app.restart('/relax');
-
-    expect(screen.getByRole('checkbox', { name: PLAN_STEP.text })).toBeOnTheScreen();
-  });
-
-  it('keeps the remaining time when the same step is opened again', async () => {
-    const { advancePlayback } = await startPlanStepTimer();
-    await advancePlayback({ minutes: 3 });
-    await pressButton('Back');
-
-    await navigateTo(PLAN_STEP_ROUTE);
-
-    expect(screen.getByText('7:00')).toBeOnTheScreen();
-  });
-
-  it('keeps the text of the step off the lock screen', async () => {
-    const { audio } = await startPlanStepTimer();
-
-    expect(audio.getLockScreenMetadata()).toEqual({ title: 'A calm moment', artist: 'Sunpatch' });
-  });
-
-  it('explains a link to a deleted step', async () => {
-    await renderRelax({ route: PLAN_STEP_ROUTE });
-
-    expect(await screen.findByText('That step is no longer in your plan.')).toBeOnTheScreen();
-  });
-});
-
-describe('focus environment', () => {
-  it('shows the first unfinished goal of today', async () => {
-    await renderRelax({
-      seed: (store) => {
-        setGoalCompleted(store, addGoal(store, { title: 'Open three letters' }), true);
-        addGoal(store, { title: 'Make room on one chair' });
-      },
-    });
-
-    expect(screen.getByRole('checkbox', { name: 'Make room on one chair' })).toBeOnTheScreen();
-  });
-
-  it('stops showing a ticked goal on the next visit', async () => {
-    await renderRelax({ seed: (store) => addGoal(store, { title: 'Open three letters' }) });
-    await pressControl('checkbox', 'Open three letters');
-    await pressButton('Lovely');
-    expect(screen.getByRole('checkbox', { name: 'Open three letters' })).toBeChecked();
-
-    await pressControl('tab', 'Home');
-    await pressControl('tab', 'Relax');
-
-    expect(screen.queryByRole('checkbox', { name: 'Open three letters' })).not.toBeOnTheScreen();
-  });
-
-  it('changes the breathing guide to "Breathe out" after 4 seconds', async () => {
-    await renderRelax();
-    await pressButton('Scene');
-    jest.useFakeTimers({ doNotFake: ['performance'] });
-    await pressControl('switch', 'Breathing guide');
-
-    await act(() => jest.advanceTimersByTime(4000));
-    // On unmount, the open sheet needs a real timeout to leave the shared modal queue.
-    jest.useRealTimers();
-
-    expect(screen.getByText('Breathe out')).toBeOnTheScreen();
-  });
-});
-
-describe('presets', () => {
-  function renderSavedPreset() {
-    return renderRelax({
-      route: '/relax/mixes',
-      seed: (store) => store.saveRecord('focusPreset', FOCUS_PRESET),
-    });
-  }
-
-  it('syncs a preset that was saved offline to another phone', async () => {
-    const { app } = await renderRelax({ isOnline: false });
-    await toggleSounds('Brown noise');
-    await pressButton('Scene');
-    await pressControl('radio', 'Seaside');
-    await pressButton('Done');
-    await pressButton('My mixes');
-    await pressButton('Save current mix');
-    await fillField('Name', '  Кухня 🌊 ');
-    await pressButton('Save');
-
-    await app.setOnline(true);
-    await app.syncRecords();
-
-    const otherPhone = await openHeadlessSession(app.account);
-    expect(otherPhone.store.listRecords('focusPreset')).toMatchObject([
-      {
-        name: 'Кухня 🌊',
-        sounds: [{ soundId: 'brown_noise', volume: 0.7 }],
-        timerMinutes: 15,
-        sceneId: 'seaside',
-      },
-    ]);
-  });
-
-  it('applies the sounds and timer length of a preset', async () => {
-    const { audio } = await renderSavedPreset();
-
-    await pressButton('Play Evening sort');
-
-    expect(await screen.findByText('25:00')).toBeOnTheScreen();
-    expect(audio.getAudibleVolumes()).toEqual({ fireside: 0.9, rain: 0.3 });
-  });
-
-  it('renames a preset', async () => {
-    await renderSavedPreset();
-    await pressButton('Options for Evening sort');
-    await pressButton('Rename');
-
-    await fillField('Name', 'Sunday papers');
-    await pressButton('Save');
-
-    expect(await screen.findByRole('button', { name: /^Play Sunday papers/ })).toBeOnTheScreen();
-  });
-
-  it('rejects a blank name', async () => {
-    await renderSavedPreset();
-    await pressButton('Save current mix');
-
-    await fillField('Name', '   ');
-    await pressButton('Save');
-
-    expect(await screen.findByText('Please give your mix a name.')).toBeOnTheScreen();
-  });
-
-  it('shows the empty state after the last preset is deleted', async () => {
-    await renderSavedPreset();
-    await pressButton('Options for Evening sort');
-
-    await pressButton('Delete');
-
-    expect(await screen.findByText('Keep a mix you like')).toBeOnTheScreen();
   });
 });

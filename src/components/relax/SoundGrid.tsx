@@ -3,28 +3,34 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { useToast } from '@/components/common/ToastProvider';
 import { Touchable } from '@/components/common/Touchable';
-import { useHasLargeText } from '@/components/common/useHasLargeText';
 import { SOUND_IDS, SOUNDS, type SoundId } from '@/data/sounds';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { useFocusSession, useFocusState } from '@/hooks/relax/useFocusSession';
 import { canToggleSound, hasSound, MAX_MIX_SOUND_COUNT } from '@/logic/relax/mix';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii, spacing } from '@/theme/tokens';
 
-export function SoundGrid(): ReactElement {
+interface SoundGridProps {
+  /** Receives the reason when the mix is too full for a sound, and undefined after any other tap. */
+  onLimitMessageChange: (message: string | undefined) => void;
+}
+
+export function SoundGrid({ onLimitMessageChange }: SoundGridProps): ReactElement {
   const styles = useStyles();
   const session = useFocusSession();
   const sounds = useFocusState((state) => state.sounds);
-  const { showToast } = useToast();
   const flexBasis = useHasLargeText() ? '45%' : '30%';
 
   function toggleSound(soundId: SoundId): void {
-    if (canToggleSound(sounds, soundId)) session.toggleSound(soundId);
-    else
-      showToast(
+    if (canToggleSound(sounds, soundId)) {
+      session.toggleSound(soundId);
+      onLimitMessageChange(undefined);
+    } else {
+      onLimitMessageChange(
         `You can mix up to ${MAX_MIX_SOUND_COUNT} sounds. Turn one off to add ${SOUNDS[soundId].name}.`,
       );
+    }
   }
 
   return (

@@ -3,12 +3,15 @@ import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
+import { SectionHeader } from '@/components/common/SectionHeader';
 import { ChoiceCounts } from '@/components/practice/ChoiceCounts';
 import { PracticeSummary } from '@/components/practice/PracticeSummary';
 import { ResumePrompt } from '@/components/practice/ResumePrompt';
 import { SortingForm } from '@/components/practice/SortingForm';
 import { RatingChangeCard } from '@/components/ratings/RatingChangeCard';
+import { StepCard } from '@/components/rooms/plan/StepCard';
 import { SORTING_DRAFT_KEY } from '@/hooks/practice/useSortingDraft';
+import { useRecord } from '@/hooks/useRecords';
 import {
   countSortedItems,
   describeSortingDraft,
@@ -19,6 +22,7 @@ import type { RecordOf } from '@/logic/records';
 export function SortingPracticePage(): ReactElement {
   const { planStepId } = useLocalSearchParams<{ planStepId?: string }>();
   const [session, setSession] = useState<RecordOf<'sortingSession'>>();
+  const planStep = useRecord('planStep', session?.planStepId);
 
   if (!session) {
     return (
@@ -49,6 +53,12 @@ export function SortingPracticePage(): ReactElement {
         subject="unease"
         change={{ before: session.distressBefore, after: session.distressAfter }}
       />
+      {planStep && (
+        <>
+          <SectionHeader title="From your plan" caption="Tick it off if it feels finished." />
+          <StepCard step={planStep} />
+        </>
+      )}
     </PracticeSummary>
   );
 }

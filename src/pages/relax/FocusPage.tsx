@@ -10,12 +10,13 @@ import { FocusTaskCard } from '@/components/relax/FocusTaskCard';
 import { PlaybackControls } from '@/components/relax/PlaybackControls';
 import { PlaybackErrorNotice } from '@/components/relax/PlaybackErrorNotice';
 import { SceneSheet } from '@/components/relax/SceneSheet';
+import { SoundsButton } from '@/components/relax/SoundsButton';
 import { TimerFinishedDialog } from '@/components/relax/TimerFinishedDialog';
 import { usePlaybackFlags } from '@/hooks/relax/useFocusSession';
 import { usePlanStepTimer } from '@/hooks/relax/usePlanStepTimer';
 import { radii } from '@/theme/tokens';
 
-/** The scene, timer and current task, without the mixer or the tab bar. */
+/** The scene, timer and current task, without the tab bar. */
 export function FocusPage(): ReactElement {
   const [isSceneSheetVisible, setIsSceneSheetVisible] = useState(false);
   const { isPlaying, hasTimer } = usePlaybackFlags();
@@ -38,6 +39,7 @@ export function FocusPage(): ReactElement {
       <FocusScene petSize={150} style={styles.scene} />
       <BreathingGuide />
       <FocusTaskCard />
+      <SoundsButton />
       <SceneSheet visible={isSceneSheetVisible} onClose={() => setIsSceneSheetVisible(false)} />
       <TimerFinishedDialog />
       {hasTimer && isPlaying && <ScreenWakeLock />}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
+import { useToast } from '@/components/common/ToastProvider';
 import { BreathingGuide } from '@/components/relax/BreathingGuide';
 import { FocusOptions } from '@/components/relax/FocusOptions';
 import { FocusTaskCard } from '@/components/relax/FocusTaskCard';
@@ -14,6 +15,7 @@ import { TimerFinishedDialog } from '@/components/relax/TimerFinishedDialog';
 import { VolumeControls } from '@/components/relax/VolumeControls';
 
 export function RelaxPage(): ReactElement {
+  const { showToast, hideToast } = useToast();
   return (
     <Screen
       largeTitle
@@ -33,7 +35,7 @@ export function RelaxPage(): ReactElement {
       <FocusOptions />
       <BreathingGuide />
       <FocusTaskCard />
-      <SoundGrid />
+      <SoundGrid onLimitMessageChange={(message) => (message ? showToast(message) : hideToast())} />
       <VolumeControls />
       <TimerFinishedDialog />
     </Screen>
