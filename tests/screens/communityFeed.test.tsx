@@ -207,6 +207,17 @@ describe('safety', () => {
     },
   );
 
+  it('marks a post that the member has reported', async () => {
+    const { post } = await renderFeedWithPost();
+
+    await pressButton(`Options for post by ${post.authorName}`);
+    await pressButton('Report post');
+    await pressControl('radio', /^Spam/);
+    await pressButton('Send report');
+
+    expect(await screen.findByText('You reported this')).toBeOnTheScreen();
+  });
+
   it('tells the author about a hidden post until the notice is dismissed', async () => {
     const account = await createAuthor();
     await reportTestPost(await createTestPost({ author: account }), ['spam', 'spam', 'spam']);

@@ -5,7 +5,9 @@ import { IconButton } from '@/components/common/IconButton';
 import { Pill } from '@/components/common/Pill';
 import { RowText } from '@/components/common/RowText';
 import { useRelativeTime } from '@/hooks/useRelativeTime';
+import { useLocalValue } from '@/hooks/useLocalValue';
 import { CATEGORY_LABELS, getTargetType, isReply, type Content } from '@/logic/community/content';
+import { reportedIdsValue } from '@/services/community/reportedContent';
 import { spacing } from '@/theme/tokens';
 
 import { MemberAvatar } from './MemberAvatar';
@@ -16,14 +18,19 @@ interface ContentHeaderProps {
 }
 
 export function ContentHeader({ content, onOpenMenu }: ContentHeaderProps): ReactElement {
-  const time = useRelativeTime(content.createdAt);
+  const relativeTime = useRelativeTime(content.createdAt);
+  const isReported = useLocalValue(reportedIdsValue).includes(content.id);
   return (
     <>
       <View style={styles.row}>
         <MemberAvatar pet={content.authorPet} />
         <RowText
           title={content.authorName}
-          caption={isReply(content) ? time : `${CATEGORY_LABELS[content.category]} · ${time}`}
+          caption={
+            isReply(content)
+              ? relativeTime
+              : `${CATEGORY_LABELS[content.category]} · ${relativeTime}`
+          }
         />
         <IconButton
           variant="plain"
@@ -39,6 +46,9 @@ export function ContentHeader({ content, onOpenMenu }: ContentHeaderProps): Reac
           label={content.isUnderReview ? 'Waiting for a moderator' : 'Hidden from other members'}
           style={styles.status}
         />
+      )}
+      {isReported && (
+        <Pill tone="neutral" icon="flag" label="You reported this" style={styles.status} />
       )}
     </>
   );

@@ -6,6 +6,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMember } from '@/hooks/useMember';
 import { useServices } from '@/hooks/useServices';
 import type { ApiClient } from '@/services/api/client';
+import { flattenPages } from '@/services/api/pagination';
 import { type FeedEvent, subscribeToFeedEvents } from '@/services/community/feedSocket';
 import { evictOfflinePosts } from '@/services/community/offlinePosts';
 import {
@@ -27,7 +28,9 @@ function applyFeedEvent(queryClient: QueryClient, api: ApiClient, event: FeedEve
   if (event.type === 'reply.created' || event.type === 'reply.hidden') {
     void queryClient.invalidateQueries({ queryKey: getRepliesKey(event.postId) });
   }
-  if (event.type === 'post.hidden' || event.type === 'reply.hidden') {
+  // A dismissal removes the author's notice and arrives as a `created` event.
+  const hasNotice = flattenPages(queryClient.getQueryData(NOTICES_KEY)).length > 0;
+  if (hasNotice || event.type === 'post.hidden' || event.type === 'reply.hidden') {
     void queryClient.invalidateQueries({ queryKey: NOTICES_KEY });
   }
 }

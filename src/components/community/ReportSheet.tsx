@@ -9,7 +9,7 @@ import { OptionCard } from '@/components/common/OptionCard';
 import { OptionGroup } from '@/components/common/OptionGroup';
 import { useToast } from '@/components/common/ToastProvider';
 import { SupportLines } from '@/components/support/SupportLines';
-import { useApi } from '@/hooks/useMember';
+import { useMember } from '@/hooks/useMember';
 import {
   getTargetType,
   REPORT_REASON_LABELS,
@@ -18,6 +18,7 @@ import {
 } from '@/logic/community/content';
 import { getErrorMessage } from '@/services/api/errors';
 import { refetchCommunity } from '@/services/community/queryCache';
+import { addReportedId } from '@/services/community/reportedContent';
 import { reportContent } from '@/services/community/requests';
 
 const REASON_OPTIONS = [
@@ -34,13 +35,14 @@ interface ReportSheetProps {
 }
 
 export function ReportSheet({ content, visible, onClose }: ReportSheetProps): ReactElement {
-  const api = useApi();
+  const { api, store } = useMember();
   const queryClient = useQueryClient();
   const { showToast } = useToast();
   const [reason, setReason] = useState<ReportReason | null>(null);
-  const report = useMutation({
+  const reportMutation = useMutation({
     mutationFn: (chosenReason: ReportReason) => reportContent(api, content, chosenReason),
     onSuccess: (isCreated, chosenReason) => {
+      addReportedId(store, content.id);
       void refetchCommunity(queryClient);
       if (chosenReason === 'unsafe') return;
       onClose();
@@ -52,24 +54,26 @@ export function ReportSheet({ content, visible, onClose }: ReportSheetProps): Re
     },
   });
   // The support lines depend on no response, so they are also shown offline.
-  const showsSupport = report.variables === 'unsafe';
+  const isSupportVisible = reportMutation.variables === 'unsafe';
 
   const footer =
-    showsSupport && report.isSuccess ? (
+    isSupportVisible && reportMutation.isSuccess ? (
       <Button label="Done" onPress={onClose} />
     ) : (
       <>
-        {report.isError && (
+        {reportMutation.isError && (
           <Notice
             tone="error"
-            message={getErrorMessage(report.error, { not_found: 'This has already been removed.' })}
+            message={getErrorMessage(reportMutation.error, {
+              not_found: 'This has already been removed.',
+            })}
           />
         )}
         <Button
           label="Send report"
           disabled={reason === null}
-          loading={report.isPending}
-          onPress={() => reason && report.mutate(reason)}
+          loading={reportMutation.isPending}
+          onPress={() => reason && reportMutation.mutate(reason)}
         />
       </>
     );
@@ -79,11 +83,13 @@ export function ReportSheet({ content, visible, onClose }: ReportSheetProps): Re
       visible={visible}
       onClose={onClose}
       title={
-        report.isSuccess ? 'Thank you for telling us' : `Report this ${getTargetType(content)}`
+        reportMutation.isSuccess
+          ? 'Thank you for telling us'
+          : `Report this ${getTargetType(content)}`
       }
       footer={footer}
     >
-      {showsSupport ? (
+      {isSupportVisible ? (
         <>
           <AppText>
             A moderator may not see this straight away. If you or someone else needs help now, these
