@@ -8,7 +8,7 @@ import { IconButton } from './IconButton';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { ModalLayer } from './ModalLayer';
 
-type BottomSheetProps = {
+interface BottomSheetProps {
   visible: boolean;
   onClose: () => void;
   title: string;
@@ -16,7 +16,7 @@ type BottomSheetProps = {
   footer?: ReactNode;
   /** False leaves scrolling to a virtualised list in `children`. */
   scrollable?: boolean;
-};
+}
 
 export function BottomSheet({
   visible,
@@ -29,7 +29,13 @@ export function BottomSheet({
   return (
     <ModalLayer visible={visible} onClose={onClose} label={title} placement="bottom">
       <View style={styles.header}>
-        <AppText variant="heading" role="heading" numberOfLines={3} style={styles.title}>
+        <AppText
+          variant="heading"
+          role="heading"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <IconButton icon="close" label="Close" onPress={onClose} />
@@ -57,7 +63,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     paddingBottom: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   listContainer: { flexShrink: 1 },
 });
