@@ -23,11 +23,19 @@ const oversizedModules = [
   { name: 'zod', message: 'Import zod/v3, which has no locales and is an eighth of the size.' },
 ];
 
+// Node and Chromium have these APIs, so no test would detect their use.
+const missingHermesApis = [
+  'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+  'MemberExpression[object.name=/^(crypto|Temporal|WebAssembly)$/]',
+  'MemberExpression[property.name=/^(toSorted|groupBy|fromAsync)$/]',
+].map((selector) => ({ selector, message: 'Hermes may lack this API.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/build', 'server', '**/.expo', '**/expo-env.d.ts', '**/*.generated.ts']),
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line', 'consistent'],
       'import/no-restricted-paths': ['error', { zones: layerZones }],
       'no-restricted-properties': [
         'error',
@@ -58,7 +66,13 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*', 'tests/**', 'e2e/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/consistent-type-definitions': 'error',
     },
+  },
+  {
+    files: ['src/**'],
+    ignores: ['**/*.test.*'],
+    rules: { 'no-restricted-syntax': ['error', ...missingHermesApis] },
   },
   { files: ['**/*.test.*'], rules: { 'import/no-restricted-paths': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

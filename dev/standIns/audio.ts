@@ -6,7 +6,7 @@ import type {
   LoopPlayerListeners,
 } from '@/services/device/audio';
 
-interface FakePlayer {
+interface PlayerState {
   trackId: TrackId;
   listeners: LoopPlayerListeners;
   isPlaying: boolean;
@@ -15,7 +15,7 @@ interface FakePlayer {
 }
 
 /** An in-memory AudioService for Jest. The extra methods act as the operating system. */
-export interface FakeAudioService extends AudioService {
+export interface AudioStandIn extends AudioService {
   /** Returns the volume of each track that a listener would hear. */
   getAudibleVolumes(): Partial<Record<TrackId, number>>;
   getPlayerCount(): number;
@@ -33,21 +33,21 @@ export interface FakeAudioService extends AudioService {
   failTrack(trackId: TrackId): void;
 }
 
-export function createFakeAudioService(): FakeAudioService {
-  let players: FakePlayer[] = [];
-  let interruptedPlayers: FakePlayer[] = [];
+export function createAudioStandIn(): AudioStandIn {
+  let players: PlayerState[] = [];
+  let interruptedPlayers: PlayerState[] = [];
   let canPlay = true;
   let chimeCount = 0;
 
-  function getPlayingPlayers(): FakePlayer[] {
+  function getPlayingPlayers(): PlayerState[] {
     return players.filter((player) => player.isPlaying);
   }
 
-  function getLockScreenPlayer(): FakePlayer | undefined {
+  function getLockScreenPlayer(): PlayerState | undefined {
     return players.find((player) => player.lockScreenMetadata);
   }
 
-  function setIsPlaying(targets: FakePlayer[], isPlaying: boolean): void {
+  function setIsPlaying(targets: PlayerState[], isPlaying: boolean): void {
     for (const player of targets) {
       player.isPlaying = isPlaying;
     }
@@ -55,7 +55,7 @@ export function createFakeAudioService(): FakeAudioService {
   }
 
   function createLoopPlayer(trackId: TrackId, listeners: LoopPlayerListeners): LoopPlayer {
-    const player: FakePlayer = {
+    const player: PlayerState = {
       trackId,
       listeners,
       isPlaying: false,
@@ -70,7 +70,7 @@ export function createFakeAudioService(): FakeAudioService {
       pause: () => {
         player.isPlaying = false;
         // On Android, an explicit pause cancels the automatic resume after a call.
-        interruptedPlayers = interruptedPlayers.filter((other) => other !== player);
+        interruptedPlayers = interruptedPlayers.filter((otherPlayer) => otherPlayer !== player);
       },
       isPaused: () => !player.isPlaying,
       setVolume: (volume) => {
@@ -80,7 +80,7 @@ export function createFakeAudioService(): FakeAudioService {
         player.lockScreenMetadata = metadata;
       },
       release: () => {
-        players = players.filter((other) => other !== player);
+        players = players.filter((otherPlayer) => otherPlayer !== player);
       },
     };
   }

@@ -24,9 +24,7 @@ export function createBrowserPhotoFiles(): PhotoFiles {
 
     async getPhotoUri(photoId) {
       const blob = await get<Blob>(photoId, blobStore);
-      if (!blob) {
-        return null;
-      }
+      if (!blob) return null;
       const objectUrl = objectUrls.get(photoId) ?? URL.createObjectURL(blob);
       objectUrls.set(photoId, objectUrl);
       return objectUrl;

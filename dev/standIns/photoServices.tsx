@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { Readable } from 'node:stream';
 
 import axios from 'axios';
 import NodeFormData from 'form-data';
@@ -15,7 +16,7 @@ const PICTURE = readFileSync(path.join(__dirname, '../pictures/room-full.jpg'));
 const PICTURE_SIZE = { width: 1024, height: 768 };
 const PHOTO_URI_PREFIX = 'file:///photos/';
 
-export interface FakePhotoServices {
+export interface PhotoStandIns {
   camera: Camera;
   photoPicker: PhotoPicker;
   imageProcessor: ImageProcessor;
@@ -23,15 +24,13 @@ export interface FakePhotoServices {
 }
 
 /** Jest stand-ins that share an in-memory file system. Every photo is dev/pictures/room-full.jpg. */
-export function createFakePhotoServices(): FakePhotoServices {
+export function createPhotoStandIns(): PhotoStandIns {
   const files = new Map<string, Buffer>();
   let temporaryFileCount = 0;
 
   function readFile(uri: string): Buffer {
     const content = files.get(uri);
-    if (!content) {
-      throw new Error(`No file exists at uri ${uri}`);
-    }
+    if (!content) throw new Error(`No file exists at uri ${uri}`);
     return content;
   }
 
@@ -93,7 +92,12 @@ export function createFakePhotoServices(): FakePhotoServices {
       getByteCount: async (uri) => readFile(uri).length,
       async createUploadForm(uri) {
         const form = new NodeFormData();
-        form.append('file', readFile(uri), 'photo.jpg');
+        const content = readFile(uri);
+        // With a Buffer, form-data emits `end` before axios listens, so the request stays open.
+        form.append('file', Readable.from(content), {
+          filename: 'photo.jpg',
+          knownLength: content.length,
+        });
         // The Node adapter of axios accepts form-data in place of the standard FormData.
         return form as unknown as FormData;
       },

@@ -2,7 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createAccount } from '../../tests/support/accounts';
 import { clickButton, openApp } from '../support/app';
-import { advanceClock, toggleSound } from '../support/relax';
+import { advanceClock, toggleSound } from '../support/relaxSteps';
 
 /** expo-audio never attaches its elements to the document, so they are recorded as they play. */
 function recordAudioElements() {

@@ -9,7 +9,7 @@ import { grantXp } from '@/services/xpAwards';
 
 import { createAccount, seedAccount } from '../../tests/support/accounts';
 import { seedXp } from '../../tests/support/stores';
-import { clickButton, openApp } from '../support/app';
+import { clickButton, clickRadio, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
 async function createAccountWithHistory() {
@@ -29,7 +29,7 @@ async function createAccountWithHistory() {
 
 test('new member', async ({ page }) => {
   await openApp(page, '/challenges', await createAccount());
-  await page.getByRole('radio', { name: 'Past challenges' }).click();
+  await clickRadio(page, 'Past challenges');
   await captureScreen(page, 'challenges/archive-empty');
 });
 
@@ -41,10 +41,10 @@ test('member with history', async ({ page }) => {
   await clickButton(page, 'Mark done');
   await captureScreen(page, 'challenges/today-done');
 
-  await page.getByRole('radio', { name: 'Past challenges' }).click();
+  await clickRadio(page, 'Past challenges');
   await captureScreen(page, 'challenges/archive');
 
-  await page.getByRole('radio', { name: 'Tips' }).click();
+  await clickRadio(page, 'Tips');
   await captureScreen(page, 'challenges/topics');
 
   await clickButton(page, /^A safer home/);
@@ -54,7 +54,7 @@ test('member with history', async ({ page }) => {
 
 test('each topic', async ({ page }) => {
   await openApp(page, '/challenges', await createAccountWithHistory());
-  await page.getByRole('radio', { name: 'Tips' }).click();
+  await clickRadio(page, 'Tips');
   for (const { id, title } of TOPICS) {
     await clickButton(page, new RegExp(`^${title}`));
     await captureScreen(page, `challenges/topic-${id}`);

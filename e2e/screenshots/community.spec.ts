@@ -8,7 +8,7 @@ import {
   reportTestPost,
 } from '../../tests/support/communityFixtures';
 import { getSharedServer } from '../../tests/support/testServer';
-import { clickButton, loadRoute, openApp, setOnline } from '../support/app';
+import { clickButton, clickRadio, loadRoute, openApp, setOnline } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { choosePicture } from '../support/photoSteps';
 
@@ -22,10 +22,6 @@ function interceptRequests(page, path, handleRequest) {
 
 function respondWithEmptyPage(request) {
   return request.fulfill({ json: { results: [], next: null } });
-}
-
-function chooseRadio(page, name) {
-  return page.getByRole('radio', { name }).click();
 }
 
 test('feed and post', async ({ page }) => {
@@ -62,7 +58,7 @@ test('report and block', async ({ page }) => {
   await captureScreen(page, 'community/menu');
 
   await clickButton(page, 'Report post');
-  await chooseRadio(page, 'Unsafe');
+  await clickRadio(page, 'Unsafe');
   await captureScreen(page, 'community/report');
 
   await clickButton(page, 'Send report');
@@ -108,17 +104,17 @@ test('feed states', async ({ page }) => {
 
   await clickButton(page, 'Got it');
   await clickButton(page, 'Back');
-  await chooseRadio(page, 'Wins');
+  await clickRadio(page, 'Wins');
   await captureScreen(page, 'community/feed-empty');
 
-  await chooseRadio(page, 'Advice');
+  await clickRadio(page, 'Advice');
   await captureScreen(page, 'community/feed-loading');
 
-  await chooseRadio(page, 'Encouragement');
+  await clickRadio(page, 'Encouragement');
   await captureScreen(page, 'community/feed-failed');
 
   await setOnline(page, false);
-  await chooseRadio(page, 'All');
+  await clickRadio(page, 'All');
   await captureScreen(page, 'community/feed-offline');
 });
 
@@ -169,7 +165,7 @@ test('moderation', async ({ page }) => {
   const caseCard = page.getByText(text).locator('..');
   await caseCard.getByRole('button', { name: 'Hide' }).click();
   await caseCard.waitFor({ state: 'detached' });
-  await chooseRadio(page, 'History');
+  await clickRadio(page, 'History');
   await captureScreen(page, 'moderation/history');
 
   await page
@@ -179,7 +175,7 @@ test('moderation', async ({ page }) => {
   await clickButton(page, 'Suspend');
   await page.getByText('The author is suspended.').waitFor();
   await interceptRequests(page, '/moderation/cases', respondWithEmptyPage);
-  await chooseRadio(page, 'Waiting');
+  await clickRadio(page, 'Waiting');
   await captureScreen(page, 'moderation/queue-empty');
 
   await openApp(page, '/community', author);

@@ -4,8 +4,8 @@ import { addLocalDays } from '@/logic/dates';
 import { getToday } from '@/services/profile';
 
 import { createAccount, seedAccount, signInAccount } from '../../tests/support/accounts';
-import { seedActiveDates, seedXp } from '../../tests/support/stores';
-import { clickButton, openApp } from '../support/app';
+import { seedActiveDates, seedGoal, seedXp } from '../../tests/support/stores';
+import { clickButton, clickRadio, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
 test('new member', async ({ page }) => {
@@ -17,7 +17,7 @@ test('new member', async ({ page }) => {
   await captureScreen(page, 'home/menu');
 
   await clickButton(page, 'Goals');
-  await page.getByRole('radio', { name: 'History' }).click();
+  await clickRadio(page, 'History');
   await captureScreen(page, 'goals/history-empty');
 });
 
@@ -33,7 +33,7 @@ test('member with history', async ({ page }) => {
   await clickButton(page, 'Close');
   await clickButton(page, 'Menu');
   await clickButton(page, 'Goals');
-  await page.getByRole('radio', { name: 'History' }).click();
+  await clickRadio(page, 'History');
   await captureScreen(page, 'goals/history');
 });
 
@@ -43,14 +43,12 @@ test('returning member with the longest names', async ({ page }) => {
   });
   await seedAccount(account, (store) => {
     const today = getToday(store);
-    const createdAt = new Date().toISOString();
     const title =
       'Sort the letters, catalogues and birthday cards on the little table by the door.';
-    const goal = { title, roomId: null, scheduleId: null, planStepId: null, createdAt };
     seedXp(store, 1200);
     seedActiveDates(store, [addLocalDays(today, -9), addLocalDays(today, -8)]);
-    store.saveRecord('goal', { ...goal, id: 'today', date: today });
-    store.saveRecord('goal', { ...goal, id: 'earlier', date: addLocalDays(today, -2) });
+    seedGoal(store, title);
+    seedGoal(store, title, addLocalDays(today, -2));
   });
   await openApp(page, '/', account);
   await page.getByText('Welcome back').waitFor();

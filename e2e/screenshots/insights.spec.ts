@@ -10,9 +10,9 @@ import {
   seedPause,
   seedRatedRoom,
   seedSortingSession,
-} from '../../tests/support/insightRecords';
+} from '../../tests/support/insightFixtures';
 import { seedActiveDates } from '../../tests/support/stores';
-import { openApp } from '../support/app';
+import { clickRadio, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { scrollToHeading } from '../support/scroll';
 
@@ -58,7 +58,7 @@ for (const [state, seed] of Object.entries({ 'first-day': seedFirstDay, filled: 
     await page.getByText('Your days').waitFor();
     await captureScreen(page, `progress/${state}-days`);
 
-    await page.getByRole('radio', { name: 'Mood' }).click();
+    await clickRadio(page, 'Mood');
     await scrollToHeading(page, 'Your days');
     await captureScreen(page, `progress/${state}-mood`);
 

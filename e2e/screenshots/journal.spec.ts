@@ -9,7 +9,7 @@ import {
   seedJournalEntry,
   THOUGHT_RECORD_ID,
 } from '../../tests/support/learnFixtures';
-import { clickButton, loadRoute, openApp } from '../support/app';
+import { clickButton, clickRadio, loadRoute, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
 const ENTRIES = [
@@ -40,7 +40,7 @@ test('an empty journal', async ({ page }) => {
   await clickButton(page, 'Save');
   await captureScreen(page, 'journal/new-error');
 
-  await page.getByRole('radio', { name: 'Hard' }).click();
+  await clickRadio(page, 'Hard');
   await captureScreen(page, 'journal/new-hard-mood');
 
   await clickButton(page, 'Back');

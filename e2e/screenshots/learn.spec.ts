@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { cbtModules } from '@/data/modules';
+import { CBT_MODULES } from '@/data/modules';
 import { grantXp } from '@/services/xpAwards';
 
 import { createAccount, seedAccount } from '../../tests/support/accounts';
@@ -19,7 +19,7 @@ async function openInModuleThree(page, route) {
   const account = await createAccount({ pet: { name: 'Biscuit', species: 'dog' } });
   await seedAccount(account, (store) => {
     seedCompletedModules(store, 2);
-    cbtModules[2].exercises.slice(0, 2).forEach(({ id }) => grantXp(store, 'exercise', id));
+    CBT_MODULES[2].exercises.slice(0, 2).forEach(({ id }) => grantXp(store, 'exercise', id));
     for (const [entryDate, rating] of [
       ['2026-11-20', '20'],
       ['2026-12-28', '45'],
@@ -42,7 +42,7 @@ test('module 1 as a new member', async ({ page }) => {
   await clickButton(page, 'Begin');
   await captureScreen(page, 'learn/lesson');
 
-  for (const [index, { prompts }] of cbtModules[0].exercises.entries()) {
+  for (const [index, { prompts }] of CBT_MODULES[0].exercises.entries()) {
     await clickButton(page, index === 0 ? 'Try the first exercise' : 'Next exercise');
     await clickButton(page, 'Start');
     await answerPrompts(page, prompts);
@@ -116,7 +116,7 @@ test('a completed programme', async ({ page }) => {
   await page.getByText('All ten modules done').waitFor();
   await captureScreen(page, 'learn/tab-complete');
 
-  for (const { order, title, summary } of cbtModules) {
+  for (const { order, title, summary } of CBT_MODULES) {
     await clickButton(page, `${title}, 100% complete`);
     await page.getByText(summary).waitFor();
     await page.screenshot({ path: `screenshots/learn/modules/${order}.png` });

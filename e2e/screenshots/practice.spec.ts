@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 import { createAccount } from '../../tests/support/accounts';
-import { clickButton, openApp } from '../support/app';
+import { clickButton, clickRadio, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { lowerNewRating, selectMiddleRating } from '../support/exerciseSteps';
 
@@ -14,14 +14,15 @@ test('sorting practice', async ({ page }) => {
   await captureScreen(page, 'practice/history-empty');
 
   await clickButton(page, 'Try sorting practice');
-  await page.getByRole('radio', { name: '10 min' }).click();
+  await clickRadio(page, '10 min');
   await captureScreen(page, 'practice/sorting-setup');
 
   await clickButton(page, 'Next');
   await selectMiddleRating(page);
   await clickButton(page, 'Start sorting');
-  for (const name of [/^Keep/, /^Recycle/, /^Recycle/, /^Not sure yet/, /^Keep/, /^Give away/])
+  for (const name of [/^Keep/, /^Recycle/, /^Recycle/, /^Not sure yet/, /^Keep/, /^Give away/]) {
     await clickButton(page, name);
+  }
   await captureScreen(page, 'practice/sorting');
 
   await clickButton(page, 'I’m stuck');
@@ -52,7 +53,7 @@ test('pause before acquiring', async ({ page }) => {
   await clickButton(page, 'Increase rating');
   for (const name of ['Some day', 'I’d have to find room', 'A little sorry']) {
     await clickButton(page, 'Next');
-    await page.getByRole('radio', { name }).click();
+    await clickRadio(page, name);
   }
   await captureScreen(page, 'practice/pause-question');
 
@@ -68,7 +69,7 @@ test('pause before acquiring', async ({ page }) => {
   await clickButton(page, 'I’m ready now');
   await lowerNewRating(page);
   await clickButton(page, 'Next');
-  await page.getByRole('radio', { name: 'I’ll take it home' }).click();
+  await clickRadio(page, 'I’ll take it home');
   await captureScreen(page, 'practice/pause-choice');
 
   await clickButton(page, 'Save');

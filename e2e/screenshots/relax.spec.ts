@@ -1,13 +1,11 @@
 import { test } from '@playwright/test';
 
-import { getToday } from '@/services/profile';
-
 import { createAccount, seedAccount } from '../../tests/support/accounts';
 import { FOCUS_PRESET, PLAN_STEP } from '../../tests/support/relaxFixtures';
-import { seedXp } from '../../tests/support/stores';
-import { clickButton, loadRoute, openApp } from '../support/app';
+import { seedGoal, seedXp } from '../../tests/support/stores';
+import { clickButton, clickRadio, loadRoute, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
-import { advanceClock, toggleSound } from '../support/relax';
+import { advanceClock, toggleSound } from '../support/relaxSteps';
 
 async function openRelax(page, seed, route = '/relax') {
   const account = await createAccount();
@@ -41,19 +39,9 @@ test('new member', async ({ page }) => {
 });
 
 test('running timer', async ({ page }) => {
-  await openRelax(page, (store) =>
-    store.saveRecord('goal', {
-      id: 'goal',
-      title: 'Make room on one chair',
-      date: getToday(store),
-      roomId: null,
-      scheduleId: null,
-      planStepId: null,
-      createdAt: new Date().toISOString(),
-    }),
-  );
+  await openRelax(page, (store) => seedGoal(store, 'Make room on one chair'));
   await clickButton(page, 'Scene');
-  await page.getByRole('radio', { name: 'Rainy window' }).click();
+  await clickRadio(page, 'Rainy window');
   await captureScreen(page, 'relax/scenes');
 
   await clickButton(page, 'Done');
@@ -75,7 +63,7 @@ test('running timer', async ({ page }) => {
 test('plan step', async ({ page }) => {
   await openRelax(page, (store) => store.saveRecord('planStep', PLAN_STEP));
   await clickButton(page, 'Scene');
-  await page.getByRole('radio', { name: 'Woodland' }).click();
+  await clickRadio(page, 'Woodland');
   await page.getByRole('switch', { name: 'Breathing guide' }).click();
   await clickButton(page, 'Done');
   await captureScreen(page, 'relax/breathing');

@@ -1,11 +1,10 @@
 import { test } from '@playwright/test';
 
 import { PET_ID } from '@/logic/records';
-import { getToday } from '@/services/profile';
 
 import { createAccount, seedAccount, signInAccount } from '../../tests/support/accounts';
-import { seedXp } from '../../tests/support/stores';
-import { clickButton, openApp } from '../support/app';
+import { seedGoal, seedXp } from '../../tests/support/stores';
+import { clickButton, clickRadio, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 
 const PET_STAGES = [
@@ -17,23 +16,13 @@ const PET_STAGES = [
 
 async function completeGoalAtXp(page, totalXp, pet) {
   const account = await createAccount({ pet });
-  const goal = {
-    id: 'goal',
-    title: 'Open one letter',
-    roomId: null,
-    scheduleId: null,
-    planStepId: null,
-  };
+  const title = 'Open one letter';
   await seedAccount(account, (store) => {
     seedXp(store, totalXp);
-    store.saveRecord('goal', {
-      ...goal,
-      date: getToday(store),
-      createdAt: new Date().toISOString(),
-    });
+    seedGoal(store, title);
   });
   await openApp(page, '/', account);
-  await page.getByRole('checkbox', { name: goal.title }).click();
+  await page.getByRole('checkbox', { name: title }).click();
 }
 
 test('rewards of a new member', async ({ page }) => {
@@ -41,7 +30,7 @@ test('rewards of a new member', async ({ page }) => {
   await page.getByText('First step').waitFor();
   await captureScreen(page, 'rewards/badges-empty');
 
-  await page.getByRole('radio', { name: 'Wardrobe' }).click();
+  await clickRadio(page, 'Wardrobe');
   await captureScreen(page, 'rewards/wardrobe-empty');
 });
 
@@ -50,7 +39,7 @@ test('rewards of a member with history', async ({ page }) => {
   await page.getByText('First step').waitFor();
   await captureScreen(page, 'rewards/badges');
 
-  await page.getByRole('radio', { name: 'Wardrobe' }).click();
+  await clickRadio(page, 'Wardrobe');
   await captureScreen(page, 'rewards/wardrobe');
 });
 

@@ -10,7 +10,7 @@ import {
   seedPlan,
   seedRoom,
 } from '../../tests/support/roomFixtures';
-import { clickButton, loadRoute, openApp, setOnline } from '../support/app';
+import { clickButton, clickRadio, loadRoute, openApp, setOnline } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { choosePicture, getPicturePath, openCamera } from '../support/photoSteps';
 
@@ -194,7 +194,7 @@ test('finished plan', async ({ page }) => {
   await clickButton(page, 'Use this photo');
   await clickButton(page, 'No, keep it on my phone');
   await clickButton(page, 'Rate it myself');
-  await page.getByRole('radio', { name: 'Clear' }).click();
+  await clickRadio(page, 'Clear');
   await clickButton(page, 'Save rating');
   await clickButton(page, 'Lovely');
   await captureScreen(page, 'analyse/after-photo');
@@ -222,7 +222,7 @@ test('portrait photo', async ({ page }) => {
   await captureScreen(page, 'analyse/result-portrait');
 
   await clickButton(page, 'Adjust');
-  await page.getByRole('radio', { name: 'Severe' }).click();
+  await clickRadio(page, 'Severe');
   await setOnline(page, false);
   await clickButton(page, 'Save rating');
   await page.getByText('Your steps will arrive').waitFor();

@@ -21,7 +21,7 @@ test('sign-in', async ({ page }) => {
 
   await clickButton(page, 'Sign in');
   await page.getByText('That code didn’t match').waitFor();
-  await captureScreen(page, 'sign-in/wrong-code');
+  await captureScreen(page, 'sign-in/invalid-code');
 });
 
 test('onboarding', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 import { createAccount } from '../../tests/support/accounts';
-import { clickButton, openApp } from '../support/app';
+import { clickButton, clickRadio, openApp } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
 import { scrollToHeading } from '../support/scroll';
 
@@ -13,7 +13,7 @@ test('signed out', async ({ page }) => {
   await clickButton(page, 'Change country');
   await captureScreen(page, 'support/countries');
 
-  await page.getByRole('radio', { name: 'Somewhere else' }).click();
+  await clickRadio(page, 'Somewhere else');
   await captureScreen(page, 'support/other-country');
 
   await scrollToHeading(page, 'Finding professional help');

@@ -61,3 +61,7 @@ export async function setOnline(page: Page, isOnline: boolean): Promise<void> {
 export function clickButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name: createNamePattern(name) }).click();
 }
+
+export function clickRadio(page: Page, name: string): Promise<void> {
+  return page.getByRole('radio', { name }).click();
+}

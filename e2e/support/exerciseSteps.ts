@@ -1,4 +1,4 @@
-import { clickButton } from './app';
+import { clickButton, clickRadio } from './app';
 
 /** Answers `prompts` with their worked example. A rating is 50, and 35 when repeated. */
 export async function answerPrompts(page, prompts) {
@@ -16,12 +16,13 @@ export function selectMiddleRating(page) {
 }
 
 export async function lowerNewRating(page) {
-  for (let clickCount = 0; clickCount < 3; clickCount += 1)
+  for (let clickCount = 0; clickCount < 3; clickCount += 1) {
     await clickButton(page, 'Decrease new rating');
+  }
 }
 
 export async function chooseMoodAndSave(page) {
-  await page.getByRole('radio', { name: 'Good' }).click();
+  await clickRadio(page, 'Good');
   await clickButton(page, 'Save to my journal');
   await page.getByText('Saved to your journal').waitFor();
 }

@@ -10,15 +10,15 @@ export function getPicturePath(pictureName: string): string {
   return path.resolve(__dirname, `../../dev/pictures/${pictureName}.jpg`);
 }
 
-/** Clicks a button that opens the file chooser, and chooses `filePath`. */
-export async function chooseFile(page: Page, buttonName: string, filePath: string): Promise<void> {
+/** Clicks a button that opens the file chooser, and chooses a file of dev/pictures. */
+export async function choosePicture(
+  page: Page,
+  buttonName: string,
+  pictureName: string,
+): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');
   await clickButton(page, buttonName);
-  await (await fileChooser).setFiles(filePath);
-}
-
-export function choosePicture(page: Page, buttonName: string, pictureName: string): Promise<void> {
-  return chooseFile(page, buttonName, getPicturePath(pictureName));
+  await (await fileChooser).setFiles(getPicturePath(pictureName));
 }
 
 /** Opens the camera of a new member's only room. */

@@ -1,4 +1,4 @@
-// Synthesises every file in assets/sounds and prints the measurements that docs/audio.md quotes.
+// Synthesizes every file in assets/sounds and prints the measurements that docs/audio.md quotes.
 import { statSync } from 'node:fs';
 
 import { masterTrack } from './mastering';
@@ -9,44 +9,44 @@ import {
   measureSeamStepRatio,
 } from './measurements';
 import { createRandomGenerator } from './random';
-import { synthesiseBrownNoise } from './synthesisers/brownNoise';
-import { synthesiseChime } from './synthesisers/chime';
-import { synthesiseFan } from './synthesisers/fan';
-import { synthesiseFireside } from './synthesisers/fireside';
-import { synthesiseForest } from './synthesisers/forest';
-import { synthesiseRain } from './synthesisers/rain';
-import { synthesiseWaves } from './synthesisers/waves';
+import { synthesizeBrownNoise } from './synthesizers/brownNoise';
+import { synthesizeChime } from './synthesizers/chime';
+import { synthesizeFan } from './synthesizers/fan';
+import { synthesizeFireside } from './synthesizers/fireside';
+import { synthesizeForest } from './synthesizers/forest';
+import { synthesizeRain } from './synthesizers/rain';
+import { synthesizeWaves } from './synthesizers/waves';
 import { getTrackPath, readTrack, writeTrack } from './trackFiles';
 
-// Each sample rate is the lowest that covers the sound's spectrum, which leaves room for stereo in
+// Each sample rate is the lowest that covers the sound's spectrum, which allows stereo within
 // the 12 MB budget. The durations differ so that a mix repeats far less often than its sounds do.
 const LOOPS = [
-  { trackId: 'rain', synthesise: synthesiseRain, sampleRate: 24_000, durationSeconds: 23, seed: 1 },
+  { trackId: 'rain', synthesize: synthesizeRain, sampleRate: 24_000, durationSeconds: 23, seed: 1 },
   {
     trackId: 'waves',
-    synthesise: synthesiseWaves,
+    synthesize: synthesizeWaves,
     sampleRate: 16_000,
     durationSeconds: 33,
     seed: 2,
   },
   {
     trackId: 'brown_noise',
-    synthesise: synthesiseBrownNoise,
+    synthesize: synthesizeBrownNoise,
     sampleRate: 11_025,
     durationSeconds: 21,
     seed: 3,
   },
-  { trackId: 'fan', synthesise: synthesiseFan, sampleRate: 16_000, durationSeconds: 20, seed: 4 },
+  { trackId: 'fan', synthesize: synthesizeFan, sampleRate: 16_000, durationSeconds: 20, seed: 4 },
   {
     trackId: 'forest',
-    synthesise: synthesiseForest,
+    synthesize: synthesizeForest,
     sampleRate: 22_050,
     durationSeconds: 31,
     seed: 5,
   },
   {
     trackId: 'fireside',
-    synthesise: synthesiseFireside,
+    synthesize: synthesizeFireside,
     sampleRate: 22_050,
     durationSeconds: 25,
     seed: 6,
@@ -54,7 +54,7 @@ const LOOPS = [
 ];
 const CHIME = {
   trackId: 'chime',
-  synthesise: synthesiseChime,
+  synthesize: synthesizeChime,
   sampleRate: 11_025,
   durationSeconds: 4,
   seed: 7,
@@ -74,8 +74,8 @@ function measureLoop(trackId: string): Record<string, string | number> {
   };
 }
 
-for (const { trackId, synthesise, sampleRate, durationSeconds, seed } of [...LOOPS, CHIME]) {
-  const signal = synthesise({
+for (const { trackId, synthesize, sampleRate, durationSeconds, seed } of [...LOOPS, CHIME]) {
+  const signal = synthesize({
     sampleRate,
     durationSeconds,
     getRandom: createRandomGenerator(seed),

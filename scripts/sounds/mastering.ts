@@ -1,4 +1,4 @@
-import { type AudioTrack, measureLoudness } from './measurements';
+import { measureLoudness, type AudioTrack } from './measurements';
 import { convertDbToGain, mapChannels } from './signal';
 
 const TARGET_LOUDNESS_LUFS = -24;
@@ -9,9 +9,7 @@ const LIMITER_THRESHOLD = 0.2;
 
 function limitSample(sample: number): number {
   const excess = Math.abs(sample) - LIMITER_THRESHOLD;
-  if (excess <= 0) {
-    return sample;
-  }
+  if (excess <= 0) return sample;
   const kneeWidth = PEAK_LIMIT - LIMITER_THRESHOLD;
   return Math.sign(sample) * (LIMITER_THRESHOLD + kneeWidth * Math.tanh(excess / kneeWidth));
 }

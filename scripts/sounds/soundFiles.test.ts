@@ -40,11 +40,11 @@ describe.each(SOUND_IDS)('%s.wav', (soundId) => {
 });
 
 it('keeps all sound files within 12 MB', () => {
-  const totalBytes = readdirSync(SOUND_DIRECTORY)
+  const totalByteCount = readdirSync(SOUND_DIRECTORY)
     .map((fileName) => statSync(path.join(SOUND_DIRECTORY, fileName)).size)
     .reduce((sum, byteCount) => sum + byteCount);
 
-  expect(totalBytes).toBeLessThanOrEqual(12_000_000);
+  expect(totalByteCount).toBeLessThanOrEqual(12_000_000);
 });
 
 describe('seam measurements', () => {

@@ -1,6 +1,11 @@
 export type AccessorySlot = 'back' | 'neck' | 'eyes' | 'head';
 
-type AccessoryDefinition = { id: string; name: string; slot: AccessorySlot; unlockLevel: number };
+interface AccessoryDefinition {
+  id: string;
+  name: string;
+  slot: AccessorySlot;
+  unlockLevel: number;
+}
 
 /** In unlock order. Ids are stored in records, so they must not change. */
 export const ACCESSORIES = [

@@ -5,7 +5,7 @@ export type BadgeMetric =
   | 'thoughtRecordCount'
   | 'authoredReplyCount';
 
-type BadgeDefinition = {
+interface BadgeDefinition {
   id: string;
   title: string;
   rule: string;
@@ -15,7 +15,7 @@ type BadgeDefinition = {
   metric: BadgeMetric;
   target: number;
   unit: string;
-};
+}
 
 /** In display order. Ids are stored in records, so they must not change. */
 export const BADGES = [

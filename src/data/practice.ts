@@ -2,7 +2,7 @@ export const SORTING_CHOICES = ['keep', 'giveAway', 'recycle', 'discard', 'undec
 
 export type SortingChoice = (typeof SORTING_CHOICES)[number];
 
-export const sortingChoiceLabels: Record<SortingChoice, string> = {
+export const SORTING_CHOICE_LABELS: Record<SortingChoice, string> = {
   keep: 'Keep',
   giveAway: 'Give away',
   recycle: 'Recycle',
@@ -11,7 +11,7 @@ export const sortingChoiceLabels: Record<SortingChoice, string> = {
 };
 
 /** Offered one at a time during a SortingSession. */
-export const sortingQuestions = [
+export const SORTING_QUESTIONS = [
   'When did I last use this, and when will I next?',
   'Did I remember I had this before I saw it today?',
   'If it stays, where exactly will it live?',
@@ -33,7 +33,7 @@ export interface PauseQuestion {
   suggestedAnswers: string[];
 }
 
-export const pauseQuestions: PauseQuestion[] = [
+export const PAUSE_QUESTIONS: PauseQuestion[] = [
   {
     answerKey: 'when_it_would_be_used',
     question: 'When would you use it?',

@@ -1,4 +1,4 @@
-export const privacySections = [
+export const PRIVACY_SECTIONS = [
   {
     title: 'Only on this phone',
     icon: 'phone-portrait',

@@ -1,4 +1,4 @@
-export const suggestedGoals: readonly string[] = [
+export const SUGGESTED_GOALS: readonly string[] = [
   'Open three letters',
   'Make room on one chair',
   'Take one bag out to the bin',

@@ -1,13 +1,13 @@
 import { AccessibilityInfo } from 'react-native';
 
 import { XP_AMOUNTS, type XpSourceType } from '@/logic/xp';
-import { isCompleted } from '@/services/xpAwards';
+import { isSourceCompleted } from '@/services/xpAwards';
 
 import { useStoreSelector } from './useRecords';
 import { useServices } from './useServices';
 
 export function useIsCompleted(sourceType: XpSourceType, sourceId: string): boolean {
-  return useStoreSelector((store) => isCompleted(store, sourceType, sourceId));
+  return useStoreSelector((store) => isSourceCompleted(store, sourceType, sourceId));
 }
 
 /** Returns a function that plays the completion haptic and announces the XP to screen readers. */

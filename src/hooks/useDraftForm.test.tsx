@@ -1,9 +1,9 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { z } from 'zod/v3';
 
-import { countDrafts } from '@/storage/drafts';
 import { RecordStore } from '@/storage/recordStore';
 
+import { countDrafts } from '../../tests/support/stores';
 import { useDraftForm } from './useDraftForm';
 import { MemberContext } from './useMember';
 

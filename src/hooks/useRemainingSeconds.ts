@@ -3,8 +3,8 @@ import { useSyncExternalStore } from 'react';
 const POLL_INTERVAL_MS = 250;
 
 function subscribeToTicks(listener: () => void): () => void {
-  const interval = setInterval(listener, POLL_INTERVAL_MS);
-  return () => clearInterval(interval);
+  const intervalId = setInterval(listener, POLL_INTERVAL_MS);
+  return () => clearInterval(intervalId);
 }
 
 /** Reads the clock on each tick, so the result stays correct after JS timers were suspended. */

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-const EMAIL_MAX_LENGTH = 254;
+const MAX_EMAIL_LENGTH = 254;
 export const INVALID_EMAIL_MESSAGE =
   'Please check your e-mail address. It should look like you@example.com.';
 
@@ -9,7 +9,7 @@ export const emailFormSchema = z.object({
     .string()
     .trim()
     .toLowerCase()
-    .max(EMAIL_MAX_LENGTH, INVALID_EMAIL_MESSAGE)
+    .max(MAX_EMAIL_LENGTH, INVALID_EMAIL_MESSAGE)
     .regex(/^[^\s@]+@[^\s@]+\.[^\s@.]+$/, INVALID_EMAIL_MESSAGE),
 });
 

@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import { getDay } from 'date-fns/getDay';
 import { parseISO } from 'date-fns/parseISO';
 
-import { findSupportedName } from './timeZones';
+import { findSupportedTimeZone } from './timeZones';
 
 /** A calendar date without a time zone, formatted as `YYYY-MM-DD`. It sorts as a string. */
 export type LocalDate = string;
@@ -18,7 +18,7 @@ function getDateFormatter(timeZone: string): Intl.DateTimeFormat {
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', {
       // A newer phone can choose a zone that this one lacks. Undefined selects the device's zone.
-      timeZone: findSupportedName(timeZone),
+      timeZone: findSupportedTimeZone(timeZone),
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',

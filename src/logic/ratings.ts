@@ -1,4 +1,4 @@
-import { ratingKeys, type RatingQuestion } from '@/data/modules';
+import { RATING_KEYS, type RatingQuestion } from '@/data/modules';
 
 export type Answers = Record<string, string>;
 
@@ -11,9 +11,7 @@ export const MAX_RATING = 100;
 
 /** Returns null unless `answer` is an integer from 0 to 100. */
 export function parseRating(answer: string | undefined): number | null {
-  if (answer === undefined || !/^\d+$/.test(answer)) {
-    return null;
-  }
+  if (answer === undefined || !/^\d+$/.test(answer)) return null;
   const rating = Number(answer);
   return rating <= MAX_RATING ? rating : null;
 }
@@ -22,7 +20,11 @@ export function getBaselineRating(question: RatingQuestion, answers: Answers): n
   return question.baselineKey ? parseRating(answers[question.baselineKey]) : null;
 }
 
-function getChange(answers: Answers, beforeKey: string, afterKey: string): RatingChange | null {
+function getRatingChange(
+  answers: Answers,
+  beforeKey: string,
+  afterKey: string,
+): RatingChange | null {
   const before = parseRating(answers[beforeKey]);
   const after = parseRating(answers[afterKey]);
   return before === null || after === null ? null : { before, after };
@@ -30,10 +32,10 @@ function getChange(answers: Answers, beforeKey: string, afterKey: string): Ratin
 
 /** Returns null unless `answers` belong to a hands-on exercise. */
 export function getDistressChange(answers: Answers): RatingChange | null {
-  return getChange(answers, ratingKeys.distressBefore, ratingKeys.distressAfter);
+  return getRatingChange(answers, RATING_KEYS.distressBefore, RATING_KEYS.distressAfter);
 }
 
 /** Returns null unless `answers` belong to a thought record. */
 export function getFeelingChange(answers: Answers): RatingChange | null {
-  return getChange(answers, ratingKeys.feelingBefore, ratingKeys.feelingAfter);
+  return getRatingChange(answers, RATING_KEYS.feelingBefore, RATING_KEYS.feelingAfter);
 }

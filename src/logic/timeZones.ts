@@ -42,7 +42,7 @@ function isTimeZoneSupported(timeZone: string): boolean {
 }
 
 /** Returns a name of `timeZone` that this device supports. Old systems lack renamed zones. */
-export function findSupportedName(timeZone: string): string | undefined {
+export function findSupportedTimeZone(timeZone: string): string | undefined {
   if (isTimeZoneSupported(timeZone)) return timeZone;
   const aliases = rawTimeZones.find((zone) => zone.group.includes(timeZone))?.group;
   return aliases?.find(isTimeZoneSupported);

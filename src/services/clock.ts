@@ -4,9 +4,9 @@ const MINUTE_MS = 60_000;
 
 /** Calls `listener` at the start of each minute and on each app state change. */
 export function subscribeToClock(listener: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout>;
+  let timeoutId: ReturnType<typeof setTimeout>;
   function scheduleTick(): void {
-    timer = setTimeout(
+    timeoutId = setTimeout(
       () => {
         scheduleTick();
         listener();
@@ -17,7 +17,7 @@ export function subscribeToClock(listener: () => void): () => void {
   scheduleTick();
   const appStateSubscription = AppState.addEventListener('change', listener);
   return () => {
-    clearTimeout(timer);
+    clearTimeout(timeoutId);
     appStateSubscription.remove();
   };
 }

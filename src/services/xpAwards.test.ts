@@ -72,9 +72,9 @@ describe('properties', () => {
         const store = createOnboardedStore();
         const xpBySource = new Map();
 
-        for (const [sourceType, sourceIndex, isComplete] of toggles) {
-          (isComplete ? grantXp : revokeXp)(store, sourceType, String(sourceIndex));
-          xpBySource.set(sourceType + sourceIndex, isComplete ? XP_AMOUNTS[sourceType] : 0);
+        for (const [sourceType, sourceIndex, isCompleted] of toggles) {
+          (isCompleted ? grantXp : revokeXp)(store, sourceType, String(sourceIndex));
+          xpBySource.set(sourceType + sourceIndex, isCompleted ? XP_AMOUNTS[sourceType] : 0);
         }
 
         const expectedXp = [...xpBySource.values()].reduce((sum, xp) => sum + xp, 0);

@@ -6,7 +6,7 @@ import type { RecordStore } from '@/storage/recordStore';
 import { getToday } from './profile';
 
 /** A goal, plan step, challenge, exercise or module is complete exactly when its XpAward exists. */
-export function isCompleted(
+export function isSourceCompleted(
   store: RecordStore,
   sourceType: XpSourceType,
   sourceId: string,
@@ -16,7 +16,7 @@ export function isCompleted(
 
 /** Creates the XpAward of a source. Returns false, and changes nothing, if it already exists. */
 export function grantXp(store: RecordStore, sourceType: XpSourceType, sourceId: string): boolean {
-  if (isCompleted(store, sourceType, sourceId)) return false;
+  if (isSourceCompleted(store, sourceType, sourceId)) return false;
   store.saveRecord('xpAward', {
     id: getAwardId(sourceType, sourceId),
     sourceType,
@@ -29,7 +29,7 @@ export function grantXp(store: RecordStore, sourceType: XpSourceType, sourceId: 
 }
 
 export function revokeXp(store: RecordStore, sourceType: XpSourceType, sourceId: string): void {
-  if (isCompleted(store, sourceType, sourceId)) {
+  if (isSourceCompleted(store, sourceType, sourceId)) {
     store.deleteRecord('xpAward', getAwardId(sourceType, sourceId));
   }
 }

@@ -36,7 +36,3 @@ export function listDraftKeys(store: RecordStore): string[] {
     .filter((key) => key.startsWith(DRAFT_KEY_PREFIX))
     .map((key) => key.slice(DRAFT_KEY_PREFIX.length));
 }
-
-export function countDrafts(store: RecordStore): number {
-  return listDraftKeys(store).length;
-}

@@ -1,7 +1,7 @@
 import { groupBy, memoizeByReference } from '@/logic/collections';
 import type { RecordOf, RecordType } from '@/logic/records';
 
-/** What remains of a deleted record. `updatedAt` is the time of deletion. */
+/** Marks a deleted record. `updatedAt` is the time of deletion. */
 export interface Tombstone {
   id: string;
   updatedAt: string;

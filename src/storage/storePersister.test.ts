@@ -1,5 +1,6 @@
 import { createMemoryStorage } from '../../dev/standIns/keyValueStorage';
-import { countDrafts, removeDraft, saveDraft } from './drafts';
+import { countDrafts } from '../../tests/support/stores';
+import { removeDraft, saveDraft } from './drafts';
 import { RecordStore } from './recordStore';
 import { readMemberData, removeMemberData } from './storageFormat';
 import { StorePersister } from './storePersister';

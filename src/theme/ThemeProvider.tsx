@@ -1,11 +1,14 @@
-import { createContext, type ReactElement, type ReactNode, use } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 
 import { darkTheme, lightTheme, type Theme } from './themes';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
 
-type ThemeProviderProps = { preference: ThemePreference; children: ReactNode };
+interface ThemeProviderProps {
+  preference: ThemePreference;
+  children: ReactNode;
+}
 
 /** A surface with a fixed background colour provides its own theme through this context. */
 export const ThemeContext = createContext<Theme>(lightTheme);

@@ -1,6 +1,9 @@
-import { accentColors, type Colors, darkColors, lightColors } from './colors';
+import { accentColors, darkColors, lightColors, type Colors } from './colors';
 
-export type Theme = { isDark: boolean; colors: Colors };
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+}
 
 export const lightTheme: Theme = { isDark: false, colors: lightColors };
 export const darkTheme: Theme = { isDark: true, colors: darkColors };

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestPost, deleteTestPosts, reportTestPost } from '../support/communityFixtures';
 import {
-  dropNextResponse,
   renderModerationQueue,
   renderPost,
   sendReply,
@@ -10,6 +9,7 @@ import {
 } from '../support/communitySteps';
 import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
+import { dropNextResponse } from '../support/testServices';
 
 afterEach(deleteTestPosts);
 

@@ -4,16 +4,15 @@ import { addLocalDays } from '@/logic/dates';
 import { addGoal } from '@/services/goals/goals';
 import { getToday } from '@/services/profile';
 
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import { addGoalThroughScreen } from '../support/goalSteps';
+import { pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { seedActiveDates } from '../support/stores';
 
 const TITLE = 'Open three letters';
 
 async function addAndCompleteGoal() {
-  await pressButton('Add goal');
-  await fillField('One small step', TITLE);
-  await pressButton('Save goal');
+  await addGoalThroughScreen(TITLE);
   await pressControl('checkbox', TITLE);
 }
 

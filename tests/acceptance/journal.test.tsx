@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { PROFILE_ID } from '@/logic/records';
 import { editJournalEntry } from '@/services/journal/entries';
 
-import { createAccount, openHeadlessSession, seedAccount, syncOrThrow } from '../support/accounts';
+import { createAccount, openHeadlessSession, seedAccount } from '../support/accounts';
 import { fillField, pressButton, setSystemDate } from '../support/interactions';
 import { seedJournalEntry } from '../support/learnFixtures';
 import { renderApp } from '../support/renderApp';
@@ -52,7 +52,7 @@ describe.each(['deletion', 'edit'])('when the %s syncs first', (firstChange) => 
     );
     const syncOrder =
       firstChange === 'deletion' ? [phoneA, phoneB, phoneA] : [phoneB, phoneA, phoneB];
-    for (const phone of syncOrder) await syncOrThrow(phone);
+    for (const phone of syncOrder) await phone.sync.syncRecordsOrThrow();
 
     return [phoneA, phoneB].map(({ store }) => store.getRecord('journalEntry', ENTRY_ID)?.text);
   }

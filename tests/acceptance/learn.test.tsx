@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { cbtModules } from '@/data/modules';
+import { CBT_MODULES } from '@/data/modules';
 import { getProgress, grantXp } from '@/services/xpAwards';
 
 import { answerPrompts, completeExercise } from '../support/exerciseSteps';
@@ -9,7 +9,7 @@ import { getExercise, seedCompletedModules, THOUGHT_RECORD_ID } from '../support
 import { renderApp } from '../support/renderApp';
 
 const THOUGHT_RECORD_ROUTE = `/learn/exercises/${THOUGHT_RECORD_ID}`;
-const firstModuleExerciseIds = cbtModules[0].exercises.map(({ id }) => id);
+const firstModuleExerciseIds = CBT_MODULES[0].exercises.map(({ id }) => id);
 const [situation, thought] = getExercise(THOUGHT_RECORD_ID).prompts;
 
 function renderWithOneExerciseRemaining() {

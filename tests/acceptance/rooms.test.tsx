@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { ROOM_ROUTE, seedRoomWithPlan } from '../support/roomFixtures';
 import { renderCamera, submitPhoto } from '../support/roomSteps';
-import { sendRequest } from '../support/testServices';
+import { interceptRequests, sendRequest } from '../support/testServices';
 
 it('acceptance check 5: an analysis shows severity 4 and a plan with 5 unchecked steps', async () => {
   await renderCamera();
@@ -33,11 +33,10 @@ it('acceptance check 7: an after photo at severity 2 following a before photo at
     seed: seedRoomWithPlan,
   });
   // The fake analyser always returns 4.
-  app.services.handleRequest = async (config) => {
+  interceptRequests(app.services, '/analyse', async (config) => {
     const response = await sendRequest(config);
-    if (!config.url.endsWith('/analyse')) return response;
     return { ...response, data: { ...JSON.parse(response.data), severity: 2 } };
-  };
+  });
 
   await submitPhoto();
 

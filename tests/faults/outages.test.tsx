@@ -7,7 +7,12 @@ import { openHeadlessSession } from '../support/accounts';
 import { createTestPost } from '../support/communityFixtures';
 import { fillField, pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { renderCamera, submitPhoto } from '../support/roomSteps';
+import {
+  ANALYSIS_RESULT_TITLE,
+  PHOTO_QUEUED_MESSAGE,
+  renderCamera,
+  submitPhoto,
+} from '../support/roomSteps';
 import { shareServer } from '../support/testServer';
 import { createTestServices } from '../support/testServices';
 import { createIsolatedServer } from './isolatedServer';
@@ -19,10 +24,8 @@ const POST_TABLE = 'community_post';
 
 const UNAVAILABLE_MESSAGE = /^Sunpatch isn.t available right now/;
 const UNREACHABLE_MESSAGE = /^Can't reach the server/;
-const PHOTO_QUEUED_MESSAGE = 'Analysis needs a connection; photo saved to try later';
 const SYNCED_MESSAGE = 'Your changes are backed up';
 const POSTED_MESSAGE = 'Your post has been shared.';
-const ANALYSIS_RESULT = '4 of 5 · Heavy';
 
 let server;
 
@@ -99,7 +102,7 @@ describe.each([
 
     await server.startProcesses();
 
-    expect(await screen.findByText(ANALYSIS_RESULT)).toBeOnTheScreen();
+    expect(await screen.findByText(ANALYSIS_RESULT_TITLE)).toBeOnTheScreen();
   });
 
   it('keeps an interrupted post and publishes it once on a retry', async () => {
@@ -149,7 +152,7 @@ describe('analysis', () => {
 
     await server.startProcesses();
 
-    expect(await screen.findByText(ANALYSIS_RESULT)).toBeOnTheScreen();
+    expect(await screen.findByText(ANALYSIS_RESULT_TITLE)).toBeOnTheScreen();
   });
 
   it.each(['postgres', 'redis'])(
@@ -162,7 +165,7 @@ describe('analysis', () => {
 
       await pressButton('Try again');
 
-      expect(await screen.findByText(ANALYSIS_RESULT)).toBeOnTheScreen();
+      expect(await screen.findByText(ANALYSIS_RESULT_TITLE)).toBeOnTheScreen();
     },
   );
 
@@ -173,7 +176,7 @@ describe('analysis', () => {
     await server.processes.redis.kill();
     await server.startProcesses();
 
-    expect(await screen.findByText(ANALYSIS_RESULT)).toBeOnTheScreen();
+    expect(await screen.findByText(ANALYSIS_RESULT_TITLE)).toBeOnTheScreen();
   });
 });
 

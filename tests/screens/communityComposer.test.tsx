@@ -1,8 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
-import { countDrafts } from '@/storage/drafts';
-
 import { createAccount } from '../support/accounts';
 import {
   createAuthor,
@@ -13,7 +11,6 @@ import {
   listOwnPosts,
 } from '../support/communityFixtures';
 import {
-  dropNextResponse,
   POST_FIELD_LABEL,
   renderComposer,
   renderPost,
@@ -21,6 +18,8 @@ import {
   sendReply,
 } from '../support/communitySteps';
 import { fillField, pressButton, pressControl } from '../support/interactions';
+import { countDrafts } from '../support/stores';
+import { dropNextResponse } from '../support/testServices';
 
 afterEach(deleteTestPosts);
 

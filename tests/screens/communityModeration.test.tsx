@@ -9,7 +9,7 @@ import {
 import { renderModerationQueue } from '../support/communitySteps';
 import { pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { createTestServices, sendRequest } from '../support/testServices';
+import { createTestServices, interceptRequests, sendRequest } from '../support/testServices';
 
 afterEach(deleteTestPosts);
 
@@ -18,25 +18,24 @@ async function renderQueueWithCase(author = undefined) {
   const post = await createTestPost({ author });
   await reportTestPost(post, ['unsafe']);
   const services = createTestServices();
-  services.handleRequest = async (config) => {
+  interceptRequests(services, '/moderation/cases', async (config) => {
     const response = await sendRequest(config);
-    if (config.url !== '/moderation/cases') return response;
     const results = JSON.parse(response.data).results.filter((item) => item.targetId === post.id);
     return { ...response, data: { results, next: null } };
-  };
+  });
   await renderModerationQueue({ services });
   return post;
 }
 
-it.each(['Hide', 'Dismiss'])('removes a case from the queue on %s', async (ruling) => {
+it.each(['Hide', 'Dismiss'])('removes a case from the queue on %s', async (actionLabel) => {
   await renderQueueWithCase();
 
-  await pressButton(ruling);
+  await pressButton(actionLabel);
 
   expect(await screen.findByText('Nothing is waiting')).toBeOnTheScreen();
 });
 
-it('returns a case to the queue when its ruling is undone in History', async () => {
+it('returns a case to the queue when its action is undone in History', async () => {
   const post = await renderQueueWithCase();
   await pressButton('Hide');
   await screen.findByText('Nothing is waiting');

@@ -3,13 +3,14 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { POST_DRAFT_KEY } from '@/logic/community/draft';
 import { acceptGuidelines } from '@/services/community/guidelines';
 import { updatePreferences } from '@/services/profile';
-import { countDrafts, getDraft } from '@/storage/drafts';
+import { getDraft } from '@/storage/drafts';
 
 import { deleteTestPosts, listOwnPosts } from '../support/communityFixtures';
-import { dropNextResponse, renderComposer, sendPost } from '../support/communitySteps';
+import { renderComposer, sendPost } from '../support/communitySteps';
 import { pressButton } from '../support/interactions';
 import { seedPhoto } from '../support/roomFixtures';
-import { createHttpError, sendRequest } from '../support/testServices';
+import { countDrafts } from '../support/stores';
+import { createHttpError, dropNextResponse, interceptRequests } from '../support/testServices';
 
 const UPLOADED_CAPTION = 'Tap to check it or cover more';
 
@@ -55,12 +56,19 @@ function expectMediaDeleted({ account }, mediaId) {
 }
 
 describe('uploads', () => {
-  it('leaves no draft and no local file after publishing', async () => {
+  it('removes the draft after publishing', async () => {
     const app = await renderComposerWithPhoto();
 
     await publishPost();
 
     expect(countDrafts(app.store)).toBe(0);
+  });
+
+  it('removes the local file after publishing', async () => {
+    const app = await renderComposerWithPhoto();
+
+    await publishPost();
+
     expect(app.services.photoFiles.listUris()).toEqual([]);
   });
 
@@ -93,8 +101,10 @@ describe('uploads', () => {
 
     await expectMediaDeleted(app, mediaId);
   });
+});
 
-  it('publishes a copy of a room photo and leaves the original private', async () => {
+describe('room photos', () => {
+  async function publishRoomPhoto() {
     const app = await renderComposer({
       route: '/community/compose?beforePhotoId=before',
       async seed(store, services) {
@@ -104,13 +114,21 @@ describe('uploads', () => {
         seedPhoto(store, { id: 'before' });
       },
     });
-
     await pressButton('Add copies');
     await screen.findByText(UPLOADED_CAPTION);
-    await pressButton('Post');
-    await screen.findByText('Your post has been shared.');
+    await publishPost();
+    return app;
+  }
+
+  it('publishes a copy', async () => {
+    const app = await publishRoomPhoto();
 
     expect((await listOwnPosts(app.account))[0].mediaIds).toHaveLength(1);
+  });
+
+  it('keeps the original on the phone only', async () => {
+    const app = await publishRoomPhoto();
+
     expect(app.store.getRecord('roomPhoto', 'before').mediaId).toBeNull();
     expect(await app.services.photoFiles.listPhotoIds()).toEqual(['before']);
   });
@@ -119,10 +137,9 @@ describe('uploads', () => {
 describe('face blurring', () => {
   it('publishes nothing while face blurring has failed for a photo', async () => {
     const app = await renderComposer();
-    app.services.handleRequest = async (config) => {
-      if (config.url === '/media') throw createHttpError(config, 503, 'face_blur_failed');
-      return sendRequest(config);
-    };
+    interceptRequests(app.services, '/media', (config) => {
+      throw createHttpError(config, 503, 'face_blur_failed');
+    });
     await pressButton('Add photos');
     await screen.findByText('Not uploaded yet');
 

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { saveGoalForm } from '@/services/goals/goalForm';
 import { addGoal, setGoalCompleted } from '@/services/goals/goals';
-import { countDrafts } from '@/storage/drafts';
 
+import { addGoalThroughScreen } from '../support/goalSteps';
 import {
   fillField,
   pressButton,
@@ -12,7 +12,7 @@ import {
   setSystemDate,
 } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { seedActiveDates } from '../support/stores';
+import { countDrafts, seedActiveDates } from '../support/stores';
 
 const TITLE = 'Post the parcel';
 const FRIDAY = '2026-12-04T12:00Z';
@@ -41,9 +41,7 @@ it('plays the haptic when a goal is completed', async () => {
 it('names the limit for a title of 81 characters', async () => {
   await renderApp();
 
-  await pressButton('Add goal');
-  await fillField('One small step', 'a'.repeat(81));
-  await pressButton('Save goal');
+  await addGoalThroughScreen('a'.repeat(81));
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/80 characters/);
 });

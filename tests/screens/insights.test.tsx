@@ -1,11 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { seedMood, seedPause, seedRatedRoom, seedSortingSession } from '../support/insightRecords';
+import { seedMood, seedPause, seedRatedRoom, seedSortingSession } from '../support/insightFixtures';
 import { pressButton, pressControl, setSystemDate } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { seedActiveDates } from '../support/stores';
 
-function openProgress(seed) {
+function renderProgress(seed) {
   setSystemDate('2026-03-10T12:00:00Z');
   return renderApp({ route: '/progress', isOnline: false, seed });
 }
@@ -16,13 +16,13 @@ function seedThreeActiveDates(store) {
 
 describe('with little or no data', () => {
   it('shows the empty state to a new member', async () => {
-    await openProgress();
+    await renderProgress();
 
     expect(screen.getByText('Your progress will grow here')).toBeOnTheScreen();
   });
 
   it('replaces the empty state when a record is saved', async () => {
-    const app = await openProgress();
+    const app = await renderProgress();
 
     await act(async () => seedMood(app.store, '2026-03-10', 3));
 
@@ -30,7 +30,7 @@ describe('with little or no data', () => {
   });
 
   it('offers an action in each section without data', async () => {
-    await openProgress(seedThreeActiveDates);
+    await renderProgress(seedThreeActiveDates);
 
     for (const name of ['Record my mood', 'Go to Rooms', 'Try sorting practice', 'Try a pause']) {
       expect(screen.getByRole('button', { name })).toBeOnTheScreen();
@@ -38,7 +38,7 @@ describe('with little or no data', () => {
   });
 
   it('opens the Rooms tab from the section without a rated photo', async () => {
-    await openProgress(seedThreeActiveDates);
+    await renderProgress(seedThreeActiveDates);
 
     await pressButton('Go to Rooms');
 
@@ -48,19 +48,19 @@ describe('with little or no data', () => {
 
 describe('active days', () => {
   it('totals all months', async () => {
-    await openProgress(seedThreeActiveDates);
+    await renderProgress(seedThreeActiveDates);
 
     expect(screen.getByLabelText('Active days: 3')).toBeOnTheScreen();
   });
 
   it('describes the current month', async () => {
-    await openProgress(seedThreeActiveDates);
+    await renderProgress(seedThreeActiveDates);
 
     expect(screen.getByText(/on 2 days in March/)).toBeOnTheScreen();
   });
 
   it('marks the active dates of the previous month', async () => {
-    await openProgress(seedThreeActiveDates);
+    await renderProgress(seedThreeActiveDates);
 
     await pressButton('Previous month');
 
@@ -68,7 +68,7 @@ describe('active days', () => {
   });
 
   it('stops paging at the first month with data', async () => {
-    await openProgress(seedThreeActiveDates);
+    await renderProgress(seedThreeActiveDates);
 
     await pressButton('Previous month');
 
@@ -78,7 +78,7 @@ describe('active days', () => {
 
 describe('mood', () => {
   it('shows the mean mood of a date in the calendar', async () => {
-    await openProgress((store) => [3, 5].forEach((mood) => seedMood(store, '2026-03-04', mood)));
+    await renderProgress((store) => [3, 5].forEach((mood) => seedMood(store, '2026-03-04', mood)));
 
     await pressControl('radio', 'Mood');
 
@@ -86,7 +86,7 @@ describe('mood', () => {
   });
 
   it('offers Support after three recorded days of low mood', async () => {
-    await openProgress((store) =>
+    await renderProgress((store) =>
       ['2026-03-07', '2026-03-08', '2026-03-09'].forEach((date) => seedMood(store, date, 2)),
     );
 
@@ -96,7 +96,7 @@ describe('mood', () => {
   });
 
   it('describes the trend from three recorded days', async () => {
-    await openProgress((store) =>
+    await renderProgress((store) =>
       [2, 3, 4].forEach((mood) => seedMood(store, `2026-03-0${mood}`, mood)),
     );
 
@@ -106,25 +106,25 @@ describe('mood', () => {
 
 describe('rooms and practice', () => {
   it('shows the first and latest severity of a room', async () => {
-    await openProgress((store) => seedRatedRoom(store, 'Kitchen', [4, 3, 2]));
+    await renderProgress((store) => seedRatedRoom(store, 'Kitchen', [4, 3, 2]));
 
     expect(screen.getByRole('button', { name: 'Kitchen, 4 · Heavy, 2 · Mild' })).toBeOnTheScreen();
   });
 
   it('counts the decisions made', async () => {
-    await openProgress((store) => seedSortingSession(store, '2026-03-02', 70, 40));
+    await renderProgress((store) => seedSortingSession(store, '2026-03-02', 70, 40));
 
     expect(screen.getByText(/You’ve made 10 decisions/)).toBeOnTheScreen();
   });
 
   it('charts distress before and after practice', async () => {
-    await openProgress((store) => seedSortingSession(store, '2026-03-02', 70, 40));
+    await renderProgress((store) => seedSortingSession(store, '2026-03-02', 70, 40));
 
     expect(screen.getByRole('img', { name: '2 Mar: 70 before, 40 after' })).toBeOnTheScreen();
   });
 
   it('lists only the items that were left in the shop', async () => {
-    await openProgress((store) => {
+    await renderProgress((store) => {
       seedPause(store, 'Blue vase', 'left');
       seedPause(store, 'Kettle', 'acquired');
     });

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
 import { getProgress, grantXp } from '@/services/xpAwards';
-import { countDrafts } from '@/storage/drafts';
 
 import { openHeadlessSession, seedAccount } from '../support/accounts';
 import { fillField, pressButton, pressControl } from '../support/interactions';
@@ -13,6 +12,7 @@ import {
   THOUGHT_RECORD_ID,
 } from '../support/learnFixtures';
 import { renderApp } from '../support/renderApp';
+import { countDrafts } from '../support/stores';
 
 const TEXT_LABEL = 'What’s on your mind?';
 const ENTRY_ID = 'entry';

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { cbtModules } from '@/data/modules';
+import { CBT_MODULES } from '@/data/modules';
 import { getToday } from '@/services/profile';
 import { grantXp } from '@/services/xpAwards';
 
-import { openHeadlessSession, seedAccount } from '../support/accounts';
+import { seedAccount } from '../support/accounts';
 import { answerPrompts, completeExercise, setRating } from '../support/exerciseSteps';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import {
@@ -16,7 +16,7 @@ import {
   seedCompletedModules,
   seedJournalEntry,
 } from '../support/learnFixtures';
-import { renderApp } from '../support/renderApp';
+import { listSyncedRecords, renderApp } from '../support/renderApp';
 
 const reflection = getExercise(REFLECTION_ID);
 const [firstQuestion, secondQuestion, thirdQuestion] = reflection.prompts;
@@ -39,7 +39,7 @@ describe('Learn tab', () => {
 
     await pressButton('Begin');
 
-    expect(await screen.findByText(cbtModules[0].lesson.keyIdea)).toBeOnTheScreen();
+    expect(await screen.findByText(CBT_MODULES[0].lesson.keyIdea)).toBeOnTheScreen();
   });
 
   it('opens the journal from its chip', async () => {
@@ -57,7 +57,7 @@ describe('Learn tab', () => {
   });
 
   it('unlocks module 2 when two phones each completed part of module 1', async () => {
-    const [localExercise, ...remoteExercises] = cbtModules[0].exercises;
+    const [localExercise, ...remoteExercises] = CBT_MODULES[0].exercises;
     const app = await renderApp({
       route: '/learn',
       seed: (store) => grantXp(store, 'exercise', localExercise.id),
@@ -96,10 +96,8 @@ describe('exercise', () => {
     await completeExercise(REFLECTION_ID);
 
     await app.setOnline(true);
-    await app.syncRecords();
 
-    const otherPhone = await openHeadlessSession(app.account);
-    expect(otherPhone.store.listRecords('journalEntry')).toMatchObject([
+    expect(await listSyncedRecords(app, 'journalEntry')).toMatchObject([
       { exerciseId: REFLECTION_ID, mood: 4, answers: getExampleAnswers(REFLECTION_ID) },
     ]);
   });

@@ -4,16 +4,12 @@ import { addGoal } from '@/services/goals/goals';
 import { getProgress } from '@/services/xpAwards';
 
 import { createAccount, openHeadlessSession } from '../support/accounts';
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import { addGoalThroughScreen } from '../support/goalSteps';
+import { pressButton, pressControl } from '../support/interactions';
+import { seedJournalEntry } from '../support/learnFixtures';
 import { launchApp, renderApp, storeSession } from '../support/renderApp';
 import { signInThroughScreens } from '../support/signInSteps';
 import { createNetworkError, createTestServices, sendRequest } from '../support/testServices';
-
-async function addGoalThroughScreen(title) {
-  await pressButton('Add goal');
-  await fillField('One small step', title);
-  await pressButton('Save goal');
-}
 
 it('regression case 6: offline goals survive a restart and sync once', async () => {
   const offlineApp = await renderApp({ isOnline: false });
@@ -36,15 +32,7 @@ it('regression case 6: offline goals survive a restart and sync once', async () 
 it('regression case 8: a failed read offers a retry and overwrites nothing', async () => {
   const services = createTestServices();
   await storeSession(services, await createAccount(), (store) => {
-    const entry = { exerciseId: null, mood: 3, answers: {}, entryDate: '2027-01-01' };
-    for (const id of ['a', 'b', 'c']) {
-      store.saveRecord('journalEntry', {
-        ...entry,
-        id,
-        text: id,
-        createdAt: new Date().toISOString(),
-      });
-    }
+    for (const text of ['a', 'b', 'c']) seedJournalEntry(store, { text });
   });
   jest.spyOn(services.storage, 'multiGet').mockRejectedValueOnce(new Error('read failed'));
   const multiSet = jest.spyOn(services.storage, 'multiSet');
@@ -97,7 +85,7 @@ it('reports a full disk and saves the goal once there is space', async () => {
   expect(screen.getByRole('checkbox', { name: 'Typed on a full disk' })).toBeOnTheScreen();
 });
 
-it('drops a token that outlived a reinstall', async () => {
+it('removes a token that has no stored session, as after a reinstall', async () => {
   const services = createTestServices();
   await services.tokenStore.setToken('left-in-keychain');
 
@@ -118,7 +106,7 @@ describe('after a 401', () => {
     return app;
   }
 
-  it('gives the same member their unsynced records back', async () => {
+  it('restores the unsynced records for the same member', async () => {
     const app = await revokeTokenWithUnsyncedGoal();
 
     await signInThroughScreens(app.account.email);
@@ -126,7 +114,7 @@ describe('after a 401', () => {
     expect(await screen.findByRole('checkbox', { name: 'Unsynced' })).toBeOnTheScreen();
   });
 
-  it('shows another member none of them', async () => {
+  it('hides the unsynced records from another member', async () => {
     await revokeTokenWithUnsyncedGoal();
 
     await signInThroughScreens((await createAccount()).email);

@@ -4,7 +4,7 @@ import { pressButton, pressControl, setAppState } from '../support/interactions'
 import { renderApp } from '../support/renderApp';
 import { createTestServices } from '../support/testServices';
 
-async function openSettings(reminderTime, notifierOverrides = {}) {
+async function renderSettings(reminderTime, notifierOverrides = {}) {
   const services = createTestServices();
   const notifier = Object.assign(services.notifier, notifierOverrides);
   const app = await renderApp({ route: '/settings', profile: { reminderTime }, services });
@@ -17,13 +17,13 @@ function countCalls(notifier, method) {
 
 describe('daily reminder', () => {
   it('is scheduled from the profile at launch', async () => {
-    const { notifier } = await openSettings('20:00');
+    const { notifier } = await renderSettings('20:00');
 
     await waitFor(() => expect(notifier.scheduledTime).toBe('20:00'));
   });
 
   it('is scheduled for the time chosen in Settings', async () => {
-    const { notifier } = await openSettings(null);
+    const { notifier } = await renderSettings(null);
     await pressButton('Daily reminder, Off');
 
     await pressControl('radio', 'Evening');
@@ -35,7 +35,7 @@ describe('daily reminder', () => {
   });
 
   it('is cancelled when turned off', async () => {
-    const { notifier } = await openSettings('20:00', {
+    const { notifier } = await renderSettings('20:00', {
       permission: 'granted',
       scheduledTime: '20:00',
     });
@@ -47,7 +47,9 @@ describe('daily reminder', () => {
   });
 
   it('shows a message when scheduling fails', async () => {
-    await openSettings('20:00', { scheduleDaily: () => Promise.reject(new Error('alarm failed')) });
+    await renderSettings('20:00', {
+      scheduleDaily: () => Promise.reject(new Error('alarm failed')),
+    });
 
     expect(await screen.findByText(/We couldn’t update your reminder/)).toBeOnTheScreen();
   });
@@ -55,13 +57,13 @@ describe('daily reminder', () => {
 
 describe('notification permission', () => {
   it('is not requested without a reminder', async () => {
-    const { notifier } = await openSettings(null);
+    const { notifier } = await renderSettings(null);
 
     await waitFor(() => expect(notifier.calls).toEqual([{ method: 'cancel' }]));
   });
 
   it('is not requested again at the launch after a refusal', async () => {
-    const { app, notifier } = await openSettings('20:00', { promptResult: 'requestable' });
+    const { app, notifier } = await renderSettings('20:00', { promptResult: 'requestable' });
     await waitFor(() => expect(countCalls(notifier, 'requestPermission')).toBe(1));
 
     await app.restart('/settings');
@@ -71,7 +73,7 @@ describe('notification permission', () => {
   });
 
   it('offers the system settings when blocked', async () => {
-    const { notifier } = await openSettings('20:00', { permission: 'blocked' });
+    const { notifier } = await renderSettings('20:00', { permission: 'blocked' });
 
     await pressButton('Open settings');
 
@@ -79,7 +81,7 @@ describe('notification permission', () => {
   });
 
   it('starts the reminder when granted in the system settings', async () => {
-    const { notifier } = await openSettings('20:00', { permission: 'blocked' });
+    const { notifier } = await renderSettings('20:00', { permission: 'blocked' });
     await screen.findByText('Notifications are off');
 
     await setAppState('background');

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setPlanStepSkipped } from '@/services/rooms/planSteps';
-import { getProgress, isCompleted } from '@/services/xpAwards';
+import { getProgress, isSourceCompleted } from '@/services/xpAwards';
 
-import { fillField, pressButton, pressControl } from '../support/interactions';
+import { fillField, incrementSlider, pressButton, pressControl } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
 import { ROOM_ROUTE, seedPhoto, seedRoomWithPlan } from '../support/roomFixtures';
 
@@ -22,14 +22,23 @@ function seedRoomWithAfterPhoto(store) {
 }
 
 describe('rooms', () => {
-  it('opens a new room, whose name is trimmed', async () => {
+  async function addRoomThroughScreen() {
     const app = await renderApp({ route: '/rooms', isOnline: false });
-
     await pressButton('Add room');
     await fillField('Room name', '  Кухня ');
     await pressButton('Save room');
+    return app;
+  }
+
+  it('opens a new room', async () => {
+    await addRoomThroughScreen();
 
     expect(await screen.findByText('Start with a photo')).toBeOnTheScreen();
+  });
+
+  it('trims the name of a new room', async () => {
+    const app = await addRoomThroughScreen();
+
     expect(app.store.listRecords('room')).toMatchObject([{ name: 'Кухня' }]);
   });
 
@@ -80,7 +89,7 @@ describe('rooms', () => {
     await renderApp({ route: `${ROOM_ROUTE}/compare`, seed: seedRoomWithAfterPhoto });
     const slider = await screen.findByRole('adjustable');
 
-    await fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    await incrementSlider(slider);
 
     expect(slider).toHaveAccessibilityValue({ now: 75 });
   });
@@ -190,16 +199,26 @@ describe('plan, offline', () => {
     );
   });
 
-  it('completes the goal that was made from a step together with the step', async () => {
+  async function addGoalFromStep() {
     const app = await renderPlan();
     await pressButton('Options for Free one seat');
     await pressButton('Make it today’s goal');
     await screen.findByText('It’s on today’s goals');
     const [goal] = app.store.listRecords('goal');
+    return { app, goal };
+  }
+
+  it('links a goal to the step and room that it was made from', async () => {
+    const { goal } = await addGoalFromStep();
+
+    expect(goal).toMatchObject({ title: 'Free one seat', roomId: 'room-1', planStepId: 'step-1' });
+  });
+
+  it('completes the linked goal together with its step', async () => {
+    const { app, goal } = await addGoalFromStep();
 
     await pressControl('checkbox', 'Free one seat');
 
-    expect(goal).toMatchObject({ title: 'Free one seat', roomId: 'room-1', planStepId: 'step-1' });
-    expect(isCompleted(app.store, 'goal', goal.id)).toBe(true);
+    expect(isSourceCompleted(app.store, 'goal', goal.id)).toBe(true);
   });
 });

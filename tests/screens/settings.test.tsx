@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { POST_DRAFT_KEY } from '@/logic/community/draft';
 import { addGoal } from '@/services/goals/goals';
 import { NEW_ENTRY_DRAFT_KEY } from '@/services/journal/entries';
-import { getExerciseDraftKey } from '@/services/learn/programme';
+import { getExerciseDraftKey } from '@/services/learn/exercises';
 import { getPet, getProfile } from '@/services/profile';
 import { saveDraft } from '@/storage/drafts';
 

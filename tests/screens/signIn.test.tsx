@@ -95,7 +95,7 @@ describe('onboarding', () => {
     expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Robin');
   });
 
-  it('creates the Profile, the Pet and the reminder from the answers', async () => {
+  async function finishOnboardingWithReminder() {
     const app = await startOnboarding();
     await answerOnboardingQuestions();
     await pressButton('Back');
@@ -103,13 +103,30 @@ describe('onboarding', () => {
     await fillField('City or country', 'são paulo');
     await pressButton('Sao Paulo');
     await pressButton('Next');
-
     await pressButton('Remind me');
     await screen.findByText('Today’s goals');
+    return app;
+  }
 
-    const profile = getProfile(app.store);
-    expect(profile).toMatchObject({ displayName: 'Robin', timezone: 'America/Sao_Paulo' });
-    expect(getPet(app.store)).toMatchObject({ name: 'Biscuit', species: 'dog' });
-    await waitFor(() => expect(app.services.notifier.scheduledTime).toMatch(profile.reminderTime));
+  it('creates the Profile from the answers', async () => {
+    const { store } = await finishOnboardingWithReminder();
+
+    expect(getProfile(store)).toMatchObject({
+      displayName: 'Robin',
+      timezone: 'America/Sao_Paulo',
+    });
+  });
+
+  it('creates the Pet from the answers', async () => {
+    const { store } = await finishOnboardingWithReminder();
+
+    expect(getPet(store)).toMatchObject({ name: 'Biscuit', species: 'dog' });
+  });
+
+  it('schedules the reminder', async () => {
+    const { store, services } = await finishOnboardingWithReminder();
+
+    const { reminderTime } = getProfile(store);
+    await waitFor(() => expect(services.notifier.scheduledTime).toMatch(reminderTime));
   });
 });

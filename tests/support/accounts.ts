@@ -41,10 +41,6 @@ export async function createAccount(
   return { ...account, isNew: false };
 }
 
-export async function syncOrThrow({ sync }: MemberSession): Promise<void> {
-  await sync.syncRecordsOrThrow();
-}
-
 /** Opens a synced store and sync client for `account`, as another phone without a UI. */
 export async function openHeadlessSession(account: TestAccount): Promise<MemberSession> {
   const session = await openMemberSession(
@@ -52,7 +48,7 @@ export async function openHeadlessSession(account: TestAccount): Promise<MemberS
     account,
     account.token,
   );
-  await syncOrThrow(session);
+  await session.sync.syncRecordsOrThrow();
   return session;
 }
 
@@ -63,7 +59,7 @@ export async function seedAccount(
 ): Promise<void> {
   const session = await openHeadlessSession(account);
   await seed(session.store);
-  await syncOrThrow(session);
+  await session.sync.syncRecordsOrThrow();
   const [rejectedChange] = listChanges(session.store, 'rejected');
   if (rejectedChange) throw new Error(`server rejected ${JSON.stringify(rejectedChange)}`);
 }

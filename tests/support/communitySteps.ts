@@ -7,7 +7,6 @@ import { createAuthor } from './communityFixtures';
 import { fillField, pressButton } from './interactions';
 import { renderApp } from './renderApp';
 import { getSharedServer, runManagementCommand } from './testServer';
-import { createNetworkError, sendRequest } from './testServices';
 
 export const POST_FIELD_LABEL = 'What would you like to share?';
 
@@ -47,14 +46,4 @@ export function receiveFeedEvent(app, event) {
 
 export function waitUntilTextIsAbsent(text) {
   return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
-}
-
-/** The server handles the next POST to a path that ends in `pathSuffix`; its response is lost. */
-export function dropNextResponse(services, pathSuffix) {
-  services.handleRequest = async (config) => {
-    const response = await sendRequest(config);
-    if (config.method !== 'post' || !config.url.endsWith(pathSuffix)) return response;
-    services.handleRequest = sendRequest;
-    throw createNetworkError(config);
-  };
 }

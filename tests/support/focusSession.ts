@@ -1,6 +1,6 @@
 import { createFocusSession } from '@/services/relax/focusSession';
 
-import { createFakeAudioService } from '../../dev/standIns/audio';
+import { createAudioStandIn } from '../../dev/standIns/audio';
 import { mockPlaybackClock } from './playbackClock';
 
 /** Resolves after the session has enabled background playback and started its players. */
@@ -10,7 +10,7 @@ export function flushPromises() {
 
 /** Creates a session that plays `soundIds` at 0.7, with a running timer unless `timerMinutes` is 0. */
 export async function startFocusSession({ soundIds = ['rain', 'forest'], timerMinutes = 5 } = {}) {
-  const audio = createFakeAudioService();
+  const audio = createAudioStandIn();
   const advancePlayback = mockPlaybackClock(audio);
   const session = createFocusSession(audio);
   soundIds.forEach(session.toggleSound);

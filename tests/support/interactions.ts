@@ -15,6 +15,10 @@ export async function fillField(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
+export function incrementSlider(slider) {
+  return fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+}
+
 /** Sets the date and lets it advance. Timers stay real, so HTTP requests still complete. */
 export function setSystemDate(instant) {
   jest.useFakeTimers({

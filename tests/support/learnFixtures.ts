@@ -1,4 +1,4 @@
-import { cbtModules, findExercise, type Exercise } from '@/data/modules';
+import { CBT_MODULES, findExercise, type Exercise } from '@/data/modules';
 import type { JournalEntry } from '@/logic/journal/entries';
 import { listQuestions } from '@/logic/learn/exercises';
 import type { Answers } from '@/logic/ratings';
@@ -16,24 +16,18 @@ export function getExercise(exerciseId: string): Exercise {
   return exercise;
 }
 
-export function createJournalEntry(overrides: Partial<JournalEntry> = {}): JournalEntry {
+export function seedJournalEntry(store: RecordStore, overrides: Partial<JournalEntry> = {}) {
   const { entryDate = '2027-01-05' } = overrides;
-  const createdAt = `${entryDate}T12:00:00.000Z`;
-  return {
+  return store.saveRecord('journalEntry', {
     id: crypto.randomUUID(),
     exerciseId: null,
     mood: 3,
     answers: {},
     text: '',
     entryDate,
-    createdAt,
-    updatedAt: createdAt,
+    createdAt: `${entryDate}T12:00:00.000Z`,
     ...overrides,
-  };
-}
-
-export function seedJournalEntry(store: RecordStore, overrides: Partial<JournalEntry> = {}) {
-  return store.saveRecord('journalEntry', createJournalEntry(overrides));
+  });
 }
 
 /** Returns the answers of an exercise's worked example. */
@@ -48,7 +42,7 @@ export function getExampleAnswers(exerciseId: string): Answers {
 
 /** Saves the awards of the first `moduleCount` modules and their exercises. */
 export function seedCompletedModules(store: RecordStore, moduleCount: number) {
-  for (const { id, exercises } of cbtModules.slice(0, moduleCount)) {
+  for (const { id, exercises } of CBT_MODULES.slice(0, moduleCount)) {
     exercises.forEach((exercise) => grantXp(store, 'exercise', exercise.id));
     grantXp(store, 'module', id);
   }

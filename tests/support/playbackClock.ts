@@ -1,12 +1,12 @@
-import type { FakeAudioService } from '../../dev/standIns/audio';
+import type { AudioStandIn } from '../../dev/standIns/audio';
 
 const STATUS_INTERVAL_MS = 250;
 
 /**
- * Takes over the monotonic clock until mocks are restored. The returned function advances it and
+ * Mocks the monotonic clock until mocks are restored. The returned function advances it and
  * delivers playback events without running any JS timer, as Android does in the background.
  */
-export function mockPlaybackClock(audio: FakeAudioService) {
+export function mockPlaybackClock(audio: AudioStandIn) {
   let nowMs = Math.ceil(performance.now());
   jest.spyOn(performance, 'now').mockImplementation(() => nowMs);
 

@@ -7,7 +7,7 @@ import { openMemberSession } from '@/services/session/memberSession';
 import { SessionManager } from '@/services/session/sessionManager';
 import { writeSession } from '@/storage/sessionStorage';
 
-import { createAccount, syncOrThrow } from './accounts';
+import { createAccount, openHeadlessSession } from './accounts';
 import { createTestServices } from './testServices';
 
 /** Starts the real routes on `services`, with whatever its storage holds. */
@@ -31,7 +31,7 @@ export async function launchApp(services = createTestServices(), route = '/') {
       return app.member.store;
     },
     setOnline: (isOnline) => act(async () => services.network.setOnline(isOnline)),
-    syncRecords: () => act(() => syncOrThrow(app.member)),
+    syncRecords: () => act(() => app.member.sync.syncRecordsOrThrow()),
     /** Discards all state in memory and launches again from storage. Returns the new app. */
     async restart(nextRoute = '/') {
       await screen.unmount();
@@ -48,7 +48,7 @@ export async function storeSession(services, account, seed) {
   await writeSession(services.storage, storedSession);
   await services.tokenStore.setToken(account.token);
   const session = await openMemberSession(services, storedSession, account.token);
-  await syncOrThrow(session);
+  await session.sync.syncRecordsOrThrow();
   await seed?.(session.store, services);
   await session.persister.close();
 }
@@ -66,4 +66,10 @@ export async function renderApp({
   await storeSession(services, account, seed);
   services.network.setOnline(isOnline);
   return Object.assign(await launchApp(services, route), { account });
+}
+
+/** Syncs `app`, and returns the records of `type` that a second phone then pulls. */
+export async function listSyncedRecords(app, type) {
+  await app.syncRecords();
+  return (await openHeadlessSession(app.account)).store.listRecords(type);
 }

@@ -4,6 +4,13 @@ import { pressButton } from './interactions';
 import { renderApp } from './renderApp';
 import { ROOM_ROUTE, seedRoom } from './roomFixtures';
 
+export const ANALYSIS_RESULT_TITLE = '4 of 5 · Heavy';
+export const PHOTO_QUEUED_MESSAGE = 'Analysis needs a connection; photo saved to try later';
+
+export function getPhoto(app) {
+  return app.store.listRecords('roomPhoto')[0];
+}
+
 export function renderCamera(options = {}) {
   return renderApp({
     route: `${ROOM_ROUTE}/analyse`,

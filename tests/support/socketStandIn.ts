@@ -1,4 +1,4 @@
-/** Records the sockets that the app opens, so that a test can play the server's side. */
+/** Records the sockets that the app opens, so that a test can simulate server events. */
 export function createSocketStandIn() {
   const sockets = [];
   return {

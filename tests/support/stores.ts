@@ -1,5 +1,7 @@
 import { PET_ID, PROFILE_ID } from '@/logic/records';
 import { getAwardId } from '@/logic/xp';
+import { getToday } from '@/services/profile';
+import { listDraftKeys } from '@/storage/drafts';
 import { RecordStore } from '@/storage/recordStore';
 
 /** Creates an in-memory store that has a Profile and a Pet. */
@@ -43,4 +45,21 @@ export function seedXp(store: RecordStore, totalXp: number) {
       createdAt: '2026-01-01T12:00:00.000Z',
     });
   }
+}
+
+/** For Playwright, which cannot load the native module that `addGoal` imports. */
+export function seedGoal(store: RecordStore, title: string, date = getToday(store)) {
+  return store.saveRecord('goal', {
+    id: crypto.randomUUID(),
+    title,
+    date,
+    roomId: null,
+    scheduleId: null,
+    planStepId: null,
+    createdAt: new Date().toISOString(),
+  });
+}
+
+export function countDrafts(store: RecordStore): number {
+  return listDraftKeys(store).length;
 }

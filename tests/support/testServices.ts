@@ -1,11 +1,11 @@
 import { AxiosError, getAdapter } from 'axios';
 
-import { createFakeAudioService } from '../../dev/standIns/audio';
+import { createAudioStandIn } from '../../dev/standIns/audio';
 import { createFileSharingStandIn } from '../../dev/standIns/fileSharing';
 import { createMemoryStorage } from '../../dev/standIns/keyValueStorage';
 import { createNetworkStandIn } from '../../dev/standIns/network';
 import { createNotifierStandIn } from '../../dev/standIns/notifier';
-import { createFakePhotoServices } from '../../dev/standIns/photoServices';
+import { createPhotoStandIns } from '../../dev/standIns/photoServices';
 import { createScreenLockStandIn } from '../../dev/standIns/screenLock';
 import { createSpeechStandIn } from '../../dev/standIns/speech';
 import { createSystemThemeStandIn } from '../../dev/standIns/systemTheme';
@@ -40,13 +40,29 @@ export function createTestServices() {
     speech: createSpeechStandIn(),
     notifier: createNotifierStandIn(),
     textMessages: { composeMessage: jest.fn().mockResolvedValue(undefined) },
-    audio: createFakeAudioService(),
+    audio: createAudioStandIn(),
     sharedFiles: [],
     fileSharing: createFileSharingStandIn((file) => services.sharedFiles.push(file)),
     screenLock: createScreenLockStandIn(() => true),
     systemTheme: createSystemThemeStandIn(),
     ...createSocketStandIn(),
-    ...createFakePhotoServices(),
+    ...createPhotoStandIns(),
   };
   return services;
+}
+
+/** Passes each request whose path ends in `pathSuffix` to `handleRequest` instead of the server. */
+export function interceptRequests(services, pathSuffix, handleRequest) {
+  services.handleRequest = async (config) =>
+    config.url.endsWith(pathSuffix) ? handleRequest(config) : sendRequest(config);
+}
+
+/** The server handles the next POST to a path that ends in `pathSuffix`; its response is lost. */
+export function dropNextResponse(services, pathSuffix) {
+  services.handleRequest = async (config) => {
+    const response = await sendRequest(config);
+    if (config.method !== 'post' || !config.url.endsWith(pathSuffix)) return response;
+    services.handleRequest = sendRequest;
+    throw createNetworkError(config);
+  };
 }

@@ -8,6 +8,7 @@ import { getProgress, grantXp, revokeXp } from '@/services/xpAwards';
 import { getEntry } from '@/storage/shards';
 
 import { createAccount, openHeadlessSession } from '../support/accounts';
+import { seedJournalEntry } from '../support/learnFixtures';
 import { getPhoneTimeMs, getRealTimeMs, NETWORK_FAULTS, SimulatedPhone } from './simulatedPhone';
 
 const DAY_MS = 86_400_000;
@@ -19,16 +20,7 @@ const seeds = Array.from(
 );
 
 const EDITS = {
-  writeEntry: (store, id) =>
-    store.saveRecord('journalEntry', {
-      id,
-      exerciseId: null,
-      mood: 3,
-      answers: {},
-      text: crypto.randomUUID(),
-      entryDate: '2027-01-01',
-      createdAt: '2027-01-01T00:00:00.000Z',
-    }),
+  writeEntry: (store, id) => seedJournalEntry(store, { id, text: crypto.randomUUID() }),
   deleteEntry: (store, id) => store.deleteRecord('journalEntry', id),
   completeGoal: (store, id) => grantXp(store, 'goal', id),
   uncompleteGoal: (store, id) => revokeXp(store, 'goal', id),
@@ -41,7 +33,7 @@ const EVENTS = {
   changeClock: (phone, { clockSkewMs }) => Object.assign(phone, { clockSkewMs }),
 };
 
-/** Operations on one phone and record that random histories would rarely place in this order. */
+/** Operations on one phone and record that random histories would rarely generate in this order. */
 const SEQUENCES = {
   editRecordInFlight: [
     { name: 'writeEntry' },

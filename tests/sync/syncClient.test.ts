@@ -8,6 +8,7 @@ import { getProgress } from '@/services/xpAwards';
 
 import { createAccount, openHeadlessSession } from '../support/accounts';
 import { setSystemDate } from '../support/interactions';
+import { seedJournalEntry } from '../support/learnFixtures';
 import { createNetworkError, sendRequest } from '../support/testServices';
 
 let account;
@@ -32,19 +33,8 @@ it('restores more records than one page holds', async () => {
 });
 
 it('pushes journal entries whose total size exceeds the body limit', async () => {
-  const entry = {
-    exerciseId: null,
-    mood: 3,
-    answers: {},
-    entryDate: '2027-01-01',
-    text: '🌻'.repeat(20_000),
-  };
   for (let index = 0; index < 40; index += 1) {
-    phone.store.saveRecord('journalEntry', {
-      ...entry,
-      id: `${index}`,
-      createdAt: new Date().toISOString(),
-    });
+    seedJournalEntry(phone.store, { text: '🌻'.repeat(20_000) });
   }
 
   await phone.sync.syncRecordsOrThrow();
@@ -64,15 +54,23 @@ it('pushes an edit that was made while its record was in flight', async () => {
   expect(await listServerTitles()).toEqual(['After']);
 });
 
-it('keeps a rejected record on the phone and syncs the others', async () => {
+async function pushInvalidAndValidGoal() {
   addGoal(phone.store, { title: '' });
   addGoal(phone.store, { title: 'Valid' });
-
   await phone.sync.syncRecordsOrThrow();
+}
+
+it('keeps a rejected record on the phone', async () => {
+  await pushInvalidAndValidGoal();
 
   expect(listChanges(phone.store, 'rejected')).toMatchObject([
     { entry: { record: { title: '' } } },
   ]);
+});
+
+it('syncs the other records of a batch that has a rejected record', async () => {
+  await pushInvalidAndValidGoal();
+
   expect(await listServerTitles()).toEqual(['Valid']);
 });
 

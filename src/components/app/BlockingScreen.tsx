@@ -3,8 +3,8 @@ import { BackHandler } from 'react-native';
 
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
-import { useAndroidBack } from '@/components/common/useAndroidBack';
 import { SupportContent } from '@/components/support/SupportContent';
+import { useAndroidBack } from '@/hooks/common/useAndroidBack';
 
 import { CenteredScreen } from './CenteredScreen';
 

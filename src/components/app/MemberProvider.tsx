@@ -5,7 +5,7 @@ import { useSessionState } from '@/hooks/useSession';
 
 interface MemberProviderProps {
   children: ReactNode;
-  /** Rendered in place of `children` while nobody is signed in. */
+  /** Rendered instead of `children` while nobody is signed in. */
   fallback?: ReactNode;
 }
 

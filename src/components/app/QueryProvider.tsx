@@ -12,7 +12,7 @@ import { useSessionState } from '@/hooks/useSession';
 import { memoizeByReference } from '@/logic/collections';
 
 function createQueryClient(): QueryClient {
-  // With networkMode 'always', an offline mutation fails at once and is never sent unattended.
+  // With networkMode 'always', an offline mutation fails at once and is never retried automatically.
   return new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },

@@ -8,8 +8,8 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { FormTextField } from '@/components/common/FormTextField';
 import { Screen } from '@/components/common/Screen';
-import { useAndroidBack } from '@/components/common/useAndroidBack';
 import { SpotIllustration } from '@/components/illustrations/SpotIllustration';
+import { useAndroidBack } from '@/hooks/common/useAndroidBack';
 import { useSessionManager } from '@/hooks/useSession';
 import { codeFormSchema } from '@/logic/credentials';
 import { getErrorMessage } from '@/services/api/errors';
@@ -32,18 +32,20 @@ export function CodeStep({ email, onBack }: CodeStepProps): ReactElement {
   const form = useForm({ resolver: zodResolver(codeFormSchema), defaultValues: { code: '' } });
   const showError = (error: unknown): void =>
     form.setError('code', { message: getErrorMessage(error, ERROR_MESSAGES) });
-  const verification = useMutation({
+  const verificationMutation = useMutation({
     mutationFn: (code: string) => sessionManager.verifyLoginCode({ email, code }),
     onError: showError,
   });
-  const submitForm = form.handleSubmit(({ code }) => verification.mutate(code));
+  const submitForm = form.handleSubmit(({ code }) => verificationMutation.mutate(code));
   useAndroidBack(onBack);
 
   return (
     <Screen
       title="Check your e-mail"
       onBack={onBack}
-      footer={<Button label="Sign in" loading={verification.isPending} onPress={submitForm} />}
+      footer={
+        <Button label="Sign in" loading={verificationMutation.isPending} onPress={submitForm} />
+      }
     >
       <View style={styles.introduction}>
         <SpotIllustration name="mail" width={170} />

@@ -32,7 +32,7 @@ export function EmailStep({
     resolver: zodResolver(emailFormSchema),
     defaultValues: { email: initialEmail },
   });
-  const codeRequest = useMutation({
+  const codeRequestMutation = useMutation({
     mutationFn: (email: string) => sessionManager.requestLoginCode({ email }),
     onSuccess: (_result, email) => onCodeSent(email),
     onError: (error) =>
@@ -43,7 +43,7 @@ export function EmailStep({
   const submitForm = form.handleSubmit(({ email }) => {
     // The code step's KeyboardAvoidingView ignores a keyboard that is already open when it mounts.
     Keyboard.dismiss();
-    codeRequest.mutate(email);
+    codeRequestMutation.mutate(email);
   });
 
   return (
@@ -63,7 +63,7 @@ export function EmailStep({
         enterKeyHint="send"
         onSubmitEditing={() => void submitForm()}
       />
-      <Button label="Send my code" loading={codeRequest.isPending} onPress={submitForm} />
+      <Button label="Send my code" loading={codeRequestMutation.isPending} onPress={submitForm} />
       <Button
         variant="text"
         label="Need support right now?"

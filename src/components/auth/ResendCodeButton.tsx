@@ -19,7 +19,7 @@ export function ResendCodeButton({ email, onError }: ResendCodeButtonProps): Rea
   const { showToast } = useToast();
   const [sentAtMs, setSentAtMs] = useState(Date.now);
   const remainingSeconds = useRemainingSeconds(sentAtMs + RESEND_DELAY_MS);
-  const codeRequest = useMutation({
+  const codeRequestMutation = useMutation({
     mutationFn: () => sessionManager.requestLoginCode({ email }),
     onSuccess: () => {
       setSentAtMs(Date.now());
@@ -39,8 +39,8 @@ export function ResendCodeButton({ email, onError }: ResendCodeButtonProps): Rea
     <Button
       variant="text"
       label="Send a new code"
-      loading={codeRequest.isPending}
-      onPress={codeRequest.mutate}
+      loading={codeRequestMutation.isPending}
+      onPress={codeRequestMutation.mutate}
     />
   );
 }

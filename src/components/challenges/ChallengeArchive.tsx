@@ -11,7 +11,7 @@ import { useToday } from '@/hooks/useToday';
 import { listArchiveDayOffsets, listCompletedDates } from '@/logic/challenges/challengeArchive';
 import { getDailyContent } from '@/logic/challenges/dailyContent';
 import { addLocalDays, formatDayLabel, getLocalDate, type LocalDate } from '@/logic/dates';
-import { formatCount } from '@/logic/text';
+import { formatCount } from '@/logic/formatting';
 import { screenContentStyle } from '@/theme/tokens';
 
 import { ContentRow } from './ContentRow';

@@ -5,11 +5,11 @@ import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { textStyles, type TextVariant } from '@/theme/typography';
 
-type AppTextProps = TextProps & {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: 'left' | 'center' | 'right';
-};
+}
 
 // Large variants scale less, as they do in Dynamic Type, so that a long word still fits one line.
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {

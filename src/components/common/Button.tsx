@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import {
   ActivityIndicator,
   Pressable,
-  type StyleProp,
   StyleSheet,
   View,
+  type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 import {
@@ -20,23 +21,31 @@ import {
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { useHasLargeText } from './useHasLargeText';
 
 type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'tonal' | 'outlined' | 'text';
 
 /** A button that another component renders on behalf of its caller. */
-export type ButtonAction = { label: string; onPress: () => void; icon?: IconName };
+export interface ButtonAction {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+}
 
-type ButtonProps = ButtonAction & {
+interface ButtonProps extends ButtonAction {
   variant?: ButtonVariant;
   compact?: boolean;
   loading?: boolean;
   disabled?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
-};
+}
 
-type VariantColors = { content: ColorName; face?: ColorName; border?: ColorName; edge?: ColorName };
+interface VariantColors {
+  content: ColorName;
+  face?: ColorName;
+  border?: ColorName;
+  edge?: ColorName;
+}
 
 const VARIANT_COLORS: Record<ButtonVariant, VariantColors> = {
   primary: { content: 'onPrimary', face: 'primary', edge: 'primaryShadow' },

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createStyleHook } from '@/theme/createStyleHook';
 import { ThemeContext, useTheme } from '@/theme/ThemeProvider';
@@ -8,7 +8,7 @@ import { radii, spacing } from '@/theme/tokens';
 
 import { Touchable } from './Touchable';
 
-type CardProps = {
+interface CardProps {
   children: ReactNode;
   /** `accent` is the pink call-to-action card. */
   variant?: 'plain' | 'accent';
@@ -17,7 +17,7 @@ type CardProps = {
   'aria-label'?: string;
   padded?: boolean;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 export const CARD_PADDING = 14;
 
@@ -36,9 +36,7 @@ export function Card({
     <ThemeContext value={variant === 'accent' ? accentTheme : theme}>{children}</ThemeContext>
   );
 
-  if (!onPress) {
-    return <View style={cardStyle}>{content}</View>;
-  }
+  if (!onPress) return <View style={cardStyle}>{content}</View>;
   return (
     <Touchable aria-label={accessibleName} onPress={onPress} style={cardStyle}>
       {content}

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
+import { useIncreaseAnimation } from '@/hooks/common/useIncreaseAnimation';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii } from '@/theme/tokens';
 
 import { Icon } from './Icon';
-import { useIncreaseAnimation } from './useIncreaseAnimation';
 
 const BOX_SIZE = 28;
 

@@ -9,13 +9,13 @@ import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-type ChipProps = ButtonAction & {
+interface ChipProps extends ButtonAction {
   selected?: boolean;
   /** Defaults to `checkbox` when `selected` is defined, and to `button` otherwise. */
   role?: 'button' | 'radio' | 'checkbox';
   disabled?: boolean;
   'aria-label'?: string;
-};
+}
 
 export function Chip({
   label,

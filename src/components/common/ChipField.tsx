@@ -5,13 +5,12 @@ import { spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 
-export function ChipField({
-  label,
-  children,
-}: {
+interface ChipFieldProps {
   label: string;
   children: ReactNode;
-}): ReactElement {
+}
+
+export function ChipField({ label, children }: ChipFieldProps): ReactElement {
   return (
     <View>
       <AppText variant="bodyStrong">{label}</AppText>

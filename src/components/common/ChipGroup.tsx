@@ -6,9 +6,13 @@ import { spacing } from '@/theme/tokens';
 import { Chip } from './Chip';
 import type { IconName } from './Icon';
 
-export type ChipOption<Value> = { value: Value; label: string; icon?: IconName };
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
 
-type ChipGroupProps<Value> = {
+interface ChipGroupProps<Value> {
   /** The accessible name of the group. */
   label: string;
   options: readonly ChipOption<Value>[];
@@ -16,7 +20,7 @@ type ChipGroupProps<Value> = {
   onChange: (value: Value) => void;
   /** Renders one horizontally scrolling row that extends over the screen margins. */
   scrollable?: boolean;
-};
+}
 
 export function ChipGroup<Value extends string | number | null>({
   label,
@@ -44,9 +48,7 @@ export function ChipGroup<Value extends string | number | null>({
     </View>
   );
 
-  if (!scrollable) {
-    return group;
-  }
+  if (!scrollable) return group;
   return (
     <ScrollView
       horizontal

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 
-type ConfirmDialogProps = {
+interface ConfirmDialogProps {
   visible: boolean;
   title: string;
   message?: string;
@@ -15,7 +15,7 @@ type ConfirmDialogProps = {
   loading?: boolean;
   confirmDisabled?: boolean;
   children?: ReactNode;
-};
+}
 
 export function ConfirmDialog({
   confirmLabel,

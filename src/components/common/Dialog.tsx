@@ -7,7 +7,7 @@ import { AppText } from './AppText';
 import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { ModalLayer } from './ModalLayer';
 
-type DialogProps = {
+interface DialogProps {
   visible: boolean;
   onClose: () => void;
   title: string;
@@ -15,7 +15,7 @@ type DialogProps = {
   illustration?: ReactNode;
   /** Further content and the buttons, one of which must close the dialog. */
   children: ReactNode;
-};
+}
 
 export function Dialog({
   visible,

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_TIMEOUT_MS = 400;
@@ -8,7 +8,7 @@ const DOUBLE_TAP_TIMEOUT_MS = 400;
  * double tap cannot press a control that the first one revealed. Render it as the last child, and
  * change its `key` when the controls change.
  */
-export function DoubleTapGuard(): ReactElement | null {
+export function DoubleTapGuard(): ReactNode {
   const [isActive, setIsActive] = useState(true);
 
   useEffect(() => {

@@ -10,7 +10,7 @@ import { spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 
-type EmptyStateProps = {
+interface EmptyStateProps {
   illustration: SpotIllustrationName;
   title: string;
   message?: string;
@@ -18,7 +18,7 @@ type EmptyStateProps = {
   secondaryAction?: ButtonAction;
   /** A smaller layout for one section of a screen. */
   compact?: boolean;
-};
+}
 
 export function EmptyState({
   illustration,

@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
+
 import type { ButtonAction } from './Button';
 import { EmptyState } from './EmptyState';
-import { useAnnouncement } from './useAnnouncement';
 
-type ErrorStateProps = {
+interface ErrorStateProps {
   message: string;
   onRetry: () => void;
   title?: string;
   offline?: boolean;
   secondaryAction?: ButtonAction;
   compact?: boolean;
-};
+}
 
 export function ErrorState({
   onRetry,

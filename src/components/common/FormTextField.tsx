@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './TextField';
 
-type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
   'value' | 'error' | 'onBlur' | 'ref'
-> & {
+> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
-};
+}
 
 export function FormTextField<Values extends FieldValues, Output = Values>({
   control,

@@ -6,7 +6,11 @@ import { useTheme } from '@/theme/ThemeProvider';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-type IconProps = { name: IconName; size?: number; color?: ColorName };
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
 
 /** A decorative glyph. The control that contains it provides the accessible name. */
 export function Icon({ name, size = 22, color = 'onSurface' }: IconProps): ReactElement {

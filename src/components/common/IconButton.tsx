@@ -14,7 +14,7 @@ const ICON_COLORS = {
   overlay: 'onPhotoOverlay',
 } as const;
 
-type IconButtonProps = {
+interface IconButtonProps {
   icon: IconName;
   /** The accessible name. */
   label: string;
@@ -22,7 +22,7 @@ type IconButtonProps = {
   variant?: keyof typeof ICON_COLORS;
   color?: ColorName;
   disabled?: boolean;
-};
+}
 
 export function IconButton({
   icon,

@@ -7,7 +7,11 @@ import { radii } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 
-type IconTileProps = { icon: IconName; pastel?: PastelName; size?: number };
+interface IconTileProps {
+  icon: IconName;
+  pastel?: PastelName;
+  size?: number;
+}
 
 /** An icon on a rounded square, which is neutral when `pastel` is omitted. */
 export function IconTile({ icon, pastel, size = 46 }: IconTileProps): ReactElement {

@@ -1,25 +1,25 @@
 import {
-  type ReactElement,
-  type Ref,
   useCallback,
   useEffect,
   useImperativeHandle,
   useRef,
+  type ReactElement,
+  type Ref,
 } from 'react';
 import {
   Keyboard,
   ScrollView,
+  TextInput,
   type ScrollViewInstance,
   type ScrollViewProps,
-  TextInput,
 } from 'react-native';
 
-type KeyboardAwareScrollViewProps = Pick<
+interface KeyboardAwareScrollViewProps extends Pick<
   ScrollViewProps,
   'children' | 'contentContainerStyle' | 'alwaysBounceVertical' | 'tabIndex'
-> & {
+> {
   ref?: Ref<ScrollViewInstance | null>;
-};
+}
 
 /** The space kept below the focused input for its hint or error message. */
 const INPUT_MARGIN = 36;

@@ -7,7 +7,11 @@ import { spacing } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
-type ListGroupProps = { title?: string; footnote?: string; children: ReactNode };
+interface ListGroupProps {
+  title?: string;
+  footnote?: string;
+  children: ReactNode;
+}
 
 export function ListGroup({ title, footnote, children }: ListGroupProps): ReactElement {
   const styles = useStyles();

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import type { PastelName } from '@/theme/colors';
 import { spacing } from '@/theme/tokens';
 
@@ -11,16 +12,15 @@ import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { RowText } from './RowText';
 import { Touchable } from './Touchable';
-import { useHasLargeText } from './useHasLargeText';
 
-export type ListRowContent = {
+export interface ListRowContent {
   title: string;
   caption?: string;
   icon?: IconName;
   pastel?: PastelName;
-};
+}
 
-type ListRowProps = ListRowContent & {
+interface ListRowProps extends ListRowContent {
   value?: string;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; `null` removes it. */
@@ -28,7 +28,7 @@ type ListRowProps = ListRowContent & {
   onPress?: () => void;
   destructive?: boolean;
   disabled?: boolean;
-};
+}
 
 export function ListRow({
   title,
@@ -63,9 +63,7 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) {
-    return <View style={styles.row}>{content}</View>;
-  }
+  if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
     <Touchable
       aria-label={[title, caption, value].filter(Boolean).join(', ')}

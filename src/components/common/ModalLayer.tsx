@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode, useState } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -7,10 +7,10 @@ import { ModalPanel, type ModalPanelProps } from './ModalPanel';
 import { createModalQueue } from './modalQueue';
 import { ModalQueueContext, useModalPresentation } from './useModalPresentation';
 
-type ModalLayerProps = ModalPanelProps & {
+interface ModalLayerProps extends ModalPanelProps {
   /** The accessible name. */
   label: string;
-};
+}
 
 /** Keeps the last visible children during the exit animation, when callers have cleared their state. */
 const RetainedContent = memo(
@@ -27,7 +27,7 @@ export function ModalLayer({
   label,
   placement,
   children,
-}: ModalLayerProps): ReactElement | null {
+}: ModalLayerProps): ReactNode {
   const { isOpen, isPresented } = useModalPresentation(visible);
   const [nestedQueue] = useState(createModalQueue);
 
@@ -36,9 +36,7 @@ export function ModalLayer({
     if (isOpen) onClose();
   }
 
-  if (!isPresented) {
-    return null;
-  }
+  if (!isPresented) return null;
   return (
     <Modal
       transparent

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
 import Animated, {
   Easing,
@@ -14,12 +14,12 @@ import { MAX_CONTENT_WIDTH, radii, spacing } from '@/theme/tokens';
 import { MODAL_EXIT_DURATION_MS } from './modalQueue';
 import { SheetHandle } from './SheetHandle';
 
-export type ModalPanelProps = {
+export interface ModalPanelProps {
   visible: boolean;
   onClose: () => void;
   placement: 'bottom' | 'center';
   children: ReactNode;
-};
+}
 
 const ENTER_DURATION_MS = 260;
 

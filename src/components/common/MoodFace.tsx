@@ -4,7 +4,11 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { getMoodColor } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 
-type MoodAppearance = { label: string; mouthPath: string; isMouthOpen?: boolean };
+interface MoodAppearance {
+  label: string;
+  mouthPath: string;
+  isMouthOpen?: boolean;
+}
 
 const MOOD_APPEARANCES: MoodAppearance[] = [
   { label: 'Hard', mouthPath: 'M16 34q8-10 16 0' },
@@ -18,9 +22,7 @@ export const MOODS = [1, 2, 3, 4, 5] as const;
 
 function getMoodAppearance(mood: number): MoodAppearance {
   const appearance = MOOD_APPEARANCES[mood - 1];
-  if (!appearance) {
-    throw new RangeError(`mood must be an integer between 1 and 5, got ${mood}`);
-  }
+  if (!appearance) throw new RangeError(`mood must be an integer between 1 and 5, got ${mood}`);
   return appearance;
 }
 

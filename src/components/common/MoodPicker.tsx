@@ -8,12 +8,12 @@ import { AppText } from './AppText';
 import { getMoodLabel, MoodFace, MOODS } from './MoodFace';
 import { Touchable } from './Touchable';
 
-type MoodPickerProps = {
+interface MoodPickerProps {
   value: number | null;
   onChange: (mood: number) => void;
   /** The accessible name of the group. */
   label?: string;
-};
+}
 
 export function MoodPicker({
   value,

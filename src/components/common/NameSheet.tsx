@@ -10,7 +10,7 @@ import { ChipField } from './ChipField';
 import { FormTextField } from './FormTextField';
 import type { TextFieldProps } from './TextField';
 
-type NameSheetProps = Pick<
+interface NameSheetProps extends Pick<
   TextFieldProps,
   | 'hint'
   | 'placeholder'
@@ -19,7 +19,7 @@ type NameSheetProps = Pick<
   | 'maxCodePoints'
   | 'autoCapitalize'
   | 'autoCorrect'
-> & {
+> {
   visible: boolean;
   title: string;
   fieldLabel?: string;
@@ -30,7 +30,7 @@ type NameSheetProps = Pick<
   schema: z.ZodType<string>;
   onSave: (name: string) => void;
   onClose: () => void;
-};
+}
 
 /** A sheet that edits one name. It reads `initialName` on mount, so give each opening a new `key`. */
 export function NameSheet({

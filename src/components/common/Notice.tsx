@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useTheme } from '@/theme/ThemeProvider';
 import { radii, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
-import { useAnnouncement } from './useAnnouncement';
 
 const TONE_ICONS = {
   info: 'information-circle',
@@ -15,13 +15,13 @@ const TONE_ICONS = {
   error: 'alert-circle',
 } as const;
 
-type NoticeProps = {
+interface NoticeProps {
   message: string;
   title?: string;
   tone?: keyof typeof TONE_ICONS;
   icon?: IconName;
   action?: ButtonAction;
-};
+}
 
 export function Notice({
   message,

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii, spacing } from '@/theme/tokens';
 
@@ -9,14 +10,13 @@ import { IconTile } from './IconTile';
 import type { ListRowContent } from './ListRow';
 import { RowText } from './RowText';
 import { Touchable } from './Touchable';
-import { useHasLargeText } from './useHasLargeText';
 
-type OptionCardProps = ListRowContent & {
+interface OptionCardProps extends ListRowContent {
   selected: boolean;
   onPress: () => void;
   leading?: ReactNode;
   role?: 'radio' | 'checkbox';
-};
+}
 
 export function OptionCard({
   title,

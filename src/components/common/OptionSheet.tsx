@@ -9,19 +9,19 @@ import { ListGroup } from './ListGroup';
 import { ListRow } from './ListRow';
 import { MODAL_DISMISSAL_DURATION_MS } from './modalQueue';
 
-export type SheetOption = ButtonAction & {
+export interface SheetOption extends ButtonAction {
   caption?: string;
   pastel?: PastelName;
   destructive?: boolean;
-};
+}
 
-type OptionSheetProps = {
+interface OptionSheetProps {
   visible: boolean;
   onClose: () => void;
   title: string;
   message?: string;
   options: readonly SheetOption[];
-};
+}
 
 export function OptionSheet({
   visible,

@@ -62,8 +62,9 @@ export function PagedList<Item>({
 
   function renderStaleNotice(): ReactElement | null {
     if (!query.data) return null;
-    if (!isOnline)
+    if (!isOnline) {
       return <Notice tone="offline" message="You’re offline. This is what we last loaded." />;
+    }
     return query.isRefetchError ? renderRetryNotice(() => void refreshList()) : null;
   }
 

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import type { ButtonAction } from './Button';
 import { EmptyState } from './EmptyState';
 
-type PermissionDeniedProps = {
+interface PermissionDeniedProps {
   illustration: 'camera' | 'photos' | 'reminder' | 'lock';
   title: string;
   message: string;
   onOpenSettings: () => void;
   secondaryAction?: ButtonAction;
   compact?: boolean;
-};
+}
 
 export function PermissionDenied({
   onOpenSettings,

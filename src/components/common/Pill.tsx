@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/theme/ThemeProvider';
 import { radii, spacing } from '@/theme/tokens';
@@ -14,14 +14,14 @@ const TONE_COLORS = {
   overlay: { background: 'photoOverlay', content: 'onPhotoOverlay' },
 } as const;
 
-type PillProps = {
+interface PillProps {
   label: string;
   icon?: IconName;
   tone?: keyof typeof TONE_COLORS;
   /** A pastel, severity or mood colour that replaces `tone`. */
   fillColor?: string;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 export function Pill({ label, icon, tone = 'reward', fillColor, style }: PillProps): ReactElement {
   const { colors } = useTheme();

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
-import { Easing, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Easing, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Bar } from 'react-native-progress';
 import Animated, { useAnimatedStyle, useReducedMotion, withTiming } from 'react-native-reanimated';
 
 import type { ColorName } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 
-type ProgressBarProps = {
+interface ProgressBarProps {
   /** From 0 to 1. */
   progress: number;
   /** The accessible name. */
   label: string;
   color?: ColorName;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 const BAR_HEIGHT = 9;
 

@@ -4,7 +4,10 @@ import { View } from 'react-native';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii } from '@/theme/tokens';
 
-type ProgressDotsProps = { stepIndex: number; stepCount: number };
+interface ProgressDotsProps {
+  stepIndex: number;
+  stepCount: number;
+}
 
 export function ProgressDots({ stepIndex, stepCount }: ProgressDotsProps): ReactElement {
   const styles = useStyles();

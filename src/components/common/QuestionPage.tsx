@@ -1,6 +1,8 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { type ScrollViewInstance, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type ScrollViewInstance } from 'react-native';
 
+import { useAndroidBack } from '@/hooks/common/useAndroidBack';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -9,10 +11,8 @@ import { DoubleTapGuard } from './DoubleTapGuard';
 import { IconButton } from './IconButton';
 import { ProgressDots } from './ProgressDots';
 import { Screen } from './Screen';
-import { useAndroidBack } from './useAndroidBack';
-import { useAnnouncement } from './useAnnouncement';
 
-type QuestionPageProps = {
+interface QuestionPageProps {
   stepIndex: number;
   stepCount: number;
   title: string;
@@ -27,7 +27,7 @@ type QuestionPageProps = {
   nextLoading?: boolean;
   secondaryAction?: ButtonAction;
   headerAction?: ReactNode;
-};
+}
 
 const MAX_LARGE_TITLE_LENGTH = 48;
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyleHook } from '@/theme/createStyleHook';
@@ -11,7 +11,7 @@ interface QuotedTextProps {
   lineCount: number;
 }
 
-export function QuotedText({ text, lineCount }: QuotedTextProps): ReactElement | null {
+export function QuotedText({ text, lineCount }: QuotedTextProps): ReactNode {
   const styles = useStyles();
   if (text === '') return null;
   return (

@@ -5,7 +5,11 @@ import type { ColorName } from '@/theme/colors';
 
 import { AppText } from './AppText';
 
-type RowTextProps = { title: string; caption?: string; titleColor?: ColorName };
+interface RowTextProps {
+  title: string;
+  caption?: string;
+  titleColor?: ColorName;
+}
 
 /** A title and caption that fill the remaining width of a row. */
 export function RowText({ title, caption, titleColor }: RowTextProps): ReactElement {

@@ -1,10 +1,10 @@
 import { BottomTabBarHeightContext } from 'expo-router/js-tabs';
-import { createContext, type ReactElement, type ReactNode, type Ref, use } from 'react';
+import { createContext, use, type ReactElement, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
+  View,
   type ScrollViewInstance,
   type StyleProp,
-  View,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -19,7 +19,7 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { ToastOutlet } from './ToastOutlet';
 import { useIsCoveredByModal } from './useModalPresentation';
 
-type ScreenProps = Partial<ScreenHeaderProps> & {
+interface ScreenProps extends Partial<ScreenHeaderProps> {
   children: ReactNode;
   /** Fixed content below the title row, or instead of it when `title` is omitted. */
   header?: ReactNode;
@@ -31,7 +31,7 @@ type ScreenProps = Partial<ScreenHeaderProps> & {
   scrollable?: boolean;
   scrollRef?: Ref<ScrollViewInstance | null>;
   contentStyle?: StyleProp<ViewStyle>;
-};
+}
 
 /** True when a bar below the screen already pads for the bottom inset, as the tab bar does. */
 export const BottomBarContext = createContext(false);

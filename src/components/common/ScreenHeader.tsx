@@ -7,13 +7,13 @@ import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { navigateBack } from './navigateBack';
 
-export type ScreenHeaderProps = {
+export interface ScreenHeaderProps {
   title: string;
   /** The header of a tab: a larger title and no back button. */
   largeTitle?: boolean;
   onBack?: () => void;
   actions?: ReactNode;
-};
+}
 
 export function ScreenHeader({
   title,

@@ -1,12 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
-import { useHasLargeText } from './useHasLargeText';
 
-type SectionHeaderProps = { title: string; caption?: string; action?: ReactNode };
+interface SectionHeaderProps {
+  title: string;
+  caption?: string;
+  action?: ReactNode;
+}
 
 export function SectionHeader({ title, caption, action }: SectionHeaderProps): ReactElement {
   const hasLargeText = useHasLargeText();

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { type SharedValue, withTiming } from 'react-native-reanimated';
+import { withTiming, type SharedValue } from 'react-native-reanimated';
 
 import { createStyleHook } from '@/theme/createStyleHook';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/theme/tokens';
 
-type SheetHandleProps = { dragOffset: SharedValue<number>; onClose: () => void };
+interface SheetHandleProps {
+  dragOffset: SharedValue<number>;
+  onClose: () => void;
+}
 
 const CLOSE_DISTANCE = 96;
 const CLOSE_VELOCITY = 900;

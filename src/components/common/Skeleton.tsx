@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -12,13 +12,13 @@ import { radii, spacing } from '@/theme/tokens';
 
 import { Card } from './Card';
 
-type SkeletonProps = {
+interface SkeletonProps {
   /** The accessible name. */
   label?: string;
   cardCount?: number;
   /** The number of text lines below the header of each card. */
   lineCount?: number;
-};
+}
 
 /** Placeholder cards that pulse while content loads. */
 export function Skeleton({

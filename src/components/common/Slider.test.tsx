@@ -4,6 +4,7 @@ import 'expo-router/testing-library';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { incrementSlider } from '../../../tests/support/interactions';
 import { Slider } from './Slider';
 
 async function renderSlider(value) {
@@ -23,16 +24,10 @@ async function renderSlider(value) {
   return onChange;
 }
 
-function incrementSlider() {
-  return fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'increment' },
-  });
-}
-
 it('increments by a fractional step without floating-point error', async () => {
   const onChange = await renderSlider(0.2);
 
-  await incrementSlider();
+  await incrementSlider(screen.getByRole('adjustable'));
 
   expect(onChange).toHaveBeenCalledWith(0.3);
 });
@@ -40,7 +35,7 @@ it('increments by a fractional step without floating-point error', async () => {
 it('does not exceed max', async () => {
   const onChange = await renderSlider(1);
 
-  await incrementSlider();
+  await incrementSlider(screen.getByRole('adjustable'));
 
   expect(onChange).not.toHaveBeenCalled();
 });

@@ -8,7 +8,7 @@ import { createAdjustableProps } from './adjustableProps';
 import { IconButton } from './IconButton';
 import { SliderTrack } from './SliderTrack';
 
-type SliderProps = {
+interface SliderProps {
   /** The accessible name. */
   label: string;
   value: number;
@@ -22,7 +22,7 @@ type SliderProps = {
   valueText?: string;
   showButtons?: boolean;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 export function Slider({
   label,

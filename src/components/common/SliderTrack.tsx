@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import {
   GestureDetector,
@@ -10,14 +10,14 @@ import {
 import { createStyleHook } from '@/theme/createStyleHook';
 import { MIN_TOUCH_TARGET, radii } from '@/theme/tokens';
 
-type SliderTrackProps = ViewProps & {
+interface SliderTrackProps extends ViewProps {
   /** The thumb position, from 0 to 1. */
   fraction: number;
   /** Draws no fill and a grey thumb. */
   isUnset: boolean;
   /** Receives the pointer position, which is outside 0 to 1 beyond either end of the track. */
   onSeek: (fraction: number) => void;
-};
+}
 
 const THUMB_SIZE = 26;
 

@@ -5,11 +5,11 @@ import {
   SpotIllustration,
   type SpotIllustrationName,
 } from '@/components/illustrations/SpotIllustration';
+import { useIsNarrowLayout } from '@/hooks/common/useIsNarrowLayout';
 import { spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface SummaryCardProps {
   title: string;

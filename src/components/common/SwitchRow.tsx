@@ -8,13 +8,13 @@ import { radii } from '@/theme/tokens';
 import { ListRow, type ListRowContent } from './ListRow';
 import { Touchable } from './Touchable';
 
-type SwitchRowProps = ListRowContent & {
+interface SwitchRowProps extends ListRowContent {
   value: boolean;
   onValueChange: (value: boolean) => void;
   disabled?: boolean;
-};
+}
 
-const THUMB_TRAVEL = 20;
+const CHECKED_THUMB_OFFSET = 20;
 
 /** The whole row is the switch, because the platform's control is below the minimum target size. */
 export function SwitchRow({
@@ -25,7 +25,7 @@ export function SwitchRow({
 }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
+    transform: [{ translateX: withTiming(value ? CHECKED_THUMB_OFFSET : 0, { duration: 160 }) }],
   }));
 
   return (

@@ -36,9 +36,7 @@ export function TabBar({ state, emitter, navigateToTab, insets }: BottomTabBarPr
       <View role="tablist" style={styles.tabList}>
         {TABS.map(({ routeName, label, icon }, tabIndex) => {
           const route = state.routes.find(({ name }) => name === routeName);
-          if (!route) {
-            return null;
-          }
+          if (!route) return null;
           const isSelected = route.key === selectedRouteKey;
           return (
             <Touchable

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '@/hooks/common/useIsNarrowLayout';
 import { spacing } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -9,9 +10,8 @@ import { Checkmark } from './Checkmark';
 import { IconButton } from './IconButton';
 import { Pill } from './Pill';
 import { Touchable } from './Touchable';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
-type TaskCardProps = {
+interface TaskCardProps {
   title: string;
   caption?: string;
   checked: boolean;
@@ -19,7 +19,7 @@ type TaskCardProps = {
   rewardLabel?: string;
   onMenuPress?: () => void;
   disabled?: boolean;
-};
+}
 
 export function TaskCard({
   title,

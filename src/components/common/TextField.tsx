@@ -1,6 +1,7 @@
-import { type ReactElement, type Ref, useState } from 'react';
-import { TextInput, type TextInputInstance, type TextInputProps, View } from 'react-native';
+import { useState, type ReactElement, type Ref } from 'react';
+import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { countCodePoints } from '@/logic/text';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { useTheme } from '@/theme/ThemeProvider';
@@ -9,9 +10,8 @@ import { textStyles } from '@/theme/typography';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { useAnnouncement } from './useAnnouncement';
 
-export type TextFieldProps = TextInputProps & {
+export interface TextFieldProps extends TextInputProps {
   label: string;
   /** Keeps `label` as the accessible name without rendering it. */
   hideLabel?: boolean;
@@ -21,7 +21,7 @@ export type TextFieldProps = TextInputProps & {
   /** Shows a counter. Input is never truncated; validation reports the excess. */
   maxCodePoints?: number;
   ref?: Ref<TextInputInstance>;
-};
+}
 
 export function TextField({
   label,

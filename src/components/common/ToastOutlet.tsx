@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { use, type ReactElement } from 'react';
+import { use, type ReactNode } from 'react';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
 import { createStyleHook } from '@/theme/createStyleHook';
@@ -12,20 +12,18 @@ import { Button } from './Button';
 import { CurrentToastContext, useToast, type Toast } from './ToastProvider';
 
 /** Renders the current toast at the bottom of its parent view while the route is focused. */
-export function ToastOutlet(): ReactElement | null {
+export function ToastOutlet(): ReactNode {
   const toast = use(CurrentToastContext);
   return toast && <ToastMessage {...toast} />;
 }
 
-function ToastMessage({ message, action }: Toast): ReactElement | null {
+function ToastMessage({ message, action }: Toast): ReactNode {
   const { isDark } = useTheme();
   const styles = useStyles();
   const { hideToast } = useToast();
   const isFocused = useIsFocused();
 
-  if (!isFocused) {
-    return null;
-  }
+  if (!isFocused) return null;
   return (
     <Animated.View entering={FadeInDown.duration(200)} role="status" style={styles.toast}>
       <ThemeContext value={isDark ? lightTheme : darkTheme}>

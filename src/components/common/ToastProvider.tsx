@@ -12,13 +12,16 @@ import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 import type { ButtonAction } from './Button';
 
-export type Toast = { message: string; action?: ButtonAction };
+export interface Toast {
+  message: string;
+  action?: ButtonAction;
+}
 
-type ToastControls = {
+interface ToastControls {
   /** Replaces the current toast. */
   showToast: (message: string, action?: ButtonAction) => void;
   hideToast: () => void;
-};
+}
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTION_DURATION_MS = 10_000;
@@ -38,9 +41,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   );
 
   useEffect(() => {
-    if (!toast) {
-      return undefined;
-    }
+    if (!toast) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timeoutId = setTimeout(
       controls.hideToast,

@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import {
   Pressable,
+  StyleSheet,
   type PressableProps,
   type StyleProp,
-  StyleSheet,
   type ViewStyle,
 } from 'react-native';
 
 import { DISABLED_OPACITY, MIN_TOUCH_TARGET, PRESSED_OPACITY } from '@/theme/tokens';
 
-type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
-};
+}
 
 /** A `Pressable` with the minimum target size and the shared pressed and disabled styles. */
 export function Touchable({ onPress, style, ...pressableProps }: TouchableProps): ReactElement {

@@ -7,9 +7,12 @@ import { fontFamilies } from '@/theme/typography';
 
 import { AppText } from './AppText';
 
-type TrendPoint = { label: string; value: number };
+interface TrendPoint {
+  label: string;
+  value: number;
+}
 
-type TrendChartProps = {
+interface TrendChartProps {
   /** The accessible name. */
   label: string;
   points: readonly TrendPoint[];
@@ -17,7 +20,7 @@ type TrendChartProps = {
   max: number;
   /** The trend in words, rendered below the chart. */
   summary: string;
-};
+}
 
 const CHART_HEIGHT = 160;
 const MAX_DOT_COUNT = 16;

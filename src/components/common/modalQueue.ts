@@ -9,12 +9,14 @@ export const MODAL_DISMISSAL_DURATION_MS = MODAL_EXIT_DURATION_MS + 90;
 /** True hides every modal at once, because no view can cover a native modal. */
 export const ModalsSuspendedContext = createContext(false);
 
-type ModalRequest = { modalId: string };
+interface ModalRequest {
+  modalId: string;
+}
 
-type ModalQueueState = {
+interface ModalQueueState {
   requests: ModalRequest[];
   isDismissing: boolean;
-};
+}
 
 /** iOS presents one modal per view controller, so sibling modals are presented in FIFO order. */
 export type ModalQueue = StoreApi<ModalQueueState>;

@@ -14,7 +14,7 @@ import { MemberAvatar } from './MemberAvatar';
 
 export function BlockedMemberCard({ block }: { block: Schemas['Block'] }): ReactElement {
   const { showToast } = useToast();
-  const unblock = useCommunityMutation(unblockMember, () =>
+  const unblockMutation = useCommunityMutation(unblockMember, () =>
     showToast(`You’ve unblocked ${block.displayName}.`),
   );
 
@@ -28,8 +28,8 @@ export function BlockedMemberCard({ block }: { block: Schemas['Block'] }): React
         variant="tonal"
         label="Unblock"
         aria-label={`Unblock ${block.displayName}`}
-        loading={unblock.isPending}
-        onPress={() => unblock.mutate(block.blockedId)}
+        loading={unblockMutation.isPending}
+        onPress={() => unblockMutation.mutate(block.blockedId)}
       />
     </Card>
   );

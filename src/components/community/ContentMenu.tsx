@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/common/ConfirmDialog';
 import { OptionSheet, type SheetOption } from '@/components/common/OptionSheet';
@@ -8,7 +8,7 @@ import { useToast } from '@/components/common/ToastProvider';
 import { useCommunityMutation } from '@/hooks/community/useCommunityMutation';
 import { useAccountStatus } from '@/hooks/useProfile';
 import { useRecordStore } from '@/hooks/useRecords';
-import { type Content, getTargetType, type TargetType } from '@/logic/community/content';
+import { getTargetType, type Content, type TargetType } from '@/logic/community/content';
 import { evictOfflinePosts } from '@/services/community/offlinePosts';
 import { evictCachedContent } from '@/services/community/queryCache';
 import { blockMember, deleteContent } from '@/services/community/requests';
@@ -49,7 +49,7 @@ export function ContentMenu({
   const { showToast } = useToast();
   const [openDialog, setOpenDialog] = useState<'delete' | 'report' | 'block' | null>(null);
   const { authorId, authorName } = content;
-  const noun = getTargetType(content);
+  const targetType = getTargetType(content);
 
   function closeDialog(): void {
     setOpenDialog(null);
@@ -63,10 +63,10 @@ export function ContentMenu({
     onRemoved?.(content);
   }
 
-  const deletion = useCommunityMutation(deleteContent, () =>
-    finishRemoval(`Your ${noun} has been deleted.`, (item) => item.id === content.id),
+  const deletionMutation = useCommunityMutation(deleteContent, () =>
+    finishRemoval(`Your ${targetType} has been deleted.`, (item) => item.id === content.id),
   );
-  const block = useCommunityMutation(blockMember, () =>
+  const blockMutation = useCommunityMutation(blockMember, () =>
     finishRemoval(`You’ve blocked ${authorName}.`, (item) => item.authorId === authorId),
   );
 
@@ -74,7 +74,7 @@ export function ContentMenu({
     if (content.isOwn) {
       return [
         {
-          label: `Delete ${noun}`,
+          label: `Delete ${targetType}`,
           icon: 'trash',
           destructive: true,
           onPress: () => setOpenDialog('delete'),
@@ -82,7 +82,7 @@ export function ContentMenu({
       ];
     }
     const reportOption: SheetOption = {
-      label: `Report ${noun}`,
+      label: `Report ${targetType}`,
       caption: 'Ask a moderator to take a look',
       icon: 'flag',
       pastel: 'peach',
@@ -106,19 +106,19 @@ export function ContentMenu({
       <OptionSheet
         visible={visible}
         onClose={onClose}
-        title={content.isOwn ? `Your ${noun}` : `This ${noun}`}
+        title={content.isOwn ? `Your ${targetType}` : `This ${targetType}`}
         options={listOptions()}
       />
       <ReportSheet content={content} visible={openDialog === 'report'} onClose={closeDialog} />
       <ConfirmDialog
         visible={openDialog === 'delete'}
-        title={`Delete this ${noun}?`}
-        message={DELETION_WARNINGS[noun]}
+        title={`Delete this ${targetType}?`}
+        message={DELETION_WARNINGS[targetType]}
         confirmLabel="Delete"
         cancelLabel="Keep it"
         destructive
-        loading={deletion.isPending}
-        onConfirm={() => deletion.mutate(content, { onError: closeDialog })}
+        loading={deletionMutation.isPending}
+        onConfirm={() => deletionMutation.mutate(content, { onError: closeDialog })}
         onCancel={closeDialog}
       />
       {authorId && (
@@ -127,8 +127,8 @@ export function ContentMenu({
           title={`Block ${authorName}?`}
           message="You won’t see what they share. They can still read your posts, but not reply. We won’t tell them. You can undo this in Settings."
           confirmLabel="Block"
-          loading={block.isPending}
-          onConfirm={() => block.mutate(authorId, { onError: closeDialog })}
+          loading={blockMutation.isPending}
+          onConfirm={() => blockMutation.mutate(authorId, { onError: closeDialog })}
           onCancel={closeDialog}
         />
       )}

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -13,8 +13,8 @@ import { Screen } from '@/components/common/Screen';
 import { useToast } from '@/components/common/ToastProvider';
 import { GRID_AREAS, MAX_COVER_COUNT } from '@/logic/community/covers';
 import type { DraftPhoto, PhotoUpload } from '@/logic/community/draft';
+import { formatCount } from '@/logic/formatting';
 import type { Region } from '@/logic/photos/geometry';
-import { formatCount } from '@/logic/text';
 import { getErrorCode, getErrorMessage } from '@/services/api/errors';
 import type { DraftEditor } from '@/services/community/drafts';
 

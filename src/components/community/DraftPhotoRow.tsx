@@ -9,8 +9,8 @@ import { usePhotoUpload } from '@/hooks/community/usePhotoUpload';
 import { usePhotoUri } from '@/hooks/photos/usePhotoUri';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePreferences } from '@/hooks/useProfile';
-import { type DraftPhoto, getUsableUpload, type PhotoUpload } from '@/logic/community/draft';
-import { formatCount } from '@/logic/text';
+import { getUsableUpload, type DraftPhoto, type PhotoUpload } from '@/logic/community/draft';
+import { formatCount } from '@/logic/formatting';
 import { getErrorMessage } from '@/services/api/errors';
 import type { DraftEditor } from '@/services/community/drafts';
 

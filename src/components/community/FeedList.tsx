@@ -5,7 +5,7 @@ import Animated, { FadeInUp } from 'react-native-reanimated';
 import { Button } from '@/components/common/Button';
 import { EmptyState } from '@/components/common/EmptyState';
 import { PagedList } from '@/components/common/PagedList';
-import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useContentMenu } from '@/hooks/community/useContentMenu';
 import { useFeed } from '@/hooks/community/useFeed';
 import { usePagedQuery } from '@/hooks/usePagedQuery';

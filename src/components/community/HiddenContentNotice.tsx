@@ -16,7 +16,7 @@ interface HiddenContentNoticeProps {
 }
 
 export function HiddenContentNotice({ notice }: HiddenContentNoticeProps): ReactElement {
-  const dismissal = useCommunityMutation(dismissNotice);
+  const dismissalMutation = useCommunityMutation(dismissNotice);
   const isUnderReview = notice.contentState === 'under_review';
 
   return (
@@ -42,8 +42,8 @@ export function HiddenContentNotice({ notice }: HiddenContentNoticeProps): React
         <Button
           compact
           label="Got it"
-          loading={dismissal.isPending}
-          onPress={() => dismissal.mutate(notice.id)}
+          loading={dismissalMutation.isPending}
+          onPress={() => dismissalMutation.mutate(notice.id)}
         />
       </View>
     </Card>

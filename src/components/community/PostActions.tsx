@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 
@@ -6,11 +6,11 @@ import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
 import { Touchable } from '@/components/common/Touchable';
-import { useIncreaseAnimation } from '@/components/common/useIncreaseAnimation';
+import { useIncreaseAnimation } from '@/hooks/common/useIncreaseAnimation';
 import { useHeart } from '@/hooks/community/useHeart';
 import { useServices } from '@/hooks/useServices';
 import type { Post } from '@/logic/community/content';
-import { formatCount } from '@/logic/text';
+import { formatCount } from '@/logic/formatting';
 import { spacing } from '@/theme/tokens';
 
 const HEART_ANIMATION_DURATION_MS = 280;
@@ -20,7 +20,7 @@ interface PostActionsProps {
   onPressReplies: () => void;
 }
 
-export function PostActions({ post, onPressReplies }: PostActionsProps): ReactElement | null {
+export function PostActions({ post, onPressReplies }: PostActionsProps): ReactNode {
   const { haptics } = useServices();
   const setHeart = useHeart(post.id);
   const progress = useIncreaseAnimation(Number(post.isHearted), HEART_ANIMATION_DURATION_MS);

@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { type ReactElement, type Ref, useState } from 'react';
-import { Keyboard, StyleSheet, type TextInputInstance, View } from 'react-native';
+import { useState, type ReactElement, type Ref } from 'react';
+import { Keyboard, StyleSheet, View, type TextInputInstance } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
 import { Notice } from '@/components/common/Notice';
 import { TextField } from '@/components/common/TextField';
-import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
 import { GalleryPermissionSheet } from '@/components/photos/GalleryPermissionSheet';
+import { useIsNarrowLayout } from '@/hooks/common/useIsNarrowLayout';
 import { useContentDraft } from '@/hooks/community/useContentDraft';
 import { usePublish } from '@/hooks/community/usePublish';
 import { usePhotoPicker } from '@/hooks/photos/usePhotoPicker';
@@ -45,7 +45,7 @@ export function ReplyComposer({ postId, inputRef, onPublished }: ReplyComposerPr
   const isBusy = publisher.isPublishing || picker.isPicking;
   const [isInputFocused, setIsInputFocused] = useState(false);
   // On a small screen or with large text, only the input fits above the keyboard.
-  const showsInputOnly = useIsNarrowLayout() && isInputFocused;
+  const isInputOnly = useIsNarrowLayout() && isInputFocused;
 
   function pickPhoto(): void {
     Keyboard.dismiss();
@@ -54,7 +54,7 @@ export function ReplyComposer({ postId, inputRef, onPublished }: ReplyComposerPr
 
   return (
     <>
-      {!showsInputOnly && (
+      {!isInputOnly && (
         <>
           {publisher.failureMessage && <Notice tone="error" message={publisher.failureMessage} />}
           {draft.photos.map((photo) => (

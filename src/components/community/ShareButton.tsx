@@ -1,14 +1,14 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { IconButton } from '@/components/common/IconButton';
-import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/hooks/common/useIsNarrowLayout';
 import { useAccountStatus } from '@/hooks/useProfile';
 import type { FeedFilter } from '@/logic/community/feed';
 
 import { openComposer } from './openComposer';
 
-export function ShareButton({ filter }: { filter: FeedFilter }): ReactElement | null {
+export function ShareButton({ filter }: { filter: FeedFilter }): ReactNode {
   const { suspended } = useAccountStatus();
   const ButtonComponent = useIsNarrowLayout() ? IconButton : Button;
   if (suspended) return null;

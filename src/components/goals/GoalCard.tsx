@@ -5,9 +5,9 @@ import { TaskCard } from '@/components/common/TaskCard';
 import { useCompletionFeedback, useIsCompleted } from '@/hooks/useCompletion';
 import { useRecord, useRecordStore } from '@/hooks/useRecords';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
+import { joinCaptionParts } from '@/logic/formatting';
 import type { Goal } from '@/logic/goals/goals';
 import { formatWeekdays } from '@/logic/goals/schedules';
-import { joinCaptionParts } from '@/logic/text';
 import { formatXpReward } from '@/logic/xp';
 import type { GoalFormTarget } from '@/services/goals/goalForm';
 import { setGoalCompleted } from '@/services/goals/goals';
@@ -21,7 +21,7 @@ export function GoalCard({ goal, onEdit }: GoalCardProps): ReactElement {
   const store = useRecordStore();
   const room = useRecord('room', goal.roomId);
   const schedule = useRecord('goalSchedule', goal.scheduleId);
-  const isComplete = useIsCompleted('goal', goal.id);
+  const isCompleted = useIsCompleted('goal', goal.id);
   const playCompletionFeedback = useCompletionFeedback();
   const deleteWithUndo = useUndoableDelete();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -37,7 +37,7 @@ export function GoalCard({ goal, onEdit }: GoalCardProps): ReactElement {
       <TaskCard
         title={goal.title}
         caption={joinCaptionParts(captionParts)}
-        checked={isComplete}
+        checked={isCompleted}
         rewardLabel={formatXpReward('goal')}
         onToggle={toggleGoal}
         onMenuPress={() => setIsMenuVisible(true)}

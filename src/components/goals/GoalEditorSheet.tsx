@@ -8,7 +8,7 @@ import { useToast } from '@/components/common/ToastProvider';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useRecordStore } from '@/hooks/useRecords';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
-import { GOAL_TITLE_MAX_LENGTH, goalFormSchema } from '@/logic/goals/goals';
+import { goalFormSchema, MAX_GOAL_TITLE_LENGTH } from '@/logic/goals/goals';
 import { formatWeekdays } from '@/logic/goals/schedules';
 import {
   getGoalDraftKey,
@@ -63,7 +63,7 @@ export function GoalEditorSheet({ visible, target, onClose }: GoalEditorSheetPro
         name="title"
         label="One small step"
         placeholder="What would you like to do?"
-        maxCodePoints={GOAL_TITLE_MAX_LENGTH}
+        maxCodePoints={MAX_GOAL_TITLE_LENGTH}
         enterKeyHint="done"
       />
       <TitleSuggestions form={form} />

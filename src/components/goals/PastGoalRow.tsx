@@ -7,8 +7,8 @@ import { IconTile } from '@/components/common/IconTile';
 import { useToast } from '@/components/common/ToastProvider';
 import { useIsCompleted } from '@/hooks/useCompletion';
 import { useRecord, useRecordStore } from '@/hooks/useRecords';
+import { joinCaptionParts } from '@/logic/formatting';
 import type { Goal } from '@/logic/goals/goals';
-import { joinCaptionParts } from '@/logic/text';
 import { moveGoalToToday } from '@/services/goals/goals';
 import { spacing } from '@/theme/tokens';
 
@@ -16,7 +16,7 @@ export function PastGoalRow({ goal }: { goal: Goal }): ReactElement {
   const store = useRecordStore();
   const { showToast } = useToast();
   const room = useRecord('room', goal.roomId);
-  const isComplete = useIsCompleted('goal', goal.id);
+  const isCompleted = useIsCompleted('goal', goal.id);
 
   function moveGoal(): void {
     moveGoalToToday(store, goal.id);
@@ -27,15 +27,15 @@ export function PastGoalRow({ goal }: { goal: Goal }): ReactElement {
     <View style={styles.row}>
       <IconTile
         size={36}
-        icon={isComplete ? 'checkmark' : 'leaf-outline'}
-        pastel={isComplete ? 'mint' : undefined}
+        icon={isCompleted ? 'checkmark' : 'leaf-outline'}
+        pastel={isCompleted ? 'mint' : undefined}
       />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{goal.title}</AppText>
         <AppText variant="caption" color="onSurfaceVariant">
-          {joinCaptionParts([isComplete ? 'Done' : 'Here if you want it', room?.name])}
+          {joinCaptionParts([isCompleted ? 'Done' : 'Here if you want it', room?.name])}
         </AppText>
-        {!isComplete && goal.scheduleId === null && (
+        {!isCompleted && goal.scheduleId === null && (
           <Button
             variant="tonal"
             label="Move to today"

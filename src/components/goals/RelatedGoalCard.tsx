@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Pill } from '@/components/common/Pill';
-import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useRecords, useRecordStore } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 import { addGoal } from '@/services/goals/goals';

@@ -8,7 +8,7 @@ import { useTodayGoals } from '@/hooks/goals/useTodayGoals';
 import { useRecordStore, useStoreSelector } from '@/hooks/useRecords';
 import { useSheetState } from '@/hooks/useSheetState';
 import { removeUnreachableGoalDrafts, type GoalFormTarget } from '@/services/goals/goalForm';
-import { isCompleted } from '@/services/xpAwards';
+import { isSourceCompleted } from '@/services/xpAwards';
 
 import { GoalCard } from './GoalCard';
 import { GoalEditorSheet } from './GoalEditorSheet';
@@ -17,7 +17,7 @@ export function TodayGoals(): ReactElement {
   const store = useRecordStore();
   const goals = useTodayGoals();
   const completedCount = useStoreSelector(
-    (store) => goals.filter((goal) => isCompleted(store, 'goal', goal.id)).length,
+    (store) => goals.filter((goal) => isSourceCompleted(store, 'goal', goal.id)).length,
   );
   const editor = useSheetState<GoalFormTarget>();
   useEffect(() => removeUnreachableGoalDrafts(store, goals), [store, goals]);

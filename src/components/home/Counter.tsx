@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Icon, type IconName } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/hooks/common/useIsNarrowLayout';
 import type { ColorName } from '@/theme/colors';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii, spacing } from '@/theme/tokens';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common/IconButton';
+import { formatCount } from '@/logic/formatting';
 import type { Progress } from '@/logic/progress';
-import { formatCount } from '@/logic/text';
 import { spacing } from '@/theme/tokens';
 
 import { Counter } from './Counter';

@@ -5,7 +5,9 @@ import { IconButton } from '@/components/common/IconButton';
 import { OptionSheet, type SheetOption } from '@/components/common/OptionSheet';
 import { useAccountStatus } from '@/hooks/useProfile';
 
-type MenuItem = Omit<SheetOption, 'onPress'> & { href: string };
+interface MenuItem extends Omit<SheetOption, 'onPress'> {
+  href: string;
+}
 
 const MEMBER_ITEMS: readonly MenuItem[] = [
   { label: 'Pause before acquiring', icon: 'bag-handle', pastel: 'peach', href: '/practice/pause' },

@@ -6,7 +6,7 @@ import { WRITE_FAILURE_MESSAGE, WRITE_FAILURE_TITLE } from '@/components/app/Wri
 import { Notice } from '@/components/common/Notice';
 import { useChangeCount } from '@/hooks/useChangeCount';
 import { useMember } from '@/hooks/useMember';
-import { formatCount } from '@/logic/text';
+import { formatCount } from '@/logic/formatting';
 
 /** Reports changes that the device could not write or that the server rejected. */
 export function StorageNotices(): ReactElement {

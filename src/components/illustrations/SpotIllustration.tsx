@@ -12,7 +12,10 @@ const SPOTS = { ...FEATURE_SPOTS, ...SYSTEM_SPOTS };
 
 export type SpotIllustrationName = keyof typeof SPOTS;
 
-type SpotIllustrationProps = { name: SpotIllustrationName; width?: number };
+interface SpotIllustrationProps {
+  name: SpotIllustrationName;
+  width?: number;
+}
 
 /** One decorative subject in a patch of sun. */
 export function SpotIllustration({ name, width = 200 }: SpotIllustrationProps): ReactElement {

@@ -3,7 +3,13 @@ import { Path } from 'react-native-svg';
 
 import { artColors } from '@/theme/artColors';
 
-type StrokeProps = { d: string; color?: string; width?: number; fill?: string; opacity?: number };
+interface StrokeProps {
+  d: string;
+  color?: string;
+  width?: number;
+  fill?: string;
+  opacity?: number;
+}
 
 /** A stroked path with round caps and joins, the line style of all artwork. */
 export function Stroke({

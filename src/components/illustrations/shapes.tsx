@@ -5,9 +5,16 @@ import { artColors } from '@/theme/artColors';
 
 import { Stroke } from './Stroke';
 
-export type Placement = { x: number; y: number; scale?: number; rotation?: number };
+export interface Placement {
+  x: number;
+  y: number;
+  scale?: number;
+  rotation?: number;
+}
 
-type ShapeProps = Placement & { color?: string };
+interface ShapeProps extends Placement {
+  color?: string;
+}
 
 /** Moves the origin of `children` to (`x`, `y`), then rotates and scales around it. */
 export function Transform({
@@ -20,14 +27,13 @@ export function Transform({
   return <G transform={`translate(${x} ${y}) rotate(${rotation}) scale(${scale})`}>{children}</G>;
 }
 
-/** Draws `children` and their reflection across the vertical line at `axisX`. */
-export function Mirror({
-  axisX = 100,
-  children,
-}: {
+interface MirrorProps {
   axisX?: number;
   children: ReactNode;
-}): ReactElement {
+}
+
+/** Draws `children` and their reflection across the vertical line at `axisX`. */
+export function Mirror({ axisX = 100, children }: MirrorProps): ReactElement {
   return (
     <>
       {children}

@@ -5,10 +5,10 @@ import { getMoodLabel } from '@/components/common/MoodFace';
 import { useProgress } from '@/hooks/useProgress';
 import { useToday } from '@/hooks/useToday';
 import { formatLocalDate } from '@/logic/dates';
+import { formatCount } from '@/logic/formatting';
 import { getMonth } from '@/logic/insights/calendar';
 import type { DailyMood } from '@/logic/insights/moods';
 import { calculateMean } from '@/logic/numbers';
-import { formatCount } from '@/logic/text';
 
 import { CalendarDay } from './CalendarDay';
 import { InsightCard } from './InsightCard';

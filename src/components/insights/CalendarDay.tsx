@@ -32,7 +32,7 @@ export function CalendarDay({ date, isToday, isActive, mood }: CalendarDayProps)
     );
   }
   return (
-    // Screen readers skip the dates that have nothing to report.
+    // Screen readers skip the dates without activity or a mood.
     <View
       accessible={isActive}
       aria-hidden={!isActive}

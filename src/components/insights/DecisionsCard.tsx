@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
 import { ProgressBar } from '@/components/common/ProgressBar';
-import { choiceAppearance } from '@/components/practice/choiceAppearance';
-import { sortingChoiceLabels } from '@/data/practice';
+import { CHOICE_APPEARANCES } from '@/components/practice/choiceAppearance';
+import { SORTING_CHOICE_LABELS } from '@/data/practice';
 import { useRecords } from '@/hooks/useRecords';
+import { formatCount, formatNumber } from '@/logic/formatting';
 import { calculateDecisionTotals } from '@/logic/insights/practice';
-import { formatCount, formatNumber } from '@/logic/text';
 import { spacing } from '@/theme/tokens';
 
 import { InsightCard } from './InsightCard';
@@ -38,13 +38,13 @@ export function DecisionsCard(): ReactElement {
     >
       {choiceCounts.map(({ choice, count }) => (
         <View key={choice} style={styles.choice}>
-          <IconTile {...choiceAppearance[choice]} size={38} />
+          <IconTile {...CHOICE_APPEARANCES[choice]} size={38} />
           <View style={styles.bar}>
             <View accessible style={styles.labels}>
-              <AppText>{sortingChoiceLabels[choice]}</AppText>
+              <AppText>{SORTING_CHOICE_LABELS[choice]}</AppText>
               <AppText variant="bodyStrong">{formatNumber(count)}</AppText>
             </View>
-            <ProgressBar label={sortingChoiceLabels[choice]} progress={count / decisionCount} />
+            <ProgressBar label={SORTING_CHOICE_LABELS[choice]} progress={count / decisionCount} />
           </View>
         </View>
       ))}

@@ -15,7 +15,7 @@ interface InsightCardProps {
   pastel: PastelName;
   /** The chart. */
   children?: ReactNode;
-  /** What the chart shows or, without data, what it will show. */
+  /** The text alternative of the chart, or the empty state if there is no data. */
   summary?: string;
   action?: ButtonAction;
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { TrendChart } from '@/components/common/TrendChart';
 import { SUPPORT_ACTION } from '@/components/support/SupportNotice';
 import { formatShortDate } from '@/logic/dates';
+import { formatCount } from '@/logic/formatting';
 import {
   describeMoodTrend,
   isRecentMoodLow,
@@ -11,7 +12,6 @@ import {
   MIN_TREND_DAY_COUNT,
   type DailyMood,
 } from '@/logic/insights/moods';
-import { formatCount } from '@/logic/text';
 
 import { InsightCard } from './InsightCard';
 

@@ -1,13 +1,13 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { useProgress } from '@/hooks/useProgress';
-import { formatNumber } from '@/logic/text';
+import { formatNumber } from '@/logic/formatting';
 
 /** Renders nothing until the first XpAward, when every total would be 0. */
-export function ProgressTotals(): ReactElement | null {
+export function ProgressTotals(): ReactNode {
   const { activeDates, longestStreak, totalXp } = useProgress();
   const totals = [
     { label: 'Active days', value: activeDates.size },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Notice } from '@/components/common/Notice';
 import { useHasDraft } from '@/hooks/useHasDraft';
@@ -18,7 +18,7 @@ function DraftLink({ message, path }: { message: string; path: string }): ReactE
 }
 
 /** Links to one unsaved draft at a time. It is the only link to the draft of a deleted entry. */
-export function DraftNotice(): ReactElement | null {
+export function DraftNotice(): ReactNode {
   const hasNewEntryDraft = useHasDraft(NEW_ENTRY_DRAFT_KEY);
   const editDraft = useStoreSelector(findFirstEditDraft);
   const editedEntry = useRecord('journalEntry', editDraft?.id);

@@ -8,13 +8,12 @@ import { Icon } from '@/components/common/Icon';
 import { useHasDraft } from '@/hooks/useHasDraft';
 import { MIN_TOUCH_TARGET, spacing } from '@/theme/tokens';
 
-export function DraftStatus({
-  draftKey,
-  onDiscard,
-}: {
+interface DraftStatusProps {
   draftKey: string;
   onDiscard: () => void;
-}): ReactElement {
+}
+
+export function DraftStatus({ draftKey, onDiscard }: DraftStatusProps): ReactElement {
   const hasDraft = useHasDraft(draftKey);
   const [isConfirming, setIsConfirming] = useState(false);
 

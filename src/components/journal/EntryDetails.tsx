@@ -7,7 +7,7 @@ import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { getMoodLabel, MoodFace } from '@/components/common/MoodFace';
 import { QuestionAndAnswer } from '@/components/common/QuestionAndAnswer';
-import { moduleAppearance } from '@/components/learn/moduleAppearance';
+import { MODULE_APPEARANCES } from '@/components/learn/moduleAppearance';
 import { findExercise } from '@/data/modules';
 import { formatLocalDate } from '@/logic/dates';
 import { listEntryAnswers, type JournalEntry } from '@/logic/journal/entries';
@@ -26,7 +26,7 @@ export function EntryDetails({ entry }: { entry: JournalEntry }): ReactElement {
         />
         {exercise && (
           <ListRow
-            {...moduleAppearance[exercise.moduleId]}
+            {...MODULE_APPEARANCES[exercise.moduleId]}
             title={exercise.title}
             caption={getExerciseTypeLabel(exercise)}
             onPress={() => router.navigate(`/learn/exercises/${exercise.id}`)}

@@ -17,9 +17,7 @@ export function BeliefHistory({ beliefId, title }: { beliefId: string; title: st
     (_, index) => index < RECENT_RATING_COUNT || index === ratings.length - 1,
   );
 
-  if (ratings.length === 0) {
-    return null;
-  }
+  if (ratings.length === 0) return null;
   return (
     <Card>
       <AppText variant="bodyStrong">{title}</AppText>

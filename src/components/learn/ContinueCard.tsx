@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button, type ButtonAction } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { useHasLargeText } from '@/components/common/useHasLargeText';
-import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
 import { MemberPet } from '@/components/pet/MemberPet';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
+import { useIsNarrowLayout } from '@/hooks/common/useIsNarrowLayout';
 import { useContinueAction } from '@/hooks/learn/useContinueAction';
 import { formatExerciseCaption } from '@/logic/learn/exercises';
 import type { ModuleProgress } from '@/logic/learn/moduleProgress';
@@ -65,7 +65,7 @@ export function ContinueCard({ progress }: { progress: ModuleProgress }): ReactE
   );
 }
 
-export function ProgrammeCompleteCard(): ReactElement {
+export function AllModulesCompletedCard(): ReactElement {
   return (
     <CardLayout
       overline="All ten modules done"

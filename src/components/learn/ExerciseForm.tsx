@@ -9,7 +9,7 @@ import { HardMoodNotice } from '@/components/journal/HardMoodNotice';
 import { MoodField } from '@/components/journal/MoodField';
 import type { Exercise, Prompt } from '@/data/modules';
 import { useExerciseForm } from '@/hooks/learn/useExerciseForm';
-import { getExerciseDraftKey, type ExerciseResult } from '@/services/learn/programme';
+import { getExerciseDraftKey, type ExerciseResult } from '@/services/learn/exercises';
 
 import { BeliefHistory } from './BeliefHistory';
 import { QuestionHelp } from './QuestionHelp';
@@ -37,13 +37,12 @@ function getStepText(prompt: Prompt | undefined): {
   return { title: prompt.question, description: prompt.hint };
 }
 
-function StepContent({
-  exercise,
-  prompt,
-}: {
+interface StepContentProps {
   exercise: Exercise;
   prompt: Prompt | undefined;
-}): ReactElement {
+}
+
+function StepContent({ exercise, prompt }: StepContentProps): ReactElement {
   if (!prompt) {
     return (
       <>
@@ -53,9 +52,7 @@ function StepContent({
       </>
     );
   }
-  if (prompt.kind === 'task') {
-    return <TaskInstructions task={prompt} />;
-  }
+  if (prompt.kind === 'task') return <TaskInstructions task={prompt} />;
   return (
     <>
       <AnswerField question={prompt} hideLabel />

@@ -22,13 +22,12 @@ import { spacing } from '@/theme/tokens';
 import { LessonIllustration } from './illustrations/LessonIllustration';
 import { QuestionHelp } from './QuestionHelp';
 
-export function ExerciseIntro({
-  exercise,
-  onStart,
-}: {
+interface ExerciseIntroProps {
   exercise: Exercise;
   onStart: () => void;
-}): ReactElement {
+}
+
+export function ExerciseIntro({ exercise, onStart }: ExerciseIntroProps): ReactElement {
   const today = useToday();
   const isCompleted = useIsCompleted('exercise', exercise.id);
   const latestEntry = findLatestEntry(useRecords('journalEntry'), exercise.id);

@@ -5,9 +5,9 @@ import type { IconName } from '@/components/common/Icon';
 import { ListRow } from '@/components/common/ListRow';
 import type { Exercise, ExerciseType } from '@/data/modules';
 import { useHasDraft } from '@/hooks/useHasDraft';
+import { joinCaptionParts } from '@/logic/formatting';
 import { formatExerciseCaption, isHandsOn } from '@/logic/learn/exercises';
-import { joinCaptionParts } from '@/logic/text';
-import { getExerciseDraftKey } from '@/services/learn/programme';
+import { getExerciseDraftKey } from '@/services/learn/exercises';
 
 const TYPE_ICONS: Record<ExerciseType, IconName> = {
   thought_record: 'chatbubble-ellipses',

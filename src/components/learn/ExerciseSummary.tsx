@@ -8,20 +8,20 @@ import { Card } from '@/components/common/Card';
 import { navigateBack } from '@/components/common/navigateBack';
 import { Pill } from '@/components/common/Pill';
 import { Screen } from '@/components/common/Screen';
-import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { RelatedGoalCard } from '@/components/goals/RelatedGoalCard';
 import { CompletionHeader } from '@/components/pet/CompletionHeader';
 import { RatingChangeCard } from '@/components/ratings/RatingChangeCard';
 import type { CbtModule, Exercise } from '@/data/modules';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useCompletedIds } from '@/hooks/learn/useCompletedIds';
 import { calculateModuleProgress, findNextModule } from '@/logic/learn/moduleProgress';
 import { getDistressChange, getFeelingChange } from '@/logic/ratings';
 import { formatXpReward, XP_AMOUNTS } from '@/logic/xp';
-import type { ExerciseResult } from '@/services/learn/programme';
+import type { ExerciseResult } from '@/services/learn/exercises';
 
 import { BeliefHistory } from './BeliefHistory';
 
-function ModuleCompleteCard({ cbtModule }: { cbtModule: CbtModule }): ReactElement {
+function ModuleCompletedCard({ cbtModule }: { cbtModule: CbtModule }): ReactElement {
   const nextModule = findNextModule(cbtModule);
   const title = `You’ve finished module ${cbtModule.order}`;
   useAnnouncement(
@@ -73,7 +73,7 @@ export function ExerciseSummary({
       <CompletionHeader title="Saved to your journal" message={exercise.closingText}>
         {result.isFirstCompletion && <Pill label={formatXpReward('exercise')} />}
       </CompletionHeader>
-      {result.completedModule && <ModuleCompleteCard cbtModule={result.completedModule} />}
+      {result.completedModule && <ModuleCompletedCard cbtModule={result.completedModule} />}
       {feelingChange && <RatingChangeCard subject="feeling" change={feelingChange} />}
       {distressChange && <RatingChangeCard subject="unease" change={distressChange} />}
       {exercise.beliefId !== null && (

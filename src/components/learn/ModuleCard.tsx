@@ -10,7 +10,7 @@ import { ValueBar } from '@/components/common/ValueBar';
 import { formatUnlockRule, type ModuleProgress } from '@/logic/learn/moduleProgress';
 import { spacing } from '@/theme/tokens';
 
-import { moduleAppearance } from './moduleAppearance';
+import { MODULE_APPEARANCES } from './moduleAppearance';
 
 export function ModuleCard({ progress }: { progress: ModuleProgress }): ReactElement {
   const { cbtModule, status, completionPercent } = progress;
@@ -30,7 +30,7 @@ export function ModuleCard({ progress }: { progress: ModuleProgress }): ReactEle
         </>
       ) : (
         <>
-          <IconTile {...moduleAppearance[cbtModule.id]} />
+          <IconTile {...MODULE_APPEARANCES[cbtModule.id]} />
           <View style={styles.details}>
             <AppText variant="bodyStrong">{cbtModule.title}</AppText>
             <ValueBar value={completionPercent} unit="%" />

@@ -8,18 +8,15 @@ import { calculateModuleProgress, formatUnlockRule } from '@/logic/learn/moduleP
 
 import { SHOW_MODULES_ACTION } from './showModulesAction';
 
-/** Renders `children` only if `cbtModule` is unlocked, because a deep link can open any module. */
-export function ModuleGuard({
-  cbtModule,
-  children,
-}: {
+interface ModuleGuardProps {
   cbtModule: CbtModule;
   children: ReactNode;
-}): ReactNode {
+}
+
+/** Renders `children` only if `cbtModule` is unlocked, because a deep link can open any module. */
+export function ModuleGuard({ cbtModule, children }: ModuleGuardProps): ReactNode {
   const { status } = calculateModuleProgress(cbtModule, useCompletedIds());
-  if (status !== 'locked') {
-    return children;
-  }
+  if (status !== 'locked') return children;
   return (
     <Screen title={`Module ${cbtModule.order}`}>
       <EmptyState

@@ -2,7 +2,7 @@ import type { IconName } from '@/components/common/Icon';
 import type { ModuleId } from '@/data/modules';
 import type { PastelName } from '@/theme/colors';
 
-export const moduleAppearance: Record<ModuleId, { icon: IconName; pastel: PastelName }> = {
+export const MODULE_APPEARANCES: Record<ModuleId, { icon: IconName; pastel: PastelName }> = {
   'starting-where-you-are': { icon: 'compass', pastel: 'mint' },
   'a-safer-home-first': { icon: 'shield-checkmark', pastel: 'sky' },
   'how-it-came-to-be': { icon: 'bulb', pastel: 'butter' },

@@ -26,8 +26,8 @@ function describeAction(action: ModerationAction): ListRowContent {
 }
 
 export function ActionCard({ action }: { action: ModerationAction }): ReactElement {
-  const revert = useRevertAction();
-  const time = useRelativeTime(action.createdAt);
+  const revertMutation = useRevertAction();
+  const relativeTime = useRelativeTime(action.createdAt);
   const description = describeAction(action);
   const isContentDeleted = !action.case || action.case.contentState === 'deleted';
   const canRevert = !action.revertedAt && (action.kind === 'suspend' || !isContentDeleted);
@@ -35,7 +35,7 @@ export function ActionCard({ action }: { action: ModerationAction }): ReactEleme
 
   return (
     <Card padded={false}>
-      <ListRow {...description} caption={`By ${action.moderatorName} · ${time}`} />
+      <ListRow {...description} caption={`By ${action.moderatorName} · ${relativeTime}`} />
       <View style={styles.details}>
         <QuotedText
           text={isContentDeleted ? 'Since deleted' : action.case?.text || 'Photos only'}
@@ -54,8 +54,8 @@ export function ActionCard({ action }: { action: ModerationAction }): ReactEleme
               icon="arrow-undo"
               label="Undo"
               aria-label={`Undo: ${description.title}`}
-              loading={revert.isPending}
-              onPress={() => revert.mutate(action.id)}
+              loading={revertMutation.isPending}
+              onPress={() => revertMutation.mutate(action.id)}
             />
           )}
         </View>

@@ -13,21 +13,21 @@ export function CaseActions({ moderationCase }: { moderationCase: ModerationCase
 
   return (
     <>
-      <View style={styles.rulings}>
+      <View style={styles.actions}>
         <Button
           variant="secondary"
           label="Dismiss"
           loading={isPending && kind === 'dismiss'}
           disabled={isPending && kind !== 'dismiss'}
           onPress={() => applyAction('dismiss')}
-          style={styles.ruling}
+          style={styles.action}
         />
         <Button
           label="Hide"
           loading={isPending && kind === 'hide'}
           disabled={isPending && kind !== 'hide'}
           onPress={() => applyAction('hide')}
-          style={styles.ruling}
+          style={styles.action}
         />
       </View>
       {!moderationCase.isAuthorSuspended && (
@@ -40,7 +40,7 @@ export function CaseActions({ moderationCase }: { moderationCase: ModerationCase
 }
 
 const styles = StyleSheet.create({
-  rulings: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
-  ruling: { flexGrow: 1, minWidth: '48%' },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
+  action: { flexGrow: 1, minWidth: '48%' },
   suspension: { marginBottom: -spacing.sm },
 });

@@ -16,7 +16,7 @@ import { CaseActions } from './CaseActions';
 
 export function CaseCard({ moderationCase }: { moderationCase: ModerationCase }): ReactElement {
   const { authorName, contentState, parentPostText, targetType, text } = moderationCase;
-  const time = useRelativeTime(moderationCase.createdAt);
+  const relativeTime = useRelativeTime(moderationCase.createdAt);
 
   return (
     <Card>
@@ -37,7 +37,7 @@ export function CaseCard({ moderationCase }: { moderationCase: ModerationCase })
       <View style={styles.row}>
         <RowText
           title={`${targetType === 'post' ? 'Post' : 'Reply'} by ${authorName}`}
-          caption={`${time} · ${contentState === 'visible' ? 'Still visible' : 'Hidden for now'}`}
+          caption={`${relativeTime} · ${contentState === 'visible' ? 'Still visible' : 'Hidden for now'}`}
         />
       </View>
       {parentPostText ? <QuotedText text={`In reply to: ${parentPostText}`} lineCount={4} /> : null}

@@ -13,9 +13,7 @@ export function NarrationRow(): ReactElement {
   const { voice } = useNarrationSettings();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  if (isPending) {
-    return <ListRow {...ROW_CONTENT} caption="Looking for voices…" />;
-  }
+  if (isPending) return <ListRow {...ROW_CONTENT} caption="Looking for voices…" />;
   if (voices === undefined) {
     return (
       <ListRow

@@ -6,7 +6,7 @@ import { ListGroup } from '@/components/common/ListGroup';
 import { TimeZoneRow } from '@/components/profile/TimeZoneRow';
 import { ReminderTimePicker } from '@/components/reminders/ReminderTimePicker';
 import type { OnboardingFormValues } from '@/logic/onboarding';
-import { NAME_MAX_LENGTH } from '@/logic/profile';
+import { MAX_NAME_LENGTH } from '@/logic/profile';
 
 import { SpeciesPicker } from './SpeciesPicker';
 
@@ -25,7 +25,7 @@ export function OnboardingField({ control, name, onSubmit }: OnboardingFieldProp
           control={control}
           name={name}
           label={name === 'displayName' ? 'Display name' : 'Pet name'}
-          maxCodePoints={NAME_MAX_LENGTH}
+          maxCodePoints={MAX_NAME_LENGTH}
           autoCapitalize="words"
           autoCorrect={false}
           enterKeyHint="next"

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, {
   css,
@@ -9,21 +9,21 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
-import { useIncreaseAnimation } from '@/components/common/useIncreaseAnimation';
 import { ParticleBurst } from '@/components/illustrations/ParticleBurst';
+import { useIncreaseAnimation } from '@/hooks/common/useIncreaseAnimation';
 
 import { PET_VIEW_BOX, PetShadow } from './art/PetArt';
 import { getStageName, type PetAppearance } from './petAppearance';
 import { PetFigure } from './PetFigure';
 
-type AnimatedPetProps = PetAppearance & {
+interface AnimatedPetProps extends PetAppearance {
   size: number;
   /** Makes the pet a button that reacts to a tap. */
   name?: string;
   resting?: boolean;
   /** The pet celebrates each time this number increases. */
   celebrationCount?: number;
-};
+}
 
 const REACTION_DURATION_MS = 1100;
 
@@ -82,9 +82,7 @@ export function AnimatedPet({
     </View>
   );
 
-  if (name === undefined) {
-    return <View style={{ width: size }}>{layers}</View>;
-  }
+  if (name === undefined) return <View style={{ width: size }}>{layers}</View>;
   return (
     <Pressable
       role="button"

@@ -6,11 +6,11 @@ import { createStyleHook } from '@/theme/createStyleHook';
 import { AnimatedPet } from './AnimatedPet';
 import { SunlitWindow } from './SunlitWindow';
 
-type PetRoomProps = ComponentProps<typeof AnimatedPet> & {
+interface PetRoomProps extends ComponentProps<typeof AnimatedPet> {
   /** Content to the left of the pet, or above it when `isStacked` is true. */
   children?: ReactNode;
   isStacked?: boolean;
-};
+}
 
 /** The pet in its patch of sun. The room scales with `size` and grows with `children`. */
 export function PetRoom({ children, isStacked = false, ...petProps }: PetRoomProps): ReactElement {

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Card, CARD_PADDING } from '@/components/common/Card';
 import { ProgressBar } from '@/components/common/ProgressBar';
-import { useHasLargeText } from '@/components/common/useHasLargeText';
-import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
+import { useIsNarrowLayout } from '@/hooks/common/useIsNarrowLayout';
 import { calculateLevel, getPetStage, XP_PER_LEVEL } from '@/logic/levels';
 import type { RecordOf } from '@/logic/records';
 import { spacing } from '@/theme/tokens';
@@ -13,12 +13,12 @@ import { spacing } from '@/theme/tokens';
 import { PetRoom } from './PetRoom';
 import { SpeechBubble } from './SpeechBubble';
 
-type PetSceneProps = {
+interface PetSceneProps {
   pet: Pick<RecordOf<'pet'>, 'name' | 'species' | 'accessories'>;
   totalXp: number;
   /** The content of the speech bubble. Without it, the pet is larger and centred. */
   children?: ReactNode;
-};
+}
 
 const PET_SIZES = { centered: 190, besideBubble: 138, besideNarrowBubble: 104 };
 

@@ -5,7 +5,10 @@ import { ThemeContext } from '@/theme/ThemeProvider';
 import { lightTheme } from '@/theme/themes';
 import { radii, spacing } from '@/theme/tokens';
 
-type SpeechBubbleProps = { children: ReactNode; isAbovePet: boolean };
+interface SpeechBubbleProps {
+  children: ReactNode;
+  isAbovePet: boolean;
+}
 
 export function SpeechBubble({ children, isAbovePet }: SpeechBubbleProps): ReactElement {
   return (

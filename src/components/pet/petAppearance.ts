@@ -3,14 +3,17 @@ import type { RecordOf } from '@/logic/records';
 
 export type PetExpression = 'awake' | 'asleep' | 'happy';
 
-export type PetAppearance = {
+export interface PetAppearance {
   species: RecordOf<'pet'>['species'];
   stage: PetStage;
   /** The ids of the worn accessories. Unknown ids are ignored. */
   accessories?: readonly string[];
-};
+}
 
-export type SpeciesArtProps = { stage: PetStage; expression: PetExpression };
+export interface SpeciesArtProps {
+  stage: PetStage;
+  expression: PetExpression;
+}
 
 const STAGE_NAMES: Record<PetAppearance['species'], Record<PetStage, string>> = {
   cat: { egg: 'egg', baby: 'kitten', young: 'young cat', adult: 'grown cat' },

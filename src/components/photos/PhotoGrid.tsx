@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Touchable } from '@/components/common/Touchable';
@@ -9,7 +9,7 @@ import { MediaImage } from './MediaImage';
 import { PhotoViewer } from './PhotoViewer';
 
 /** Thumbnails, two to a row, that open the full-screen viewer. */
-export function PhotoGrid({ mediaIds }: { mediaIds: readonly string[] }): ReactElement | null {
+export function PhotoGrid({ mediaIds }: { mediaIds: readonly string[] }): ReactNode {
   const styles = useStyles();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   if (mediaIds.length === 0) return null;

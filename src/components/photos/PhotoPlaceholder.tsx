@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { useHasLargeText } from '@/components/common/useHasLargeText';
 import { SpotIllustration } from '@/components/illustrations/SpotIllustration';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { spacing } from '@/theme/tokens';
 

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,7 +27,7 @@ export function PhotoViewer<Photo>({
   onIndexChange,
   renderPhoto,
   getTitle = () => 'Photo',
-}: PhotoViewerProps<Photo>): ReactElement | null {
+}: PhotoViewerProps<Photo>): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const photo = index === null ? undefined : photos[index];

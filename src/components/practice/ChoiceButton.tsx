@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Touchable } from '@/components/common/Touchable';
-import { sortingChoiceLabels, type SortingChoice } from '@/data/practice';
+import { SORTING_CHOICE_LABELS, type SortingChoice } from '@/data/practice';
 import { pastelColors } from '@/theme/colors';
 import { radii, spacing } from '@/theme/tokens';
 
-import { choiceAppearance } from './choiceAppearance';
+import { CHOICE_APPEARANCES } from './choiceAppearance';
 
 interface ChoiceButtonProps {
   choice: SortingChoice;
@@ -17,8 +17,8 @@ interface ChoiceButtonProps {
 }
 
 export function ChoiceButton({ choice, count, onPress }: ChoiceButtonProps): ReactElement {
-  const { icon, pastel } = choiceAppearance[choice];
-  const label = sortingChoiceLabels[choice];
+  const { icon, pastel } = CHOICE_APPEARANCES[choice];
+  const label = SORTING_CHOICE_LABELS[choice];
   return (
     <Touchable
       aria-label={`${label}, ${count} so far`}

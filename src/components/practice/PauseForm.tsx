@@ -11,13 +11,13 @@ import { OptionGroup } from '@/components/common/OptionGroup';
 import { QuestionPage } from '@/components/common/QuestionPage';
 import { LessonIllustration } from '@/components/learn/illustrations/LessonIllustration';
 import { RatingInput } from '@/components/ratings/RatingInput';
-import { ratingScales } from '@/data/modules';
+import { RATING_SCALES } from '@/data/modules';
 import { PAUSE_DRAFT_KEY, usePauseForm } from '@/hooks/practice/usePauseForm';
 import { PAUSE_STEPS } from '@/logic/practice/pause';
 import type { RecordOf } from '@/logic/records';
 import { spacing } from '@/theme/tokens';
 
-import { choiceAppearance } from './choiceAppearance';
+import { CHOICE_APPEARANCES } from './choiceAppearance';
 import { PauseAnswerField } from './PauseAnswerField';
 import { PauseWait } from './PauseWait';
 
@@ -26,11 +26,11 @@ const CHOICE_OPTIONS = [
   { value: 'acquired', title: 'I’ll take it home' },
 ] as const;
 
-export function PauseForm({
-  onSaved,
-}: {
+interface PauseFormProps {
   onSaved: (pause: RecordOf<'acquiringPause'>) => void;
-}): ReactElement {
+}
+
+export function PauseForm({ onSaved }: PauseFormProps): ReactElement {
   const { form, stepIndex, step, submitStep } = usePauseForm(onSaved);
   const [itemName, urgeBefore, urgeAfter, choice] = useWatch({
     control: form.control,
@@ -58,7 +58,7 @@ export function PauseForm({
             name="itemName"
             label="Name the thing"
             placeholder="A blue teapot"
-            returnKeyType="next"
+            enterKeyHint="next"
             onSubmitEditing={submitStep}
             onChangeText={() => form.clearErrors('itemName')}
           />
@@ -75,7 +75,7 @@ export function PauseForm({
           nextDisabled={urgeBefore === null}
         >
           <RatingInput
-            scale={ratingScales.urge}
+            scale={RATING_SCALES.urge}
             value={urgeBefore}
             onChange={(rating) => form.setValue('urgeBefore', rating)}
           />
@@ -97,7 +97,7 @@ export function PauseForm({
           nextDisabled={urgeAfter === null}
         >
           <RatingInput
-            scale={ratingScales.urge}
+            scale={RATING_SCALES.urge}
             value={urgeAfter}
             baseline={urgeBefore}
             onChange={(rating) => form.setValue('urgeAfter', rating)}
@@ -117,7 +117,7 @@ export function PauseForm({
             {CHOICE_OPTIONS.map(({ value, title }) => (
               <OptionCard
                 key={value}
-                {...choiceAppearance[value]}
+                {...CHOICE_APPEARANCES[value]}
                 title={title}
                 selected={choice === value}
                 onPress={() => form.setValue('choice', value)}

@@ -7,17 +7,20 @@ import { IconTile } from '@/components/common/IconTile';
 import type { ListRowContent } from '@/components/common/ListRow';
 import { QuestionAndAnswer } from '@/components/common/QuestionAndAnswer';
 import { RowText } from '@/components/common/RowText';
-import { useHasLargeText } from '@/components/common/useHasLargeText';
-import { pauseQuestions } from '@/data/practice';
+import { PAUSE_QUESTIONS } from '@/data/practice';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { useUndoableDelete } from '@/hooks/useUndoableDelete';
 import { formatSessionSummary } from '@/logic/practice/sorting';
 import type { RecordOf } from '@/logic/records';
 import { spacing } from '@/theme/tokens';
 
-import { choiceAppearance } from './choiceAppearance';
+import { CHOICE_APPEARANCES } from './choiceAppearance';
 import { ChoiceCounts } from './ChoiceCounts';
 
-type RecordCardProps = Required<ListRowContent> & { onDelete: () => void; children: ReactNode };
+interface RecordCardProps extends Required<ListRowContent> {
+  onDelete: () => void;
+  children: ReactNode;
+}
 
 function RecordCard({
   title,
@@ -46,11 +49,11 @@ function RecordCard({
   );
 }
 
-export function SortingSessionCard({
-  session,
-}: {
+interface SortingSessionCardProps {
   session: RecordOf<'sortingSession'>;
-}): ReactElement {
+}
+
+export function SortingSessionCard({ session }: SortingSessionCardProps): ReactElement {
   const deleteWithUndo = useUndoableDelete();
   return (
     <RecordCard
@@ -72,10 +75,10 @@ export function AcquiringPauseCard({ pause }: { pause: RecordOf<'acquiringPause'
     <RecordCard
       title={pause.itemName}
       caption={`${choiceLabel} · urge ${pause.urgeBefore}, then ${pause.urgeAfter}`}
-      {...choiceAppearance[pause.choice]}
+      {...CHOICE_APPEARANCES[pause.choice]}
       onDelete={() => deleteWithUndo('acquiringPause', pause, 'Pause deleted')}
     >
-      {pauseQuestions.map(({ answerKey, question }) => {
+      {PAUSE_QUESTIONS.map(({ answerKey, question }) => {
         const answer = pause.answers[answerKey];
         return answer ? (
           <QuestionAndAnswer key={answerKey} question={question} answer={answer} />

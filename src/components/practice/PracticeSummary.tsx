@@ -4,8 +4,8 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/common/Button';
 import { navigateBack } from '@/components/common/navigateBack';
 import { Screen } from '@/components/common/Screen';
-import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { CompletionHeader } from '@/components/pet/CompletionHeader';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 
 interface PracticeSummaryProps {

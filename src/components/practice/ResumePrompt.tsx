@@ -31,9 +31,7 @@ export function ResumePrompt<Draft>({
     setIsAnswered(true);
   }
 
-  if (isAnswered || description === null) {
-    return children;
-  }
+  if (isAnswered || description === null) return children;
   return (
     <Screen title={title}>
       <EmptyState

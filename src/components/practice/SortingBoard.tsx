@@ -6,12 +6,12 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { Screen } from '@/components/common/Screen';
 import { ScreenWakeLock } from '@/components/common/ScreenWakeLock';
-import { useAndroidBack } from '@/components/common/useAndroidBack';
 import { MemberPet } from '@/components/pet/MemberPet';
-import { sortingChoiceLabels, type SortingChoice } from '@/data/practice';
+import { SORTING_CHOICE_LABELS, type SortingChoice } from '@/data/practice';
+import { useAndroidBack } from '@/hooks/common/useAndroidBack';
 import { useServices } from '@/hooks/useServices';
+import { formatCount } from '@/logic/formatting';
 import { countChoices, type SortingDraft } from '@/logic/practice/sorting';
-import { formatCount } from '@/logic/text';
 import { spacing } from '@/theme/tokens';
 
 import { ChoiceButton } from './ChoiceButton';
@@ -74,7 +74,7 @@ export function SortingBoard({
           </AppText>
           <AppText variant="caption" color="onSurfaceVariant" align="center">
             {lastDecision
-              ? `Last one: ${sortingChoiceLabels[lastDecision.choice]}`
+              ? `Last one: ${SORTING_CHOICE_LABELS[lastDecision.choice]}`
               : 'Then tap what you decide.'}
           </AppText>
         </View>

@@ -6,10 +6,10 @@ import { LeaveDraftButton } from '@/components/common/LeaveDraftButton';
 import { navigateBack } from '@/components/common/navigateBack';
 import { Notice } from '@/components/common/Notice';
 import { QuestionPage } from '@/components/common/QuestionPage';
-import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
 import { SpotIllustration } from '@/components/illustrations/SpotIllustration';
 import { RatingInput } from '@/components/ratings/RatingInput';
-import { ratingScales } from '@/data/modules';
+import { RATING_SCALES } from '@/data/modules';
+import { useIsNarrowLayout } from '@/hooks/common/useIsNarrowLayout';
 import { SORTING_DRAFT_KEY, useSortingDraft } from '@/hooks/practice/useSortingDraft';
 import { useRecord, useRecordStore } from '@/hooks/useRecords';
 import { SORTING_STEPS } from '@/logic/practice/sorting';
@@ -83,7 +83,7 @@ export function SortingForm({ planStepId, onSaved }: SortingFormProps): ReactEle
           onNext={actions.startSorting}
         >
           <RatingInput
-            scale={ratingScales.distress}
+            scale={RATING_SCALES.distress}
             value={draft.distressBefore}
             onChange={(distressBefore) => updateDraft({ distressBefore })}
           />
@@ -112,7 +112,7 @@ export function SortingForm({ planStepId, onSaved }: SortingFormProps): ReactEle
           onNext={saveSession}
         >
           <RatingInput
-            scale={ratingScales.distress}
+            scale={RATING_SCALES.distress}
             value={draft.distressAfter}
             baseline={draft.distressBefore}
             onChange={(distressAfter) => updateDraft({ distressAfter })}

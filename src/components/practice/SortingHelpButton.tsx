@@ -5,14 +5,14 @@ import { AppText } from '@/components/common/AppText';
 import { BottomSheet } from '@/components/common/BottomSheet';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
-import { useAnnouncement } from '@/components/common/useAnnouncement';
-import { sortingQuestions } from '@/data/practice';
+import { SORTING_QUESTIONS } from '@/data/practice';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 
-/** Opens a sheet that cycles through `sortingQuestions`. */
+/** Opens a sheet that cycles through `SORTING_QUESTIONS`. */
 export function SortingHelpButton(): ReactElement {
   const [isVisible, setIsVisible] = useState(false);
   const [questionIndex, setQuestionIndex] = useState(0);
-  const question = sortingQuestions[questionIndex % sortingQuestions.length];
+  const question = SORTING_QUESTIONS[questionIndex % SORTING_QUESTIONS.length];
   useAnnouncement(isVisible ? question : undefined);
 
   return (

@@ -5,7 +5,7 @@ import { AppText } from '@/components/common/AppText';
 import { Pill } from '@/components/common/Pill';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { useToast } from '@/components/common/ToastProvider';
-import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useRemainingSeconds } from '@/hooks/useRemainingSeconds';
 import { useServices } from '@/hooks/useServices';
 import { formatCountdown } from '@/logic/countdown';
@@ -34,9 +34,7 @@ export function SortingTimer({ startedAtMs, timerMinutes }: SortingTimerProps): 
     }
   }, [audio, haptics, shouldSignalEnd, showToast]);
 
-  if (isFinished) {
-    return <Pill label={finishedMessage} icon="checkmark" style={styles.finished} />;
-  }
+  if (isFinished) return <Pill label={finishedMessage} icon="checkmark" style={styles.finished} />;
   return (
     <View style={styles.row}>
       <ProgressBar

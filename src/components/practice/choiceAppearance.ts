@@ -3,7 +3,7 @@ import type { SortingChoice } from '@/data/practice';
 import type { PauseChoice } from '@/logic/practice/pause';
 import type { PastelName } from '@/theme/colors';
 
-export const choiceAppearance: Record<
+export const CHOICE_APPEARANCES: Record<
   SortingChoice | PauseChoice,
   { icon: IconName; pastel: PastelName }
 > = {

@@ -6,22 +6,22 @@ import { ListRow } from '@/components/common/ListRow';
 import { TextField } from '@/components/common/TextField';
 import { sortBy } from '@/logic/collections';
 import {
-  findSupportedName,
+  findSupportedTimeZone,
   formatTimeZone,
   searchTimeZones,
   type TimeZoneOption,
 } from '@/logic/timeZones';
 
-export function TimeZoneSearch({
-  onSelect,
-}: {
+interface TimeZoneSearchProps {
   onSelect: (timeZone: string) => void;
-}): ReactElement {
+}
+
+export function TimeZoneSearch({ onSelect }: TimeZoneSearchProps): ReactElement {
   const [query, setQuery] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function selectOption(option: TimeZoneOption): void {
-    const timeZone = findSupportedName(option.name);
+    const timeZone = findSupportedTimeZone(option.name);
     if (timeZone) onSelect(timeZone);
     else setErrorMessage('This phone doesn’t know that time zone. Please choose one nearby.');
   }

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, {
   Easing,
@@ -10,7 +10,7 @@ import Animated, {
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
-import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { isBreathingGuideEnabledValue } from '@/services/relax/storedSettings';
 import { createStyleHook } from '@/theme/createStyleHook';
@@ -41,11 +41,11 @@ function BreathingCycle(): ReactElement {
       withTiming(phase.scale, { duration: phase.durationMs, easing: Easing.inOut(Easing.sin) }),
     );
     // With reduced motion, withTiming completes at once, so its callback cannot time the phase.
-    const timeout = setTimeout(
+    const timeoutId = setTimeout(
       () => setPhase(phase === INHALE_PHASE ? EXHALE_PHASE : INHALE_PHASE),
       phase.durationMs,
     );
-    return () => clearTimeout(timeout);
+    return () => clearTimeout(timeoutId);
   }, [phase, scale]);
 
   return (
@@ -63,7 +63,7 @@ function BreathingCycle(): ReactElement {
   );
 }
 
-export function BreathingGuide(): ReactElement | null {
+export function BreathingGuide(): ReactNode {
   const isEnabled = useLocalValue(isBreathingGuideEnabledValue);
   const isFocused = useIsFocused();
   return isEnabled && isFocused ? <BreathingCycle /> : null;

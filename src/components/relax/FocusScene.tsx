@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MemberPet } from '@/components/pet/MemberPet';
 import { useFocusState } from '@/hooks/relax/useFocusSession';
@@ -8,7 +8,10 @@ import { useSceneColors } from '@/theme/sceneColors';
 import { Countdown } from './Countdown';
 import { SceneBackdrop } from './scenes/SceneBackdrop';
 
-type FocusSceneProps = { petSize: number; style: StyleProp<ViewStyle> };
+interface FocusSceneProps {
+  petSize: number;
+  style: StyleProp<ViewStyle>;
+}
 
 /** The chosen scene with the resting pet on its ground line and the countdown below. */
 export function FocusScene({ petSize, style }: FocusSceneProps): ReactElement {

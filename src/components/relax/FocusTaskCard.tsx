@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { OptionSheet } from '@/components/common/OptionSheet';
 import { TaskCard } from '@/components/common/TaskCard';
@@ -8,7 +8,7 @@ import { useFocusSession } from '@/hooks/relax/useFocusSession';
 import { useFocusTask } from '@/hooks/relax/useFocusTask';
 import { formatXpReward } from '@/logic/xp';
 
-export function FocusTaskCard(): ReactElement | null {
+export function FocusTaskCard(): ReactNode {
   const session = useFocusSession();
   const task = useFocusTask();
   const otherGoals = useTodayGoals().filter((goal) => goal.id !== task?.id);
@@ -21,9 +21,9 @@ export function FocusTaskCard(): ReactElement | null {
       <TaskCard
         title={task.title}
         caption={task.sourceType === 'goal' ? 'Today’s goal' : 'From your plan'}
-        checked={task.isComplete}
+        checked={task.isCompleted}
         rewardLabel={formatXpReward(task.sourceType)}
-        onToggle={task.setIsComplete}
+        onToggle={task.setIsCompleted}
         onMenuPress={otherGoals.length > 0 ? () => setIsMenuVisible(true) : undefined}
       />
       <OptionSheet

@@ -1,5 +1,5 @@
 import { router, usePathname } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -13,19 +13,16 @@ import { spacing } from '@/theme/tokens';
 import { describeFocusStatus } from './describeFocusStatus';
 import { SceneThumbnail } from './scenes/SceneThumbnail';
 
-type NowPlayingBarProps = {
+interface NowPlayingBarProps {
   /** The route that a press opens. The bar is hidden on that route. */
   href?: '/relax' | '/relax/focus';
   bottomInset?: number;
-};
+}
 
 const VERTICAL_PADDING = 6;
 const MAX_FONT_SCALE = 1.4;
 
-export function NowPlayingBar({
-  href = '/relax',
-  bottomInset = 0,
-}: NowPlayingBarProps): ReactElement | null {
+export function NowPlayingBar({ href = '/relax', bottomInset = 0 }: NowPlayingBarProps): ReactNode {
   const styles = useStyles();
   const pathname = usePathname();
   const session = useFocusSession();

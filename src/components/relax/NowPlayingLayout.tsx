@@ -7,7 +7,10 @@ import { useFocusState } from '@/hooks/relax/useFocusSession';
 import { describeFocusStatus } from './describeFocusStatus';
 import { NowPlayingBar } from './NowPlayingBar';
 
-type NowPlayingLayoutProps = { route: { name: string }; children: ReactNode };
+interface NowPlayingLayoutProps {
+  route: { name: string };
+  children: ReactNode;
+}
 
 /** The tabs render the bar above the tab bar, and the focus view has its own controls. */
 const EXCLUDED_ROUTE_NAMES = ['(tabs)', 'relax/focus'];

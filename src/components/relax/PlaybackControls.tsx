@@ -12,19 +12,21 @@ export function PlaybackControls(): ReactElement {
   const hasSounds = useFocusState((state) => state.sounds.length > 0);
 
   function getPrimaryAction(): ButtonAction {
-    if (!hasTimer)
+    if (!hasTimer) {
       return {
         icon: 'timer-outline',
         label: 'Start timer',
         onPress: () => session.startTimer(timerMinutes),
       };
+    }
     if (isPlaying) return { icon: 'pause', label: 'Pause', onPress: session.pausePlayback };
     return { icon: 'play', label: 'Resume', onPress: session.startPlayback };
   }
 
   function getSecondaryAction(): ButtonAction | null {
-    if (hasTimer || isPlaying)
+    if (hasTimer || isPlaying) {
       return { icon: 'stop', label: 'Stop', onPress: session.stopPlayback };
+    }
     return hasSounds ? { icon: 'play', label: 'Play', onPress: session.startPlayback } : null;
   }
 

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/common/Notice';
 import { useFocusSession, useFocusState } from '@/hooks/relax/useFocusSession';
 
-export function PlaybackErrorNotice(): ReactElement | null {
+export function PlaybackErrorNotice(): ReactNode {
   const session = useFocusSession();
   const hasFailed = useFocusState((state) => state.playbackError !== null);
   if (!hasFailed) return null;

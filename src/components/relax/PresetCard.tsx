@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/common/Card';
@@ -9,7 +9,7 @@ import { NameSheet } from '@/components/common/NameSheet';
 import { OptionSheet } from '@/components/common/OptionSheet';
 import { RowText } from '@/components/common/RowText';
 import { Touchable } from '@/components/common/Touchable';
-import { useHasLargeText } from '@/components/common/useHasLargeText';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { useFocusSession } from '@/hooks/relax/useFocusSession';
 import { useRecordStore } from '@/hooks/useRecords';
 import { useSheetState } from '@/hooks/useSheetState';
@@ -18,7 +18,7 @@ import type { RecordOf } from '@/logic/records';
 import { parseFocusSettings } from '@/logic/relax/focusSettings';
 import {
   describeFocusSettings,
-  PRESET_NAME_MAX_LENGTH,
+  MAX_PRESET_NAME_LENGTH,
   presetNameSchema,
 } from '@/logic/relax/presets';
 import { spacing } from '@/theme/tokens';
@@ -88,7 +88,7 @@ export function PresetCard({ preset }: { preset: RecordOf<'focusPreset'> }): Rea
           draftKey={`focusPreset:${preset.id}`}
           initialName={renameSheet.target}
           schema={presetNameSchema}
-          maxCodePoints={PRESET_NAME_MAX_LENGTH}
+          maxCodePoints={MAX_PRESET_NAME_LENGTH}
           hint={description}
           onSave={(name) => store.updateRecord('focusPreset', preset.id, { name })}
           onClose={renameSheet.closeSheet}

@@ -18,7 +18,10 @@ import { radii, spacing } from '@/theme/tokens';
 
 import { SceneThumbnail } from './scenes/SceneThumbnail';
 
-type SceneSheetProps = { visible: boolean; onClose: () => void };
+interface SceneSheetProps {
+  visible: boolean;
+  onClose: () => void;
+}
 
 export function SceneSheet({ visible, onClose }: SceneSheetProps): ReactElement {
   const styles = useStyles();

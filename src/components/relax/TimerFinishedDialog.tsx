@@ -17,7 +17,7 @@ export function TimerFinishedDialog(): ReactElement {
   const finishedMinutes = useFocusState((state) => state.finishedMinutes);
   const isFocused = useIsFocused();
   const task = useFocusTask();
-  const hasUnfinishedTask = task !== undefined && !task.isComplete;
+  const hasUnfinishedTask = task !== undefined && !task.isCompleted;
 
   return (
     <Dialog
@@ -41,7 +41,7 @@ export function TimerFinishedDialog(): ReactElement {
             label="Tick it off"
             onPress={() => {
               session.dismissFinishedTimer();
-              task.setIsComplete(true);
+              task.setIsCompleted(true);
             }}
           />
         </>

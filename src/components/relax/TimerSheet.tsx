@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { BottomSheet } from '@/components/common/BottomSheet';
@@ -8,7 +8,11 @@ import { Slider } from '@/components/common/Slider';
 import { useFocusSession, usePlaybackFlags } from '@/hooks/relax/useFocusSession';
 import { MAX_TIMER_MINUTES, MIN_TIMER_MINUTES } from '@/logic/relax/timer';
 
-type TimerSheetProps = { visible: boolean; currentMinutes: number; onClose: () => void };
+interface TimerSheetProps {
+  visible: boolean;
+  currentMinutes: number;
+  onClose: () => void;
+}
 
 const DURATION_OPTIONS = [5, 10, 15, 25, 45, 60].map((value) => ({ value, label: `${value} min` }));
 

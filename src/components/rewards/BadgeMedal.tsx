@@ -7,7 +7,11 @@ import type { BadgeId } from '@/data/badges';
 import { artColors } from '@/theme/artColors';
 import { useTheme } from '@/theme/ThemeProvider';
 
-type BadgeMedalProps = { badgeId: BadgeId; size: number; isLocked?: boolean };
+interface BadgeMedalProps {
+  badgeId: BadgeId;
+  size: number;
+  isLocked?: boolean;
+}
 
 /** Each emblem is centred on (50, 46) in a 100 × 100 view box. */
 const MEDALS: Record<BadgeId, { rimColor: string; faceColor: string; emblem: ReactElement }> = {

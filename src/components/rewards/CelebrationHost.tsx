@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { Dialog } from '@/components/common/Dialog';
-import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useCurrentCelebration } from '@/hooks/rewards/useCurrentCelebration';
 import { usePet } from '@/hooks/useProfile';
 import { useRecordStore } from '@/hooks/useRecords';

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   Easing,
@@ -14,11 +14,11 @@ import { ParticleBurst } from '@/components/illustrations/ParticleBurst';
 import { Sparkle } from '@/components/illustrations/shapes';
 import { artColors } from '@/theme/artColors';
 
-type RevealAnimationProps = {
+interface RevealAnimationProps {
   children: ReactNode;
   /** Shakes first, and is then replaced by `children`. */
   previousContent?: ReactNode;
-};
+}
 
 const SIZE = 200;
 const SHAKE_DURATION_MS = 1300;

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { useHasLargeText } from '@/components/common/useHasLargeText';
 import { PetScene } from '@/components/pet/PetScene';
 import { ACCESSORIES } from '@/data/accessories';
+import { useHasLargeText } from '@/hooks/common/useHasLargeText';
 import { usePet } from '@/hooks/useProfile';
 import { useProgress } from '@/hooks/useProgress';
 import { spacing } from '@/theme/tokens';

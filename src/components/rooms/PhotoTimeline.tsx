@@ -6,9 +6,9 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { SectionHeader } from '@/components/common/SectionHeader';
 import { usePhotoLabels } from '@/hooks/rooms/usePhotoLabels';
+import { formatCount } from '@/logic/formatting';
 import { getPhotoPath } from '@/logic/rooms/paths';
 import { PHOTO_KIND_LABELS, type RoomPhoto } from '@/logic/rooms/photos';
-import { formatCount } from '@/logic/text';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { spacing } from '@/theme/tokens';
 

@@ -6,13 +6,13 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { Chevron } from '@/components/common/Chevron';
 import { Icon } from '@/components/common/Icon';
-import { useIsNarrowLayout } from '@/components/common/useIsNarrowLayout';
+import { useIsNarrowLayout } from '@/hooks/common/useIsNarrowLayout';
 import { usePlanProgress, useTimeline } from '@/hooks/rooms/useRoomQueries';
+import { formatCount } from '@/logic/formatting';
 import { getRoomPath } from '@/logic/rooms/paths';
 import { isRated, type RoomPhoto } from '@/logic/rooms/photos';
 import { describePlanProgress, type PlanProgress } from '@/logic/rooms/plans';
 import type { Room } from '@/logic/rooms/rooms';
-import { formatCount } from '@/logic/text';
 import { createStyleHook } from '@/theme/createStyleHook';
 import { radii, spacing } from '@/theme/tokens';
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { NameSheet } from '@/components/common/NameSheet';
 import { useRecords } from '@/hooks/useRecords';
-import { ROOM_NAME_MAX_LENGTH, roomNameSchema, type Room } from '@/logic/rooms/rooms';
+import { MAX_ROOM_NAME_LENGTH, roomNameSchema, type Room } from '@/logic/rooms/rooms';
 
 const SUGGESTED_NAMES = ['Living room', 'Bedroom', 'Kitchen', 'Hallway', 'Bathroom', 'Spare room'];
 
@@ -35,7 +35,7 @@ export function RoomNameSheet({
       draftKey={`room:${room?.id ?? 'new'}`}
       initialName={room?.name ?? ''}
       schema={roomNameSchema}
-      maxCodePoints={ROOM_NAME_MAX_LENGTH}
+      maxCodePoints={MAX_ROOM_NAME_LENGTH}
       onSave={onSave}
       onClose={onClose}
     />

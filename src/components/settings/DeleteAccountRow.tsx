@@ -15,10 +15,10 @@ export function DeleteAccountRow(): ReactElement {
   const sessionManager = useSessionManager();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
   const [confirmationText, setConfirmationText] = useState('');
-  const deletion = useMutation({ mutationFn: () => sessionManager.deleteAccount(member) });
+  const deletionMutation = useMutation({ mutationFn: () => sessionManager.deleteAccount(member) });
 
   function openDialog(): void {
-    deletion.reset();
+    deletionMutation.reset();
     setConfirmationText('');
     setIsDialogVisible(true);
   }
@@ -34,8 +34,8 @@ export function DeleteAccountRow(): ReactElement {
         cancelLabel="Keep my account"
         destructive
         confirmDisabled={confirmationText.trim().toUpperCase() !== CONFIRMATION_WORD}
-        loading={deletion.isPending}
-        onConfirm={deletion.mutate}
+        loading={deletionMutation.isPending}
+        onConfirm={deletionMutation.mutate}
         onCancel={() => setIsDialogVisible(false)}
       >
         <TextField
@@ -44,7 +44,7 @@ export function DeleteAccountRow(): ReactElement {
           autoCorrect={false}
           value={confirmationText}
           onChangeText={setConfirmationText}
-          error={deletion.isError ? getErrorMessage(deletion.error) : undefined}
+          error={deletionMutation.isError ? getErrorMessage(deletionMutation.error) : undefined}
         />
       </ConfirmDialog>
     </>

@@ -4,7 +4,7 @@ import { ListGroup } from '@/components/common/ListGroup';
 import { Notice } from '@/components/common/Notice';
 import type { DeviceOnlyItems } from '@/hooks/settings/useDeviceOnlyData';
 import { groupBy } from '@/logic/collections';
-import { formatCount } from '@/logic/text';
+import { formatCount } from '@/logic/formatting';
 
 import { DeviceOnlyPhotoRow } from './DeviceOnlyPhotoRow';
 import { getDraftLabel } from './draftLabels';

@@ -11,15 +11,15 @@ import { useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { formatShortDateWithYear, getLocalDate } from '@/logic/dates';
 import { getErrorMessage } from '@/services/api/errors';
-import type { LocalOnlyPhoto } from '@/services/photos/localOnlyPhotos';
+import type { DeviceOnlyPhoto } from '@/services/photos/deviceOnlyPhotos';
 import { radii } from '@/theme/tokens';
 
-export function DeviceOnlyPhotoRow({ photo, uri }: LocalOnlyPhoto): ReactElement {
+export function DeviceOnlyPhotoRow({ photo, uri }: DeviceOnlyPhoto): ReactElement {
   const { fileSharing } = useServices();
   const { showToast } = useToast();
   const roomName = useRecord('room', photo.roomId)?.name ?? 'Room';
   const dateText = formatShortDateWithYear(getLocalDate(photo.takenAt, useProfile().timezone));
-  const sharing = useMutation({
+  const sharingMutation = useMutation({
     mutationFn: () => fileSharing.shareFile(uri, 'image/jpeg'),
     onError: (error) => showToast(getErrorMessage(error)),
   });
@@ -37,7 +37,7 @@ export function DeviceOnlyPhotoRow({ photo, uri }: LocalOnlyPhoto): ReactElement
           variant="tonal"
           label="Save"
           aria-label={`Save photo of ${roomName} from ${dateText}`}
-          onPress={sharing.mutate}
+          onPress={sharingMutation.mutate}
         />
       }
     />

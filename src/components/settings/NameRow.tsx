@@ -3,10 +3,14 @@ import type { ComponentProps, ReactElement } from 'react';
 import { ListRow, type ListRowContent } from '@/components/common/ListRow';
 import { NameSheet } from '@/components/common/NameSheet';
 import { useSheetState } from '@/hooks/useSheetState';
-import { NAME_MAX_LENGTH } from '@/logic/profile';
+import { MAX_NAME_LENGTH } from '@/logic/profile';
 
-type NameRowProps = Omit<ListRowContent, 'caption'> &
-  Pick<ComponentProps<typeof NameSheet>, 'draftKey' | 'schema' | 'onSave'> & { name: string };
+interface NameRowProps
+  extends
+    Omit<ListRowContent, 'caption'>,
+    Pick<ComponentProps<typeof NameSheet>, 'draftKey' | 'schema' | 'onSave'> {
+  name: string;
+}
 
 export function NameRow({ title, icon, pastel, name, ...sheetProps }: NameRowProps): ReactElement {
   const sheet = useSheetState<string>();
@@ -28,7 +32,7 @@ export function NameRow({ title, icon, pastel, name, ...sheetProps }: NameRowPro
         hideLabel
         autoCapitalize="words"
         autoCorrect={false}
-        maxCodePoints={NAME_MAX_LENGTH}
+        maxCodePoints={MAX_NAME_LENGTH}
         onClose={sheet.closeSheet}
       />
     </>

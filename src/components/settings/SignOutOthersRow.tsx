@@ -14,7 +14,7 @@ export function SignOutOthersRow(): ReactElement {
   const api = useApi();
   const { showToast } = useToast();
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const signOut = useMutation({
+  const signOutMutation = useMutation({
     mutationFn: () => api.post('/auth/logout', REQUEST_BODY),
     onSuccess: () => showToast('Every other phone is now signed out.'),
     onError: (error) => showToast(getErrorMessage(error)),
@@ -32,8 +32,8 @@ export function SignOutOthersRow(): ReactElement {
         title="Sign out of all other phones?"
         message="You’ll stay signed in here. Any other phone will ask for a new code the next time it’s online."
         confirmLabel="Sign them out"
-        loading={signOut.isPending}
-        onConfirm={signOut.mutate}
+        loading={signOutMutation.isPending}
+        onConfirm={signOutMutation.mutate}
         onCancel={() => setIsDialogVisible(false)}
       />
     </>

@@ -17,7 +17,7 @@ const DRAFT_LABELS: Record<string, string> = {
 };
 
 export function getDraftLabel(draftKey: string): string {
-  const [draftType = '', itemId] = draftKey.split(':');
+  const [draftType = '', itemId = null] = draftKey.split(':');
   const exercise = draftType === 'exercise' ? findExercise(itemId) : undefined;
   if (exercise) return `the exercise “${exercise.title}”`;
   return DRAFT_LABELS[draftType] ?? 'something you started';

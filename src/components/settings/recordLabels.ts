@@ -1,5 +1,5 @@
+import { formatCount } from '@/logic/formatting';
 import type { RecordType } from '@/logic/records';
-import { formatCount } from '@/logic/text';
 
 /** Member-facing singular noun of each record type. */
 export const RECORD_LABELS: Record<RecordType, string> = {

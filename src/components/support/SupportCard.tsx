@@ -8,7 +8,10 @@ import type { ListRowContent } from '@/components/common/ListRow';
 import { RowText } from '@/components/common/RowText';
 import { spacing } from '@/theme/tokens';
 
-type SupportCardProps = ListRowContent & { icon: IconName; children?: ReactNode };
+interface SupportCardProps extends ListRowContent {
+  icon: IconName;
+  children?: ReactNode;
+}
 
 export function SupportCard({
   title,

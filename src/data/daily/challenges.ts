@@ -1,4 +1,4 @@
-import type { TopicId } from '@/data/daily/topics';
+import type { TopicId } from './topics';
 
 export interface Challenge {
   id: string;

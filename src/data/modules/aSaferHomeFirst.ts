@@ -1,7 +1,7 @@
 import { defineHandsOnReflection, defineThoughtRecord } from './defineExercise';
 import type { ModuleDefinition } from './types';
 
-export const aSaferHomeFirst: ModuleDefinition = {
+export const A_SAFER_HOME_FIRST: ModuleDefinition = {
   id: 'a-safer-home-first',
   title: 'A safer home first',
   summary: 'Lower the chance of a fall or a fire. Nothing has to leave your home.',

@@ -1,4 +1,4 @@
-import { ratingKeys, ratingScales } from './ratings';
+import { RATING_KEYS, RATING_SCALES } from './ratings';
 import type {
   ExerciseDefinition,
   PracticeTask,
@@ -73,15 +73,15 @@ export function defineThoughtRecord(fields: ThoughtRecordFields): ExerciseDefini
     prompts: [
       createRequiredQuestion({ answerKey: 'situation', ...questions.situation }),
       createRequiredQuestion({ answerKey: 'thought', ...questions.thought }),
-      createRating(ratingKeys.feelingBefore, ratingScales.feeling, questions.feelingBefore),
+      createRating(RATING_KEYS.feelingBefore, RATING_SCALES.feeling, questions.feelingBefore),
       createOptionalQuestion({ answerKey: 'evidence_for', ...questions.evidenceFor }),
       createOptionalQuestion({ answerKey: 'evidence_against', ...questions.evidenceAgainst }),
       createRequiredQuestion({ answerKey: 'balanced_thought', ...questions.balancedThought }),
       createRating(
-        ratingKeys.feelingAfter,
-        ratingScales.feeling,
+        RATING_KEYS.feelingAfter,
+        RATING_SCALES.feeling,
         questions.feelingAfter,
-        ratingKeys.feelingBefore,
+        RATING_KEYS.feelingBefore,
       ),
     ],
   };
@@ -103,7 +103,7 @@ export function defineBeliefRating(fields: BeliefRatingFields): ExerciseDefiniti
     ...commonFields,
     type: 'belief_rating',
     prompts: [
-      createRating(ratingKeys.belief, ratingScales.belief, rating),
+      createRating(RATING_KEYS.belief, RATING_SCALES.belief, rating),
       ...createOpeningQuestions(questions),
     ],
   };
@@ -118,13 +118,13 @@ export function defineHandsOnReflection(fields: HandsOnReflectionFields): Exerci
     beliefId: null,
     prompts: [
       ...createOpeningQuestions(questionsBefore),
-      createRating(ratingKeys.distressBefore, ratingScales.distress, distressBefore),
+      createRating(RATING_KEYS.distressBefore, RATING_SCALES.distress, distressBefore),
       { kind: 'task', ...task },
       createRating(
-        ratingKeys.distressAfter,
-        ratingScales.distress,
+        RATING_KEYS.distressAfter,
+        RATING_SCALES.distress,
         distressAfter,
-        ratingKeys.distressBefore,
+        RATING_KEYS.distressBefore,
       ),
       ...questionsAfter.map(createOptionalQuestion),
     ],

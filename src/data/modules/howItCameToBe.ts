@@ -1,7 +1,7 @@
 import { defineBeliefRating, defineReflection, defineThoughtRecord } from './defineExercise';
 import type { ModuleDefinition } from './types';
 
-export const howItCameToBe: ModuleDefinition = {
+export const HOW_IT_CAME_TO_BE: ModuleDefinition = {
   id: 'how-it-came-to-be',
   title: 'How it came to be',
   summary: 'See the pattern behind a full home, with curiosity and without blame.',

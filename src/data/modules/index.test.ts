@@ -1,6 +1,6 @@
-import { cbtModules, findExercise } from '.';
+import { CBT_MODULES, findExercise } from '.';
 
-const exercises = cbtModules.flatMap((cbtModule) => cbtModule.exercises);
+const exercises = CBT_MODULES.flatMap((cbtModule) => cbtModule.exercises);
 const TYPE_CODES = { thought_record: 'T', reflection: 'R', belief_rating: 'B' };
 
 function listAnswerKeys(exercise) {
@@ -16,7 +16,7 @@ function getTypeCode({ type, prompts }) {
 }
 
 it('has the exercise types of the curriculum, with * for hands-on', () => {
-  expect(cbtModules.map((cbtModule) => cbtModule.exercises.map(getTypeCode).join(' '))).toEqual([
+  expect(CBT_MODULES.map((cbtModule) => cbtModule.exercises.map(getTypeCode).join(' '))).toEqual([
     'R R B R',
     'R* R* R* T',
     'R R T B',
@@ -31,7 +31,7 @@ it('has the exercise types of the curriculum, with * for hands-on', () => {
 });
 
 it('uses each module and exercise id once', () => {
-  expect(findDuplicates([...cbtModules, ...exercises].map(({ id }) => id))).toEqual([]);
+  expect(findDuplicates([...CBT_MODULES, ...exercises].map(({ id }) => id))).toEqual([]);
 });
 
 it('uses each answerKey once within an exercise', () => {

@@ -1,7 +1,7 @@
 import { defineBeliefRating, defineHandsOnReflection, defineThoughtRecord } from './defineExercise';
 import type { ModuleDefinition } from './types';
 
-export const justInCase: ModuleDefinition = {
+export const JUST_IN_CASE: ModuleDefinition = {
   id: 'just-in-case',
   title: '“I might need it”',
   summary: 'Put your beliefs about usefulness and waste to a fair test.',

@@ -1,7 +1,7 @@
 import { defineBeliefRating, defineReflection, defineThoughtRecord } from './defineExercise';
 import type { ModuleDefinition } from './types';
 
-export const keepingItGoing: ModuleDefinition = {
+export const KEEPING_IT_GOING: ModuleDefinition = {
   id: 'keeping-it-going',
   title: 'Keeping it going',
   summary: 'See how far you’ve come, expect some setbacks, and know how to restart.',

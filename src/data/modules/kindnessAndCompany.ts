@@ -1,7 +1,7 @@
 import { defineReflection, defineThoughtRecord } from './defineExercise';
 import type { ModuleDefinition } from './types';
 
-export const kindnessAndCompany: ModuleDefinition = {
+export const KINDNESS_AND_COMPANY: ModuleDefinition = {
   id: 'kindness-and-company',
   title: 'Kindness and company',
   summary: 'Ease the shame, and let people help on your own terms.',

@@ -6,7 +6,7 @@ import {
 } from './defineExercise';
 import type { ModuleDefinition } from './types';
 
-export const lettingGoGently: ModuleDefinition = {
+export const LETTING_GO_GENTLY: ModuleDefinition = {
   id: 'letting-go-gently',
   title: 'Letting go, gently',
   summary: 'Start with the easiest things, and find out that you can bear the feeling.',

@@ -6,7 +6,7 @@ import {
 } from './defineExercise';
 import type { ModuleDefinition } from './types';
 
-export const memoriesAndMeaning: ModuleDefinition = {
+export const MEMORIES_AND_MEANING: ModuleDefinition = {
   id: 'memories-and-meaning',
   title: 'Memories and meaning',
   summary: 'Stay close to the people and times you love, with fewer things to look after.',

@@ -6,7 +6,7 @@ import {
 } from './defineExercise';
 import type { ModuleDefinition } from './types';
 
-export const pausingBeforeThingsComeIn: ModuleDefinition = {
+export const PAUSING_BEFORE_THINGS_COME_IN: ModuleDefinition = {
   id: 'pausing-before-things-come-in',
   title: 'Pausing before things come in',
   summary: 'Put a little time between wanting something and bringing it home.',

@@ -1,7 +1,7 @@
 import type { RatingScale } from './types';
 
 /** Keys of the 0–100 answers in `JournalEntry.answers`. */
-export const ratingKeys = {
+export const RATING_KEYS = {
   feelingBefore: 'feeling_before',
   feelingAfter: 'feeling_after',
   distressBefore: 'distress_before',
@@ -9,7 +9,7 @@ export const ratingKeys = {
   belief: 'belief_rating',
 } as const;
 
-export const ratingScales = {
+export const RATING_SCALES = {
   feeling: { minimumLabel: 'Barely there', maximumLabel: 'As strong as it gets' },
   distress: { minimumLabel: 'At ease', maximumLabel: 'As hard as it gets' },
   belief: { minimumLabel: 'Not at all', maximumLabel: 'Completely' },

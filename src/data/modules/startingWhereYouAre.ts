@@ -1,7 +1,7 @@
 import { defineBeliefRating, defineReflection } from './defineExercise';
 import type { ModuleDefinition } from './types';
 
-export const startingWhereYouAre: ModuleDefinition = {
+export const STARTING_WHERE_YOU_ARE: ModuleDefinition = {
   id: 'starting-where-you-are',
   title: 'Starting where you are',
   summary: 'Find your own reasons for making room. Nothing has to move yet.',

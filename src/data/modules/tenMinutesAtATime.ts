@@ -1,7 +1,7 @@
 import { defineHandsOnReflection, defineReflection, defineThoughtRecord } from './defineExercise';
 import type { ModuleDefinition } from './types';
 
-export const tenMinutesAtATime: ModuleDefinition = {
+export const TEN_MINUTES_AT_A_TIME: ModuleDefinition = {
   id: 'ten-minutes-at-a-time',
   title: 'Ten minutes at a time',
   summary: 'Build a simple way to plan, sort and decide that won’t wear you out.',

@@ -60,8 +60,8 @@ export function usePublish({
   const { blurFaces } = usePreferences();
   const { showToast } = useToast();
   const queryClient = useQueryClient();
-  const [showsValidation, setShowsValidation] = useState(false);
-  const [showsGuidelines, setShowsGuidelines] = useState(false);
+  const [isValidationVisible, setIsValidationVisible] = useState(false);
+  const [isGuidelinesSheetVisible, setIsGuidelinesSheetVisible] = useState(false);
   const textError = getTextError(draft, limits);
   const photoError = getPhotoError(draft, blurFaces);
 
@@ -109,24 +109,24 @@ export function usePublish({
 
   function publishDraft(): void {
     const isValid = !textError && !photoError;
-    setShowsValidation(!isValid);
+    setIsValidationVisible(!isValid);
     if (!textError) Keyboard.dismiss();
     if (!isValid) return;
     if (hasAcceptedGuidelines(store)) {
       mutation.mutate(undefined, { onSuccess: (isPublished) => isPublished && onPublished() });
     } else {
-      setShowsGuidelines(true);
+      setIsGuidelinesSheetVisible(true);
     }
   }
 
   function acceptGuidelinesAndPublish(): void {
     acceptGuidelines(store);
-    setShowsGuidelines(false);
+    setIsGuidelinesSheetVisible(false);
     publishDraft();
   }
 
   function getFailureMessage(): string | undefined {
-    if (showsValidation && photoError) return photoError;
+    if (isValidationVisible && photoError) return photoError;
     if (!mutation.isError) return undefined;
     return getErrorMessage(mutation.error, ERROR_MESSAGES);
   }
@@ -134,12 +134,12 @@ export function usePublish({
   return {
     publishDraft,
     isPublishing: mutation.isPending,
-    textError: showsValidation ? textError : undefined,
+    textError: isValidationVisible ? textError : undefined,
     failureMessage: getFailureMessage(),
     guidelinesSheet: (
       <GuidelinesSheet
-        visible={showsGuidelines}
-        onClose={() => setShowsGuidelines(false)}
+        visible={isGuidelinesSheetVisible}
+        onClose={() => setIsGuidelinesSheetVisible(false)}
         onAccept={acceptGuidelinesAndPublish}
       />
     ),

@@ -18,17 +18,17 @@ const getSortedEntries = memoizeByReference(sortNewestFirst<JournalEntry>);
 
 /** Indexes one batch per timer callback, so that a long journal never blocks input. */
 function startIndexing(entries: readonly JournalEntry[]): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
   function scheduleBatch(startIndex: number): void {
     if (startIndex < entries.length) {
-      timer = setTimeout(() => {
+      timeoutId = setTimeout(() => {
         indexEntries(entries.slice(startIndex, startIndex + INDEX_BATCH_SIZE));
         scheduleBatch(startIndex + INDEX_BATCH_SIZE);
       }, 0);
     }
   }
   scheduleBatch(0);
-  return () => clearTimeout(timer);
+  return () => clearTimeout(timeoutId);
 }
 
 export function useJournalSearch(query: string): JournalSearch {

@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useRecordStore, useStoreSelector } from '@/hooks/useRecords';
 import type { CompletedIds } from '@/logic/learn/moduleProgress';
-import { grantModuleBonuses, listCompletedIds } from '@/services/learn/programme';
+import { grantModuleBonuses, listCompletedIds } from '@/services/learn/exercises';
 
 export function useCompletedIds(): CompletedIds {
   const store = useRecordStore();

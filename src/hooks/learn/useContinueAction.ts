@@ -4,7 +4,7 @@ import type { ButtonAction } from '@/components/common/Button';
 import type { Exercise } from '@/data/modules';
 import { useStoreSelector } from '@/hooks/useRecords';
 import type { ModuleProgress } from '@/logic/learn/moduleProgress';
-import { findExerciseToResume } from '@/services/learn/programme';
+import { findExerciseToResume } from '@/services/learn/exercises';
 
 interface ContinueAction {
   resumedExercise: Exercise | undefined;

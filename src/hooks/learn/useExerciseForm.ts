@@ -11,7 +11,7 @@ import {
   type ExerciseValues,
 } from '@/logic/journal/entryForm';
 import { listQuestions } from '@/logic/learn/exercises';
-import { getExerciseDraftKey, saveExercise, type ExerciseResult } from '@/services/learn/programme';
+import { getExerciseDraftKey, saveExercise, type ExerciseResult } from '@/services/learn/exercises';
 
 interface ExerciseFormControls {
   form: UseFormReturn<ExerciseValues>;

@@ -3,10 +3,10 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useToast } from '@/components/common/ToastProvider';
 import { useCommunityMutation } from '@/hooks/community/useCommunityMutation';
 import {
-  type ActionKind,
   applyAction,
-  type ModerationAction,
   revertAction,
+  type ActionKind,
+  type ModerationAction,
 } from '@/services/moderation/requests';
 
 const CONFIRMATIONS: Record<ActionKind, string> = {
@@ -24,10 +24,10 @@ export function useApplyAction(
   caseId: number,
 ): UseMutationResult<ModerationAction, Error, ActionKind> {
   const { showToast } = useToast();
-  const revert = useRevertAction();
+  const revertMutation = useRevertAction();
   return useCommunityMutation(
     (api, kind: ActionKind) => applyAction(api, caseId, { kind }),
     ({ id, kind }) =>
-      showToast(CONFIRMATIONS[kind], { label: 'Undo', onPress: () => revert.mutate(id) }),
+      showToast(CONFIRMATIONS[kind], { label: 'Undo', onPress: () => revertMutation.mutate(id) }),
   );
 }

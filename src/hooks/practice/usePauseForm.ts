@@ -39,9 +39,7 @@ export function usePauseForm(
   }
 
   async function validateStep(): Promise<boolean> {
-    if (step.kind === 'question') {
-      return form.trigger(`answers.${step.answerKey}`);
-    }
+    if (step.kind === 'question') return form.trigger(`answers.${step.answerKey}`);
     return step.kind !== 'itemName' || form.trigger('itemName');
   }
 

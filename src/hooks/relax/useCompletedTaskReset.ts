@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
 import { useRecordStore } from '@/hooks/useRecords';
-import { isCompleted } from '@/services/xpAwards';
+import { isSourceCompleted } from '@/services/xpAwards';
 
 import { useFocusSession } from './useFocusSession';
 
@@ -16,7 +16,8 @@ export function useCompletedTaskReset(): void {
         const { taskId } = session.store.getState();
         if (
           taskId &&
-          (isCompleted(store, 'goal', taskId) || isCompleted(store, 'plan_step', taskId))
+          (isSourceCompleted(store, 'goal', taskId) ||
+            isSourceCompleted(store, 'plan_step', taskId))
         ) {
           session.setTaskId(null);
         }

@@ -15,7 +15,7 @@ interface PhotoLabels {
   formatPhotoTitle: (photo: RoomPhoto, kind?: PhotoKind) => string;
 }
 
-const MAX_DAYS_WITHOUT_YEAR = 300;
+const MAX_AGE_WITHOUT_YEAR_DAYS = 300;
 
 export function usePhotoLabels(): PhotoLabels {
   const { timezone } = useProfile();
@@ -24,7 +24,7 @@ export function usePhotoLabels(): PhotoLabels {
   function formatPhotoDate(photo: RoomPhoto): string {
     const date = getLocalDate(photo.takenAt, timezone);
     const ageInDays = countDaysBetween(date, today);
-    return ageInDays > MAX_DAYS_WITHOUT_YEAR
+    return ageInDays > MAX_AGE_WITHOUT_YEAR_DAYS
       ? formatShortDateWithYear(date)
       : formatShortDate(date);
   }

@@ -4,14 +4,14 @@ import { useShallow } from 'zustand/react/shallow';
 import { useRecords, useRecordStore, useStoreSelector } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
-import { listLocalOnlyPhotos, type LocalOnlyPhoto } from '@/services/photos/localOnlyPhotos';
+import { listDeviceOnlyPhotos, type DeviceOnlyPhoto } from '@/services/photos/deviceOnlyPhotos';
 import { listUnsyncedChanges, type Change } from '@/services/sync/pushBatch';
 import { listDraftKeys } from '@/storage/drafts';
 
 export interface DeviceOnlyItems {
   changes: Change[];
   draftKeys: string[];
-  photos: LocalOnlyPhoto[];
+  photos: DeviceOnlyPhoto[];
 }
 
 interface DeviceOnlyData {
@@ -30,7 +30,7 @@ export function useDeviceOnlyData(): DeviceOnlyData {
   const photoIds = useRecords('roomPhoto').flatMap((photo) => (photo.mediaId ? [] : [photo.id]));
   const { data: photos = [], isSuccess } = useQuery({
     queryKey: ['deviceOnlyPhotos', photoIds],
-    queryFn: () => listLocalOnlyPhotos(photoFiles, store),
+    queryFn: () => listDeviceOnlyPhotos(photoFiles, store),
     throwOnError: true,
   });
   const isEmpty = changes.length + draftKeys.length + photos.length === 0;

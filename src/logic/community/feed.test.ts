@@ -1,19 +1,19 @@
 import { matchesFilter, omitNewPosts } from './feed';
 
 const CUTOFF = '2027-01-10T12:00:00.000Z';
-const oldPost = { createdAt: CUTOFF, isOwn: false };
-const newPost = { createdAt: '2027-01-10T12:00:01.000Z', isOwn: false };
+const OLD_POST = { createdAt: CUTOFF, isOwn: false };
+const NEW_POST = { createdAt: '2027-01-10T12:00:01.000Z', isOwn: false };
 
 it('omits a post that another member created after the cutoff', () => {
-  expect(omitNewPosts([newPost, oldPost], CUTOFF)).toEqual([oldPost]);
+  expect(omitNewPosts([NEW_POST, OLD_POST], CUTOFF)).toEqual([OLD_POST]);
 });
 
 it('keeps the member’s own new post', () => {
-  expect(omitNewPosts([{ ...newPost, isOwn: true }, oldPost], CUTOFF)).toHaveLength(2);
+  expect(omitNewPosts([{ ...NEW_POST, isOwn: true }, OLD_POST], CUTOFF)).toHaveLength(2);
 });
 
 it('omits nothing when every post is new', () => {
-  expect(omitNewPosts([newPost], CUTOFF)).toEqual([newPost]);
+  expect(omitNewPosts([NEW_POST], CUTOFF)).toEqual([NEW_POST]);
 });
 
 it('matches an own hidden post with the "mine" filter only', () => {

@@ -1,4 +1,4 @@
-import { ratingKeys } from '@/data/modules';
+import { RATING_KEYS } from '@/data/modules';
 import type { RecordOf } from '@/logic/records';
 
 import {
@@ -32,8 +32,8 @@ describe('calculateDecisionTotals', () => {
 describe('listDistressRatings', () => {
   it('merges sessions and hands-on exercises, oldest first', () => {
     const entry = createEntry({
-      [ratingKeys.distressBefore]: '30',
-      [ratingKeys.distressAfter]: '0',
+      [RATING_KEYS.distressBefore]: '30',
+      [RATING_KEYS.distressAfter]: '0',
     });
 
     expect(listDistressRatings([SESSION], [entry])).toMatchObject([

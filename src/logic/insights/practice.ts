@@ -1,10 +1,10 @@
 import { SORTING_CHOICES, type SortingChoice } from '@/data/practice';
 import { sortBy } from '@/logic/collections';
 import type { LocalDate } from '@/logic/dates';
+import { formatCount } from '@/logic/formatting';
 import { calculateMean, calculateSum } from '@/logic/numbers';
 import { getDistressChange, type RatingChange } from '@/logic/ratings';
 import type { RecordOf } from '@/logic/records';
-import { formatCount } from '@/logic/text';
 
 export interface DecisionTotals {
   choiceCounts: { choice: SortingChoice; count: number }[];

@@ -1,7 +1,7 @@
 import { sortBy } from '@/logic/collections';
+import { formatCount } from '@/logic/formatting';
 import type { RecordOf } from '@/logic/records';
 import { groupPhotosByRoomId } from '@/logic/rooms/photos';
-import { formatCount } from '@/logic/text';
 
 export interface RoomSeverityChange {
   room: RecordOf<'room'>;

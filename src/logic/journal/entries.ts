@@ -1,4 +1,4 @@
-import { findExercise, ratingKeys } from '@/data/modules';
+import { findExercise, RATING_KEYS } from '@/data/modules';
 import { sortBy } from '@/logic/collections';
 import { listQuestions } from '@/logic/learn/exercises';
 import { parseRating } from '@/logic/ratings';
@@ -16,7 +16,7 @@ export interface EntryAnswer {
   rating: number | null;
 }
 
-const RATING_KEYS = new Set<string>(Object.values(ratingKeys));
+const RATING_ANSWER_KEYS = new Set<string>(Object.values(RATING_KEYS));
 
 /** Orders by `entryDate`, then `createdAt`; the two can disagree after a time zone change. */
 export function sortNewestFirst<Entry extends EntryTimestamps>(entries: readonly Entry[]): Entry[] {
@@ -41,14 +41,14 @@ export function listEntryAnswers({ exerciseId, answers }: JournalEntry): EntryAn
     answerKey,
     question: questionsByKey.get(answerKey) ?? answerKey.replaceAll('_', ' '),
     answer: answers[answerKey] ?? '',
-    rating: RATING_KEYS.has(answerKey) ? parseRating(answers[answerKey]) : null,
+    rating: RATING_ANSWER_KEYS.has(answerKey) ? parseRating(answers[answerKey]) : null,
   })).filter(({ answer }) => answer !== '');
 }
 
 /** Returns all that the member typed in an entry: the answers other than ratings, then `text`. */
 export function listEntryTexts({ answers, text }: JournalEntry): string[] {
   const textAnswers = Object.entries(answers)
-    .filter(([answerKey]) => !RATING_KEYS.has(answerKey))
+    .filter(([answerKey]) => !RATING_ANSWER_KEYS.has(answerKey))
     .map(([, answer]) => answer);
   return text ? [...textAnswers, text] : textAnswers;
 }

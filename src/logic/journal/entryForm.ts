@@ -9,8 +9,14 @@ const MAX_ENTRY_TEXT_LENGTH = 20_000;
 export const MAX_ANSWER_LENGTH = 2_000;
 export const UNSELECTED_MOOD = 0;
 
-export type EntryValues = { mood: number; answers: Answers; text: string };
-export type ExerciseValues = EntryValues & { stepIndex: number };
+export interface EntryValues {
+  mood: number;
+  answers: Answers;
+  text: string;
+}
+export interface ExerciseValues extends EntryValues {
+  stepIndex: number;
+}
 
 type EntrySchema = z.ZodObject<{
   mood: z.ZodNumber;

@@ -18,7 +18,7 @@ export function indexEntries(entries: readonly JournalEntry[]): void {
   entries.forEach(getSearchText);
 }
 
-/** Splits `query` at whitespace and at sentence punctuation, which keyboards insert unasked. */
+/** Splits `query` at whitespace and at sentence punctuation, which keyboards insert automatically. */
 export function parseSearchTerms(query: string): string[] {
   return normalizeSearchText(query)
     .split(/[\s.,!?"“”]+/)

@@ -1,4 +1,4 @@
-import { findExercise, ratingKeys } from '@/data/modules';
+import { findExercise, RATING_KEYS } from '@/data/modules';
 import type { LocalDate } from '@/logic/dates';
 import { sortNewestFirst, type JournalEntry } from '@/logic/journal/entries';
 import { parseRating } from '@/logic/ratings';
@@ -18,7 +18,7 @@ export function listBeliefRatings(
     (entry) => findExercise(entry.exerciseId)?.beliefId === beliefId,
   );
   return sortNewestFirst(beliefEntries).flatMap(({ id, entryDate, answers }) => {
-    const rating = parseRating(answers[ratingKeys.belief]);
+    const rating = parseRating(answers[RATING_KEYS.belief]);
     return rating === null ? [] : [{ entryId: id, entryDate, rating }];
   });
 }

@@ -1,18 +1,18 @@
-import { cbtModules } from '@/data/modules';
+import { CBT_MODULES } from '@/data/modules';
 
-import { calculateModuleProgress, calculateProgrammeProgress } from './moduleProgress';
+import { calculateModuleProgress, listModuleProgress } from './moduleProgress';
 
-const [firstModule] = cbtModules;
+const [firstModule] = CBT_MODULES;
 const [firstExercise, secondExercise] = firstModule.exercises;
 
 it('unlocks only module 1 at the start', () => {
-  const statuses = calculateProgrammeProgress([]).map(({ status }) => status);
+  const statuses = listModuleProgress([]).map(({ status }) => status);
 
   expect(statuses).toEqual(['unlocked', ...Array(9).fill('locked')]);
 });
 
 it('unlocks only the module after a completed module', () => {
-  const statuses = calculateProgrammeProgress([firstModule.id]).map(({ status }) => status);
+  const statuses = listModuleProgress([firstModule.id]).map(({ status }) => status);
 
   expect(statuses.slice(0, 3)).toEqual(['completed', 'unlocked', 'locked']);
 });

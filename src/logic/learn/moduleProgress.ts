@@ -1,4 +1,4 @@
-import { cbtModules, type CbtModule, type Exercise } from '@/data/modules';
+import { CBT_MODULES, type CbtModule, type Exercise } from '@/data/modules';
 
 /** Ids of the exercises and modules that have an XpAward. The two kinds of id never collide. */
 export type CompletedIds = readonly string[];
@@ -17,9 +17,7 @@ function getModuleStatus(
   completedIds: CompletedIds,
 ): ModuleProgress['status'] {
   const { id, unlockAfterModuleId } = cbtModule;
-  if (completedIds.includes(id)) {
-    return 'completed';
-  }
+  if (completedIds.includes(id)) return 'completed';
   return unlockAfterModuleId === null || completedIds.includes(unlockAfterModuleId)
     ? 'unlocked'
     : 'locked';
@@ -42,12 +40,12 @@ export function calculateModuleProgress(
   };
 }
 
-export function calculateProgrammeProgress(completedIds: CompletedIds): ModuleProgress[] {
-  return cbtModules.map((cbtModule) => calculateModuleProgress(cbtModule, completedIds));
+export function listModuleProgress(completedIds: CompletedIds): ModuleProgress[] {
+  return CBT_MODULES.map((cbtModule) => calculateModuleProgress(cbtModule, completedIds));
 }
 
 export function findNextModule(cbtModule: CbtModule): CbtModule | undefined {
-  return cbtModules.find(({ unlockAfterModuleId }) => unlockAfterModuleId === cbtModule.id);
+  return CBT_MODULES.find(({ unlockAfterModuleId }) => unlockAfterModuleId === cbtModule.id);
 }
 
 export function formatUnlockRule(cbtModule: CbtModule): string {

@@ -29,7 +29,7 @@ const ACCENT_ORDER = [...ACCENTS.values(), FALLBACK_ACCENT];
 
 // iOS lists sound effects ("Bells", "Bad News") as voices under this prefix.
 const IOS_NOVELTY_VOICE_PREFIX = 'com.apple.speech.synthesis.voice.';
-// These Android voices synthesise on a remote server: they fail offline and disclose the text.
+// These Android voices synthesize on a remote server: they fail offline and disclose the text.
 const ANDROID_NETWORK_VOICE_SUFFIX = '-network';
 
 function canNarrate({ id, language }: DeviceVoice): boolean {

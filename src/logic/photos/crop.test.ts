@@ -1,11 +1,11 @@
 import { MIN_CROP_EXTENT, moveCorner, moveRegion, resizeRegion } from './crop';
 import { FULL_REGION } from './geometry';
 
-const CENTRED_REGION = { x: 0.25, y: 0.25, width: 0.5, height: 0.5 };
+const CENTERED_REGION = { x: 0.25, y: 0.25, width: 0.5, height: 0.5 };
 
 describe('moveRegion', () => {
   it('stops at the edges of the image', () => {
-    expect(moveRegion(CENTRED_REGION, 2, -2)).toEqual({ x: 0.5, y: 0, width: 0.5, height: 0.5 });
+    expect(moveRegion(CENTERED_REGION, 2, -2)).toEqual({ x: 0.5, y: 0, width: 0.5, height: 0.5 });
   });
 });
 
@@ -23,10 +23,10 @@ describe('moveCorner', () => {
 
 describe('resizeRegion', () => {
   it('shrinks around the centre', () => {
-    expect(resizeRegion(FULL_REGION, -0.5)).toEqual(CENTRED_REGION);
+    expect(resizeRegion(FULL_REGION, -0.5)).toEqual(CENTERED_REGION);
   });
 
   it('grows to FULL_REGION at most', () => {
-    expect(resizeRegion({ ...CENTRED_REGION, x: 0.5 }, 2)).toEqual(FULL_REGION);
+    expect(resizeRegion({ ...CENTERED_REGION, x: 0.5 }, 2)).toEqual(FULL_REGION);
   });
 });

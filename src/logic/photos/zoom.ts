@@ -3,11 +3,7 @@ import { clampValue } from '@/logic/numbers';
 import type { Size } from './geometry';
 
 /** A scale around the centre of a viewport, followed by a translation in points. */
-export type Zoom = {
-  scale: number;
-  offsetX: number;
-  offsetY: number;
-};
+export type Zoom = Record<'scale' | 'offsetX' | 'offsetY', number>;
 
 export const INITIAL_ZOOM: Zoom = { scale: 1, offsetX: 0, offsetY: 0 };
 export const MAX_SCALE = 5;
@@ -34,8 +30,8 @@ export function scaleZoom(
 ): Zoom {
   'worklet';
   const scale = clampValue(zoom.scale * scaleChange, 1, MAX_SCALE);
-  const growth = scale / zoom.scale - 1;
-  const deltaX = (viewport.width / 2 + zoom.offsetX - focalX) * growth;
-  const deltaY = (viewport.height / 2 + zoom.offsetY - focalY) * growth;
+  const scaleDelta = scale / zoom.scale - 1;
+  const deltaX = (viewport.width / 2 + zoom.offsetX - focalX) * scaleDelta;
+  const deltaY = (viewport.height / 2 + zoom.offsetY - focalY) * scaleDelta;
   return panZoom({ ...zoom, scale }, viewport, deltaX, deltaY);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import {
   OWN_PAUSE_QUESTIONS_EXERCISE_ID,
-  pauseQuestions,
+  PAUSE_QUESTIONS,
   type PauseQuestion,
 } from '@/data/practice';
 import { findLatestEntry, listEntryAnswers, type JournalEntry } from '@/logic/journal/entries';
@@ -22,7 +22,7 @@ export type PauseStep =
 export const PAUSE_STEPS: [PauseStep, ...PauseStep[]] = [
   { kind: 'itemName' },
   { kind: 'urgeBefore' },
-  ...pauseQuestions.map((question) => ({ kind: 'question' as const, ...question })),
+  ...PAUSE_QUESTIONS.map((question) => ({ kind: 'question' as const, ...question })),
   { kind: 'wait' },
   { kind: 'urgeAfter' },
   { kind: 'choice' },
@@ -48,7 +48,7 @@ export const INITIAL_PAUSE_VALUES: PauseValues = {
   stepIndex: 0,
   itemName: '',
   urgeBefore: null,
-  answers: createEmptyAnswers(pauseQuestions),
+  answers: createEmptyAnswers(PAUSE_QUESTIONS),
   urgeAfter: null,
   choice: null,
 };

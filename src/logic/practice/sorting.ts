@@ -1,6 +1,6 @@
 import { SORTING_CHOICES, type SortingChoice } from '@/data/practice';
+import { formatCount } from '@/logic/formatting';
 import { calculateSum } from '@/logic/numbers';
-import { formatCount } from '@/logic/text';
 
 export type SortingCounts = Record<`${SortingChoice}Count`, number>;
 
@@ -85,9 +85,7 @@ export function formatSessionSummary(session: SortingCounts & { durationSeconds:
 
 /** Returns null on the first step. */
 export function describeSortingDraft({ step, decisions }: SortingDraft): string | null {
-  if (step === 'setup') {
-    return null;
-  }
+  if (step === 'setup') return null;
   return decisions.length === 0
     ? 'You were just getting started.'
     : `You’ve sorted ${formatCount(decisions.length, 'thing')} so far.`;

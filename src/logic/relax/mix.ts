@@ -18,9 +18,7 @@ export function canToggleSound(sounds: MixSound[], soundId: SoundId): boolean {
 
 /** Removes `soundId` if present, otherwise adds it. A full mix is returned unchanged. */
 export function toggleMixSound(sounds: MixSound[], soundId: SoundId): MixSound[] {
-  if (!canToggleSound(sounds, soundId)) {
-    return sounds;
-  }
+  if (!canToggleSound(sounds, soundId)) return sounds;
   return hasSound(sounds, soundId)
     ? sounds.filter((sound) => sound.soundId !== soundId)
     : [...sounds, { soundId, volume: DEFAULT_SOUND_VOLUME }];

@@ -3,11 +3,11 @@ import { createTextSchema } from '@/logic/text';
 import type { FocusSettings } from './focusSettings';
 import { describeMix } from './mix';
 
-export const PRESET_NAME_MAX_LENGTH = 40;
+export const MAX_PRESET_NAME_LENGTH = 40;
 
 export const presetNameSchema = createTextSchema({
   minLength: 1,
-  maxLength: PRESET_NAME_MAX_LENGTH,
+  maxLength: MAX_PRESET_NAME_LENGTH,
   tooShortMessage: 'Please give your mix a name.',
 });
 

@@ -21,7 +21,7 @@ export function createFocusTimer(minutes: number): FocusTimer {
   return { durationMinutes, remainingMs: minutesToMilliseconds(durationMinutes) };
 }
 
-/** Returns the timer as it stands at `nowMs`, or null if it has run out. */
+/** Returns the timer at `nowMs`, or null if it has expired. */
 export function restoreTimer(
   { durationMinutes, remainingMs, runningSinceMs }: StoredTimer,
   nowMs: number,

@@ -1,9 +1,8 @@
-import { type Badge, type BadgeId, BADGES } from '@/data/badges';
-import { groupBy, sortBy } from '@/logic/collections';
+import { BADGES, type Badge, type BadgeId } from '@/data/badges';
 import type { RecordOf } from '@/logic/records';
+import { groupPhotosByRoomId, type RoomPhoto } from '@/logic/rooms/photos';
 
 type Award = Pick<RecordOf<'xpAward'>, 'sourceType'>;
-type RatedPhoto = Pick<RecordOf<'roomPhoto'>, 'roomId' | 'kind' | 'severity' | 'takenAt'>;
 
 export function getBadge(badgeId: BadgeId): Badge {
   const badge = BADGES.find(({ id }) => id === badgeId);
@@ -20,11 +19,11 @@ export function countThoughtRecords(awards: readonly Award[]): number {
 }
 
 /** Returns the largest decrease from a before photo to a later after photo of the same room. */
-export function calculateLargestSeverityDrop(photos: readonly RatedPhoto[]): number {
+export function calculateLargestSeverityDrop(photos: readonly RoomPhoto[]): number {
   let largestDrop = 0;
-  for (const roomPhotos of groupBy(photos, ({ roomId }) => roomId).values()) {
+  for (const timeline of groupPhotosByRoomId(photos).values()) {
     let highestBeforeSeverity = 0;
-    for (const { kind, severity } of sortBy(roomPhotos, ({ takenAt }) => takenAt)) {
+    for (const { kind, severity } of timeline) {
       if (severity === null) continue;
       if (kind === 'before') highestBeforeSeverity = Math.max(highestBeforeSeverity, severity);
       if (kind === 'after') largestDrop = Math.max(largestDrop, highestBeforeSeverity - severity);

@@ -5,7 +5,9 @@ import { describeSeverityChange } from './severity';
 
 export type RoomPhoto = RecordOf<'roomPhoto'>;
 export type PhotoKind = RoomPhoto['kind'];
-export type RatedPhoto = RoomPhoto & { severity: number };
+export interface RatedPhoto extends RoomPhoto {
+  severity: number;
+}
 
 export interface PhotoComparison {
   before: RoomPhoto;

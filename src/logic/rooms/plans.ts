@@ -1,9 +1,10 @@
 import { z } from 'zod/v3';
 
 import { groupBy, memoizeByReference, sortBy } from '@/logic/collections';
+import { formatCount } from '@/logic/formatting';
 import { calculateSum } from '@/logic/numbers';
 import type { RecordOf, Schemas } from '@/logic/records';
-import { createTextSchema, formatCount } from '@/logic/text';
+import { createTextSchema } from '@/logic/text';
 
 import type { RoomPhoto } from './photos';
 
@@ -17,18 +18,18 @@ export interface PlanProgress {
   steps: readonly PlanStep[];
   /** The steps that are neither done nor skipped, in order. */
   remainingSteps: readonly PlanStep[];
-  doneCount: number;
+  completedCount: number;
   /** The number of steps that are done or remaining. */
   totalCount: number;
   isFinished: boolean;
 }
 
-export const STEP_TEXT_MAX_LENGTH = 80;
+export const MAX_STEP_TEXT_LENGTH = 80;
 
 export const stepFormSchema = z.object({
   text: createTextSchema({
     minLength: 1,
-    maxLength: STEP_TEXT_MAX_LENGTH,
+    maxLength: MAX_STEP_TEXT_LENGTH,
     tooShortMessage: 'Name one small area, like a shelf or a drawer.',
   }),
   estMinutes: z.number(),
@@ -57,14 +58,14 @@ export function findCurrentPlan(roomPlans: readonly Plan[]): Plan | undefined {
 export function calculatePlanProgress(
   plan: Plan,
   unorderedSteps: readonly PlanStep[],
-  isDone: (step: PlanStep) => boolean,
+  isCompleted: (step: PlanStep) => boolean,
 ): PlanProgress {
   const steps = sortBy(unorderedSteps, (step) => step.order);
-  const remainingSteps = steps.filter((step) => !step.isSkipped && !isDone(step));
-  const doneCount = steps.filter(isDone).length;
-  const totalCount = doneCount + remainingSteps.length;
-  const isFinished = doneCount > 0 && remainingSteps.length === 0;
-  return { plan, steps, remainingSteps, doneCount, totalCount, isFinished };
+  const remainingSteps = steps.filter((step) => !step.isSkipped && !isCompleted(step));
+  const completedCount = steps.filter(isCompleted).length;
+  const totalCount = completedCount + remainingSteps.length;
+  const isFinished = completedCount > 0 && remainingSteps.length === 0;
+  return { plan, steps, remainingSteps, completedCount, totalCount, isFinished };
 }
 
 /** Returns true if the member has not completed, skipped, edited or added a step. */
@@ -95,8 +96,8 @@ export function describeSteps(steps: readonly SuggestedStep[]): string {
   return `${formatCount(steps.length, 'step')} · about ${roundedMinutes} minutes, on any days you like`;
 }
 
-export function describePlanProgress({ doneCount, totalCount }: PlanProgress): string {
+export function describePlanProgress({ completedCount, totalCount }: PlanProgress): string {
   if (totalCount === 0) return 'Every step is skipped';
-  if (doneCount === 0) return `${formatCount(totalCount, 'small step')} ready`;
-  return `${doneCount} of ${formatCount(totalCount, 'step')} done`;
+  if (completedCount === 0) return `${formatCount(totalCount, 'small step')} ready`;
+  return `${completedCount} of ${formatCount(totalCount, 'step')} done`;
 }

@@ -1,4 +1,4 @@
-import { joinCaptionParts } from '@/logic/text';
+import { joinCaptionParts } from '@/logic/formatting';
 
 import type { PlanPreferences } from './rooms';
 

@@ -4,10 +4,10 @@ import { createTextSchema } from '@/logic/text';
 export type Room = RecordOf<'room'>;
 export type PlanPreferences = Schemas['PlanPreferences'];
 
-export const ROOM_NAME_MAX_LENGTH = 40;
+export const MAX_ROOM_NAME_LENGTH = 40;
 
 export const roomNameSchema = createTextSchema({
   minLength: 1,
-  maxLength: ROOM_NAME_MAX_LENGTH,
+  maxLength: MAX_ROOM_NAME_LENGTH,
   tooShortMessage: 'Give this room a name.',
 });

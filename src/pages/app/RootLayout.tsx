@@ -40,8 +40,9 @@ export function RootLayout(): ReactNode {
 
   if (fontError) throw fontError;
   if (!isReady) return null;
-  if (session.status === 'storage_failed')
+  if (session.status === 'storage_failed') {
     return <StorageErrorPage operation={session.operation} />;
+  }
 
   const allowedRoute = getAllowedRoute(session, isProfileStored);
   return (

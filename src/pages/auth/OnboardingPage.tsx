@@ -79,7 +79,7 @@ function OnboardingForm(): ReactElement {
       reminderTime: DEFAULT_REMINDER_TIME,
     },
   });
-  const onboarding = useMutation({
+  const onboardingMutation = useMutation({
     mutationFn: (reminderTime: string | null) => {
       const { displayName, timezone, petName, species } = onboardingFormSchema.parse(
         form.getValues(),
@@ -94,7 +94,7 @@ function OnboardingForm(): ReactElement {
   const isLastStep = stepIndex === STEPS.length - 1;
 
   async function submitStep(): Promise<void> {
-    if (isLastStep) onboarding.mutate(form.getValues('reminderTime'));
+    if (isLastStep) onboardingMutation.mutate(form.getValues('reminderTime'));
     else if (await form.trigger(step.fieldName)) setStepIndex(stepIndex + 1);
   }
 
@@ -105,7 +105,9 @@ function OnboardingForm(): ReactElement {
         onPress: () => void sessionManager.signOut(member),
       };
     }
-    if (isLastStep) return { label: 'No reminder, thanks', onPress: () => onboarding.mutate(null) };
+    if (isLastStep) {
+      return { label: 'No reminder, thanks', onPress: () => onboardingMutation.mutate(null) };
+    }
     return undefined;
   }
 
@@ -119,10 +121,12 @@ function OnboardingForm(): ReactElement {
       onBack={isFirstStep ? undefined : () => setStepIndex(stepIndex - 1)}
       onNext={submitStep}
       nextLabel={isLastStep ? 'Remind me' : 'Next'}
-      nextLoading={onboarding.isPending}
+      nextLoading={onboardingMutation.isPending}
       secondaryAction={getSecondaryAction()}
     >
-      {onboarding.isError && <Notice tone="error" message={getErrorMessage(onboarding.error)} />}
+      {onboardingMutation.isError && (
+        <Notice tone="error" message={getErrorMessage(onboardingMutation.error)} />
+      )}
       <OnboardingField
         key={step.fieldName}
         control={form.control}

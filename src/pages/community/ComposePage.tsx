@@ -17,7 +17,7 @@ import { usePhotoPicker } from '@/hooks/photos/usePhotoPicker';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useApi } from '@/hooks/useMember';
 import { useAccountStatus } from '@/hooks/useProfile';
-import { type Category, CATEGORY_OPTIONS, parseCategory } from '@/logic/community/content';
+import { CATEGORY_OPTIONS, parseCategory, type Category } from '@/logic/community/content';
 import { POST_DRAFT_KEY, POST_LIMITS } from '@/logic/community/draft';
 import { cachePost } from '@/services/community/queryCache';
 import { createPost } from '@/services/community/requests';
@@ -29,10 +29,12 @@ const PLACEHOLDERS: Record<Category, string> = {
   encouragement: 'What would you like someone to hear today?',
 };
 
-type ComposeParams = { category?: string; beforePhotoId?: string; afterPhotoId?: string };
-
 export function ComposePage(): ReactElement {
-  const params = useLocalSearchParams<ComposeParams>();
+  const params = useLocalSearchParams<{
+    category?: string;
+    beforePhotoId?: string;
+    afterPhotoId?: string;
+  }>();
   const roomPhotoIds = [params.beforePhotoId, params.afterPhotoId].filter((id) => id !== undefined);
   const api = useApi();
   const queryClient = useQueryClient();

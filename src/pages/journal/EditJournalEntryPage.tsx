@@ -30,9 +30,7 @@ export function EditJournalEntryPage(): ReactElement {
   // Read once, so that a deletion that arrives by sync does not close the form.
   const [entry] = useState(() => findOriginalEntry(store, entryId));
 
-  if (!entry) {
-    return <EntryNotFoundScreen />;
-  }
+  if (!entry) return <EntryNotFoundScreen />;
   const exercise = findExercise(entry.exerciseId);
   const answers = { ...createEmptyAnswers(listQuestions(exercise)), ...entry.answers };
   return (

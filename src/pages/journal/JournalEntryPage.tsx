@@ -24,9 +24,7 @@ export function JournalEntryPage(): ReactElement {
   const [deletedEntry, setDeletedEntry] = useState<JournalEntry>();
   const entry = useRecord('journalEntry', entryId) ?? deletedEntry;
 
-  if (!entry) {
-    return <EntryNotFoundScreen />;
-  }
+  if (!entry) return <EntryNotFoundScreen />;
 
   const deleteEntry = (): void => {
     setDeletedEntry(entry);

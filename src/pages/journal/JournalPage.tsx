@@ -8,25 +8,24 @@ import { DatedList } from '@/components/common/DatedList';
 import { EmptyState } from '@/components/common/EmptyState';
 import { Screen } from '@/components/common/Screen';
 import { TextField } from '@/components/common/TextField';
-import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { DraftNotice } from '@/components/journal/DraftNotice';
 import { EntryCard } from '@/components/journal/EntryCard';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useJournalSearch } from '@/hooks/journal/useJournalSearch';
+import { formatCount } from '@/logic/formatting';
 import { createExcerpt } from '@/logic/journal/search';
-import { formatCount } from '@/logic/text';
 import { spacing } from '@/theme/tokens';
 
 function openNewEntry(): void {
   router.navigate('/journal/new');
 }
 
-function SearchSummary({
-  matchCount,
-  onClear,
-}: {
+interface SearchSummaryProps {
   matchCount: number;
   onClear: () => void;
-}): ReactElement {
+}
+
+function SearchSummary({ matchCount, onClear }: SearchSummaryProps): ReactElement {
   const summary = `${formatCount(matchCount, 'entry', 'entries')} found`;
   useAnnouncement(summary);
   return (
@@ -74,7 +73,7 @@ export function JournalPage(): ReactElement {
             onChangeText={setQuery}
             autoCapitalize="none"
             autoCorrect={false}
-            returnKeyType="search"
+            enterKeyHint="search"
           />
           {searchTerms.length > 0 && (
             <SearchSummary matchCount={matchingEntries.length} onClear={() => setQuery('')} />

@@ -8,22 +8,19 @@ import { ExerciseSummary } from '@/components/learn/ExerciseSummary';
 import { ModuleGuard } from '@/components/learn/ModuleGuard';
 import { findExercise, findModule, type CbtModule, type Exercise } from '@/data/modules';
 import { useHasDraft } from '@/hooks/useHasDraft';
-import { getExerciseDraftKey, type ExerciseResult } from '@/services/learn/programme';
+import { getExerciseDraftKey, type ExerciseResult } from '@/services/learn/exercises';
 
-function ExerciseFlow({
-  cbtModule,
-  exercise,
-}: {
+interface ExerciseFlowProps {
   cbtModule: CbtModule;
   exercise: Exercise;
-}): ReactElement {
+}
+
+function ExerciseFlow({ cbtModule, exercise }: ExerciseFlowProps): ReactElement {
   const hasDraft = useHasDraft(getExerciseDraftKey(exercise.id));
   const [isStarted, setIsStarted] = useState(hasDraft);
   const [result, setResult] = useState<ExerciseResult>();
 
-  if (result) {
-    return <ExerciseSummary cbtModule={cbtModule} exercise={exercise} result={result} />;
-  }
+  if (result) return <ExerciseSummary cbtModule={cbtModule} exercise={exercise} result={result} />;
   if (isStarted) {
     return (
       <ExerciseForm
@@ -40,9 +37,7 @@ export function ExercisePage(): ReactElement {
   const exercise = findExercise(useLocalSearchParams<{ exerciseId: string }>().exerciseId);
   const cbtModule = exercise && findModule(exercise.moduleId);
 
-  if (!exercise || !cbtModule) {
-    return <ContentNotFoundScreen />;
-  }
+  if (!exercise || !cbtModule) return <ContentNotFoundScreen />;
   return (
     <ModuleGuard cbtModule={cbtModule}>
       <ExerciseFlow key={exercise.id} cbtModule={cbtModule} exercise={exercise} />

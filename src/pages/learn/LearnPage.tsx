@@ -4,23 +4,23 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
-import { ContinueCard, ProgrammeCompleteCard } from '@/components/learn/ContinueCard';
+import { AllModulesCompletedCard, ContinueCard } from '@/components/learn/ContinueCard';
 import { LearnSections } from '@/components/learn/LearnSections';
 import { ModuleCard } from '@/components/learn/ModuleCard';
 import { PracticeTools } from '@/components/practice/PracticeTools';
 import { useCompletedIds } from '@/hooks/learn/useCompletedIds';
-import { calculateProgrammeProgress } from '@/logic/learn/moduleProgress';
+import { listModuleProgress } from '@/logic/learn/moduleProgress';
 
 export function LearnPage(): ReactElement {
-  const programmeProgress = calculateProgrammeProgress(useCompletedIds());
-  const currentProgress = programmeProgress.find(({ status }) => status === 'unlocked');
+  const moduleProgressList = listModuleProgress(useCompletedIds());
+  const currentProgress = moduleProgressList.find(({ status }) => status === 'unlocked');
 
   return (
     <Screen title="Learn" largeTitle header={<LearnSections />}>
-      {currentProgress ? <ContinueCard progress={currentProgress} /> : <ProgrammeCompleteCard />}
+      {currentProgress ? <ContinueCard progress={currentProgress} /> : <AllModulesCompletedCard />}
       <PracticeTools />
       <SectionHeader title="Your modules" caption="Self-help based on CBT, at your own pace." />
-      {programmeProgress.map((progress) => (
+      {moduleProgressList.map((progress) => (
         <ModuleCard key={progress.cbtModule.id} progress={progress} />
       ))}
       <Button

@@ -24,9 +24,7 @@ export function LessonPage(): ReactElement {
   const cbtModule = findModule(useLocalSearchParams<{ moduleId: string }>().moduleId);
   const completedIds = useCompletedIds();
 
-  if (!cbtModule) {
-    return <ContentNotFoundScreen />;
-  }
+  if (!cbtModule) return <ContentNotFoundScreen />;
   const { lesson } = cbtModule;
   const { nextExercise, completionPercent } = calculateModuleProgress(cbtModule, completedIds);
   const footer = nextExercise ? (

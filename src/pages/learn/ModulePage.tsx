@@ -11,7 +11,7 @@ import { ValueBar } from '@/components/common/ValueBar';
 import { ContentNotFoundScreen } from '@/components/learn/ContentNotFoundScreen';
 import { ExerciseRow } from '@/components/learn/ExerciseRow';
 import { LessonIllustration } from '@/components/learn/illustrations/LessonIllustration';
-import { moduleAppearance } from '@/components/learn/moduleAppearance';
+import { MODULE_APPEARANCES } from '@/components/learn/moduleAppearance';
 import { findModule } from '@/data/modules';
 import { useCompletedIds } from '@/hooks/learn/useCompletedIds';
 import { useContinueAction } from '@/hooks/learn/useContinueAction';
@@ -30,9 +30,7 @@ export function ModulePage(): ReactElement {
   const cbtModule = findModule(useLocalSearchParams<{ moduleId: string }>().moduleId);
   const completedIds = useCompletedIds();
 
-  if (!cbtModule) {
-    return <ContentNotFoundScreen />;
-  }
+  if (!cbtModule) return <ContentNotFoundScreen />;
   const progress = calculateModuleProgress(cbtModule, completedIds);
   const isLocked = progress.status === 'locked';
 
@@ -60,7 +58,7 @@ export function ModulePage(): ReactElement {
           title="The lesson"
           caption="Read or listen · 2 min"
           icon="book"
-          pastel={isLocked ? undefined : moduleAppearance[cbtModule.id].pastel}
+          pastel={isLocked ? undefined : MODULE_APPEARANCES[cbtModule.id].pastel}
           onPress={isLocked ? undefined : () => router.navigate(`/learn/lessons/${cbtModule.id}`)}
         />
         {cbtModule.exercises.map((exercise) => (

@@ -13,7 +13,7 @@ import { sortBy } from '@/logic/collections';
 import { describeMix } from '@/logic/relax/mix';
 import {
   describeFocusSettings,
-  PRESET_NAME_MAX_LENGTH,
+  MAX_PRESET_NAME_LENGTH,
   presetNameSchema,
 } from '@/logic/relax/presets';
 import { addFocusPreset } from '@/services/relax/presets';
@@ -59,7 +59,7 @@ export function PresetsPage(): ReactElement {
           draftKey="focusPreset:new"
           initialName={nameSheet.target}
           schema={presetNameSchema}
-          maxCodePoints={PRESET_NAME_MAX_LENGTH}
+          maxCodePoints={MAX_PRESET_NAME_LENGTH}
           hint={describeFocusSettings(settings)}
           onSave={(name) => addFocusPreset(store, name, settings)}
           onClose={nameSheet.closeSheet}

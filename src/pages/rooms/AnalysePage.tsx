@@ -18,11 +18,13 @@ import type { LocalImage } from '@/services/device/imageProcessor';
 import { createId } from '@/services/ids';
 import { addRoomPhoto, discardRetakenPhoto, requestAnalysis } from '@/services/rooms/roomPhotos';
 
-type AnalyseParams = { roomId: string; kind?: string; retakenPhotoId?: string };
-
 /** Takes or picks a photo, crops it and asks for consent. RoomPhotoPage then shows the result. */
 export function AnalysePage(): ReactElement {
-  const { roomId, kind, retakenPhotoId } = useLocalSearchParams<AnalyseParams>();
+  const { roomId, kind, retakenPhotoId } = useLocalSearchParams<{
+    roomId: string;
+    kind?: string;
+    retakenPhotoId?: string;
+  }>();
   const { photoFiles, network } = useServices();
   const store = useRecordStore();
   const { showToast } = useToast();
@@ -37,7 +39,7 @@ export function AnalysePage(): ReactElement {
   // A fixed id makes a double tap save one photo.
   const [photoId] = useState(createId);
 
-  const save = useMutation({
+  const saveMutation = useMutation({
     async mutationFn({ image, hasConsent }: { image: LocalImage; hasConsent: boolean }) {
       const photo = await addRoomPhoto(photoFiles, store, {
         id: photoId,
@@ -67,9 +69,9 @@ export function AnalysePage(): ReactElement {
           room={room}
           image={croppedImage ?? capturedImage}
           kind={parsePhotoKind(kind)}
-          isSaving={save.isPending || save.isSuccess}
+          isSaving={saveMutation.isPending || saveMutation.isSuccess}
           onDecide={(hasConsent) =>
-            save.mutate({ image: croppedImage ?? capturedImage, hasConsent })
+            saveMutation.mutate({ image: croppedImage ?? capturedImage, hasConsent })
           }
           onBack={() => setIsCropConfirmed(false)}
         />

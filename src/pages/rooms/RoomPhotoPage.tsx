@@ -26,7 +26,7 @@ export function RoomPhotoPage(): ReactElement {
 
   const comparison = findComparison(timeline, photo.id);
   // A retake deletes this photo, so it is offered only while the room can still look the same.
-  const isPlanStarted = progress?.plan.sourcePhotoId === photo.id && progress.doneCount > 0;
+  const isPlanStarted = progress?.plan.sourcePhotoId === photo.id && progress.completedCount > 0;
   const canRetake = photo === timeline.at(-1) && !isPlanStarted;
 
   return (

@@ -5,13 +5,13 @@ import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
 import { IconTile } from '@/components/common/IconTile';
 import { Screen } from '@/components/common/Screen';
-import { privacySections } from '@/data/privacy';
+import { PRIVACY_SECTIONS } from '@/data/privacy';
 import { spacing } from '@/theme/tokens';
 
 export function PrivacyPage(): ReactElement {
   return (
     <Screen title="Who can see what">
-      {privacySections.map(({ title, icon, pastel, paragraphs }) => (
+      {PRIVACY_SECTIONS.map(({ title, icon, pastel, paragraphs }) => (
         <Card key={title}>
           <View style={styles.header}>
             <IconTile icon={icon} pastel={pastel} size={40} />

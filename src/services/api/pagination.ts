@@ -2,7 +2,9 @@ import type { InfiniteData } from '@tanstack/react-query';
 
 import type { Schemas } from '@/logic/records';
 
-export type Page<Item> = Omit<Schemas['PostPage'], 'results'> & { results: Item[] };
+export interface Page<Item> extends Omit<Schemas['PostPage'], 'results'> {
+  results: Item[];
+}
 export type Cursor = string | null;
 export type PagedData<Item> = InfiniteData<Page<Item>, Cursor>;
 
@@ -32,7 +34,9 @@ export function upsertItem<Item extends { id: string }>(
   item: Item,
 ): PagedData<Item> {
   if (flattenPages(data).some(({ id }) => id === item.id)) {
-    return mapPages(data, (results) => results.map((old) => (old.id === item.id ? item : old)));
+    return mapPages(data, (results) =>
+      results.map((existingItem) => (existingItem.id === item.id ? item : existingItem)),
+    );
   }
   return mapPages(data, (results, pageIndex) => (pageIndex === 0 ? [item, ...results] : results));
 }

@@ -1,6 +1,6 @@
 import { subscribeToFeedEvents } from './feedSocket';
 
-function subscribe() {
+function createSubscription() {
   const sockets = [];
   function openSocket(url) {
     sockets.push({ url, send: jest.fn(), close: jest.fn() });
@@ -28,7 +28,7 @@ afterEach(() => {
 });
 
 it('sends the token in the first message and not in the URL', () => {
-  const { sockets } = subscribe();
+  const { sockets } = createSubscription();
 
   sockets[0].onopen();
 
@@ -37,7 +37,7 @@ it('sends the token in the first message and not in the URL', () => {
 });
 
 it('doubles the retry delay up to 30 seconds', () => {
-  const { sockets } = subscribe();
+  const { sockets } = createSubscription();
 
   const delays = Array.from({ length: 7 }, () => measureRetryDelayMs(sockets));
 
@@ -45,7 +45,7 @@ it('doubles the retry delay up to 30 seconds', () => {
 });
 
 it('resets the retry delay after a successful connection', () => {
-  const { sockets } = subscribe();
+  const { sockets } = createSubscription();
   measureRetryDelayMs(sockets);
 
   sockets.at(-1).onmessage({ data: '{"type":"ready"}' });
@@ -54,7 +54,7 @@ it('resets the retry delay after a successful connection', () => {
 });
 
 it('cancels a pending retry on unsubscribe', () => {
-  const { sockets, unsubscribe } = subscribe();
+  const { sockets, unsubscribe } = createSubscription();
   sockets[0].onclose();
 
   unsubscribe();

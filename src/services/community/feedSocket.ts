@@ -21,7 +21,7 @@ export function subscribeToFeedEvents(
   onEvent: (event: FeedEvent) => void,
 ): () => void {
   let socket: WebSocket;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
   function connectSocket(): void {
@@ -32,14 +32,14 @@ export function subscribeToFeedEvents(
       onEvent(JSON.parse(message.data));
     };
     socket.onclose = () => {
-      retryTimer = setTimeout(connectSocket, calculateRetryDelayMs(failureCount));
+      retryTimeoutId = setTimeout(connectSocket, calculateRetryDelayMs(failureCount));
       failureCount += 1;
     };
   }
 
   connectSocket();
   return () => {
-    clearTimeout(retryTimer);
+    clearTimeout(retryTimeoutId);
     // Android ignores close() on a socket that is still connecting.
     socket.onopen = () => socket.close();
     socket.onmessage = null;

@@ -63,6 +63,10 @@ function saveSchedule(
     if (schedule) store.deleteRecord('goalSchedule', schedule.id);
     return null;
   }
-  const base = schedule ?? { id: createId(), startDate, createdAt: new Date().toISOString() };
-  return store.saveRecord('goalSchedule', { ...base, ...values }).id;
+  const baseSchedule = schedule ?? {
+    id: createId(),
+    startDate,
+    createdAt: new Date().toISOString(),
+  };
+  return store.saveRecord('goalSchedule', { ...baseSchedule, ...values }).id;
 }

@@ -2,7 +2,7 @@ import { groupBy, sortBy } from '@/logic/collections';
 import { addLocalDays, type LocalDate } from '@/logic/dates';
 import type { Goal } from '@/logic/goals/goals';
 import { createScheduledGoal, isScheduledOn } from '@/logic/goals/schedules';
-import { isCompleted } from '@/services/xpAwards';
+import { isSourceCompleted } from '@/services/xpAwards';
 import type { RecordStore } from '@/storage/recordStore';
 
 const RECENT_DAY_COUNT = 7;
@@ -24,7 +24,7 @@ export function listRecentUnfinishedGoals(store: RecordStore, today: LocalDate):
   const goals = store
     .listRecords('goal')
     .filter((goal) => goal.date >= earliestDate && goal.date < today)
-    .filter((goal) => goal.scheduleId === null && !isCompleted(store, 'goal', goal.id));
+    .filter((goal) => goal.scheduleId === null && !isSourceCompleted(store, 'goal', goal.id));
   return sortBy(goals, (goal) => goal.date + goal.createdAt, 'descending');
 }
 

@@ -8,7 +8,7 @@ import { addGoal, setGoalCompleted } from './goals';
 
 const TODAY = '2027-01-08';
 const TOMORROW = '2027-01-09';
-const dailyValues = { title: 'Wash up', roomId: null, weekdays: [0, 1, 2, 3, 4, 5, 6] };
+const DAILY_VALUES = { title: 'Wash up', roomId: null, weekdays: [0, 1, 2, 3, 4, 5, 6] };
 
 let store;
 
@@ -19,7 +19,7 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 function addDailyGoal() {
-  saveGoalForm(store, {}, dailyValues);
+  saveGoalForm(store, {}, DAILY_VALUES);
   return {
     goal: listGoalsForDate(store, TODAY)[0],
     schedule: store.listRecords('goalSchedule')[0],
@@ -35,7 +35,7 @@ it('keeps the XP and the active date of a deleted goal', () => {
   expect(getProgress(store)).toMatchObject({ totalXp: 10, currentStreak: 1 });
 });
 
-it('shortens a title to 80 code points', () => {
+it('truncates a title to 80 code points', () => {
   expect(addGoal(store, { title: '🌻'.repeat(100) }).title).toBe(`${'🌻'.repeat(79)}…`);
 });
 
@@ -57,21 +57,21 @@ it('omits a skipped instance on its date only', () => {
 it('lists a one-off goal once a day after it is changed to repeat', () => {
   const goal = addGoal(store, { title: 'Wash up' });
 
-  saveGoalForm(store, { goal }, dailyValues);
+  saveGoalForm(store, { goal }, DAILY_VALUES);
 
   expect(listGoalsForDate(store, TODAY)).toHaveLength(1);
   expect(listGoalsForDate(store, TOMORROW)).toHaveLength(1);
 });
 
 it("keeps only today's instance when repeating is turned off", () => {
-  saveGoalForm(store, addDailyGoal(), { ...dailyValues, weekdays: [] });
+  saveGoalForm(store, addDailyGoal(), { ...DAILY_VALUES, weekdays: [] });
 
   expect(listGoalsForDate(store, TODAY)).toHaveLength(1);
   expect(listGoalsForDate(store, TOMORROW)).toHaveLength(0);
 });
 
 it('applies an edited room to later instances', () => {
-  saveGoalForm(store, addDailyGoal(), { ...dailyValues, roomId: 'kitchen' });
+  saveGoalForm(store, addDailyGoal(), { ...DAILY_VALUES, roomId: 'kitchen' });
 
   expect(listGoalsForDate(store, TOMORROW)[0].roomId).toBe('kitchen');
 });

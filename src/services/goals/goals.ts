@@ -1,13 +1,13 @@
 import { truncateGoalTitle, type Goal } from '@/logic/goals/goals';
 import { createId } from '@/services/ids';
 import { getToday } from '@/services/profile';
-import { setPlanStepDone } from '@/services/rooms/planSteps';
+import { setPlanStepCompleted } from '@/services/rooms/planSteps';
 import { grantXp, revokeXp } from '@/services/xpAwards';
 import type { RecordStore } from '@/storage/recordStore';
 
 type NewGoal = Pick<Goal, 'title'> & Partial<Pick<Goal, 'roomId' | 'planStepId'>>;
 
-/** Adds a one-off goal for today. A `title` over the limit is shortened. */
+/** Adds a one-off goal for today. A `title` over the limit is truncated. */
 export function addGoal(
   store: RecordStore,
   { title, roomId = null, planStepId = null }: NewGoal,
@@ -23,12 +23,12 @@ export function addGoal(
   });
 }
 
-/** Also ticks or unticks the PlanStep that `goal` was made from. */
-export function setGoalCompleted(store: RecordStore, goal: Goal, isComplete: boolean): void {
+/** Also sets the completion of the PlanStep that `goal` was made from. */
+export function setGoalCompleted(store: RecordStore, goal: Goal, isCompleted: boolean): void {
   if (!store.getRecord('goal', goal.id)) store.saveRecord('goal', goal);
-  if (isComplete) grantXp(store, 'goal', goal.id);
+  if (isCompleted) grantXp(store, 'goal', goal.id);
   else revokeXp(store, 'goal', goal.id);
-  if (goal.planStepId) setPlanStepDone(store, goal.planStepId, isComplete);
+  if (goal.planStepId) setPlanStepCompleted(store, goal.planStepId, isCompleted);
 }
 
 export function moveGoalToToday(store: RecordStore, goalId: string): void {

@@ -12,7 +12,7 @@ function createSpeech() {
   };
 }
 
-function narrateAs(speech: Speech, ownerId: string) {
+function startTestNarration(speech: Speech, ownerId: string) {
   return startNarration(speech, { ownerId, text: 'Hello', voiceId: null, rate: 1 });
 }
 
@@ -25,10 +25,10 @@ describe('narrator', () => {
 
   it('keeps a narration active when the one that it replaced ends', async () => {
     const speech = createSpeech();
-    const firstNarration = narrateAs(speech, 'first');
+    const firstNarration = startTestNarration(speech, 'first');
     await Promise.resolve();
 
-    void narrateAs(speech, 'second');
+    void startTestNarration(speech, 'second');
     await firstNarration;
 
     expect(getActiveOwnerId()).toBe('second');
@@ -36,7 +36,7 @@ describe('narrator', () => {
 
   it('ignores a stop from another owner', async () => {
     const speech = createSpeech();
-    void narrateAs(speech, 'first');
+    void startTestNarration(speech, 'first');
 
     await stopNarration(speech, 'second');
 
@@ -46,7 +46,7 @@ describe('narrator', () => {
   it('does not speak when stopped before the engine is ready', async () => {
     const speech = createSpeech();
 
-    await Promise.all([narrateAs(speech, 'first'), stopNarration(speech, 'first')]);
+    await Promise.all([startTestNarration(speech, 'first'), stopNarration(speech, 'first')]);
 
     expect(speech.speakText).not.toHaveBeenCalled();
   });
@@ -55,7 +55,7 @@ describe('narrator', () => {
     const speech = createSpeech();
     speech.speakText.mockRejectedValue(new Error('engine failed'));
 
-    await expect(narrateAs(speech, 'first')).rejects.toThrow('engine failed');
+    await expect(startTestNarration(speech, 'first')).rejects.toThrow('engine failed');
 
     expect(getActiveOwnerId()).toBeUndefined();
   });
@@ -66,7 +66,7 @@ describe('narrator', () => {
     const listener = jest.fn();
     const unsubscribe = subscribeToNarration(listener);
 
-    await narrateAs(speech, 'first');
+    await startTestNarration(speech, 'first');
     unsubscribe();
 
     expect(listener.mock.calls).toEqual([[true], [false]]);

@@ -12,7 +12,7 @@ export const narrationStore = createStore<{ activeNarration: Narration | null }>
   activeNarration: null,
 }));
 
-/** Speaks `text` in place of any active narration. Resolves when it ends or is stopped. */
+/** Replaces any active narration with `text`. Resolves when it ends or is stopped. */
 export async function startNarration(
   speech: Speech,
   { ownerId, text, ...options }: SpeechOptions & { ownerId: string; text: string },

@@ -1,11 +1,11 @@
-import { createFakePhotoServices } from '../../../dev/standIns/photoServices';
+import { createPhotoStandIns } from '../../../dev/standIns/photoServices';
 import { seedPhoto } from '../../../tests/support/roomFixtures';
 import { createOnboardedStore } from '../../../tests/support/stores';
 import { deleteMemberPhotos } from './deleteMemberPhotos';
 import { draftPhotoIdsValue } from './draftPhotos';
 
 it('deletes every file except those of another member', async () => {
-  const { photoFiles, photoPicker } = createFakePhotoServices();
+  const { photoFiles, photoPicker } = createPhotoStandIns();
   const [temporaryUri] = await photoPicker.pickPhotos(1);
   for (const photoId of ['current', 'deleted', 'draft', 'other-member']) {
     await photoFiles.savePhoto(photoId, temporaryUri);

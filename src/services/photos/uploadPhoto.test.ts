@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios';
 
-import { createFakePhotoServices } from '../../../dev/standIns/photoServices';
+import { createPhotoStandIns } from '../../../dev/standIns/photoServices';
 import { importPhoto, MAX_PHOTO_BYTE_COUNT } from './preparePhoto';
 import { uploadPhoto } from './uploadPhoto';
 
@@ -11,7 +11,7 @@ let encodeJpeg;
 let sourceUri;
 
 beforeEach(async () => {
-  services = createFakePhotoServices();
+  services = createPhotoStandIns();
   encodeJpeg = jest.spyOn(services.imageProcessor, 'encodeJpeg');
   [sourceUri] = await services.photoPicker.pickPhotos(1);
 });

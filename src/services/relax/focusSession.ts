@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SceneId } from '@/data/scenes';
 import type { SoundId } from '@/data/sounds';
 import { DEFAULT_FOCUS_SETTINGS, type FocusSettings } from '@/logic/relax/focusSettings';
-import { hasSound, type MixSound, toggleMixSound } from '@/logic/relax/mix';
+import { hasSound, toggleMixSound, type MixSound } from '@/logic/relax/mix';
 import { createFocusTimer, type FocusTimer } from '@/logic/relax/timer';
 import { calculateTrackVolumes } from '@/logic/relax/trackVolumes';
 import type { AudioService } from '@/services/device/audio';
@@ -62,9 +62,7 @@ export function createFocusSession(
 
   function updatePlayback(changes: Partial<FocusSessionState>): void {
     setState(changes);
-    if (getState().playbackStatus === 'stopped') {
-      return;
-    }
+    if (getState().playbackStatus === 'stopped') return;
     try {
       mixer.setTrackVolumes(calculateTrackVolumes(getState()));
     } catch (error) {
@@ -125,9 +123,7 @@ export function createFocusSession(
   function setSounds(sounds: MixSound[], { shouldPlay }: { shouldPlay: boolean }): void {
     updatePlayback({ sounds });
     // Changing the mix must not resume or stop a timer.
-    if (getState().timer) {
-      return;
-    }
+    if (getState().timer) return;
     if (sounds.length === 0) {
       stopPlayback();
     } else if (shouldPlay) {

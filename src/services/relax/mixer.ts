@@ -38,10 +38,8 @@ export function createMixer(
 
   // Reads the player instead of an event payload, which can predate the latest play or pause call.
   // It never pauses controlPlayer, because that would cancel Android's resume after a call.
-  function followControlPlayer(): void {
-    if (!controlPlayer) {
-      return;
-    }
+  function propagatePauseState(): void {
+    if (!controlPlayer) return;
     const wasPlaying = isPlaying;
     isPlaying = !controlPlayer.isPaused();
     if (isPlaying !== wasPlaying) {
@@ -81,17 +79,17 @@ export function createMixer(
     play() {
       if (!controlPlayer) {
         controlPlayer = audio.createLoopPlayer('silence', {
-          onStatusUpdate: followControlPlayer,
+          onStatusUpdate: propagatePauseState,
           onError,
         });
         controlPlayer.showOnLockScreen(LOCK_SCREEN_METADATA);
       }
       controlPlayer.play();
-      followControlPlayer();
+      propagatePauseState();
     },
     pause() {
       controlPlayer?.pause();
-      followControlPlayer();
+      propagatePauseState();
     },
     setTrackVolumes,
     stop() {

@@ -1,5 +1,5 @@
 import { addLocalDays } from '@/logic/dates';
-import { saveExercise } from '@/services/learn/programme';
+import { saveExercise } from '@/services/learn/exercises';
 import { accountStatusValue } from '@/services/sync/syncValues';
 import { grantXp, revokeXp } from '@/services/xpAwards';
 

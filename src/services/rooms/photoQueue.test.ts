@@ -3,7 +3,7 @@ import { AxiosError } from 'axios';
 import { importPhoto } from '@/services/photos/preparePhoto';
 
 import { createNetworkStandIn } from '../../../dev/standIns/network';
-import { createFakePhotoServices } from '../../../dev/standIns/photoServices';
+import { createPhotoStandIns } from '../../../dev/standIns/photoServices';
 import {
   createSuggestedSteps,
   ROOM_ID,
@@ -32,7 +32,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   store = createOnboardedStore();
   seedRoom(store);
-  services = { ...createFakePhotoServices(), network: createNetworkStandIn() };
+  services = { ...createPhotoStandIns(), network: createNetworkStandIn() };
   api = {
     post: jest.fn(async (_path, { severity = 4 }) => {
       await new Promise((resolve) => setTimeout(resolve, RESPONSE_DELAY_MS));

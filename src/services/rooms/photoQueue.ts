@@ -44,7 +44,7 @@ export function startPhotoQueue(
 ): () => void {
   const abortController = new AbortController();
   const context = { api, store, sync, services, signal: abortController.signal };
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isRunning = false;
   let isRunRequested = false;
@@ -63,15 +63,15 @@ export function startPhotoQueue(
     if (isRunRequested) {
       requestRun();
     } else if (outcome === 'retry') {
-      timer = setTimeout(runQueue, calculateBackoffMs(failureCount - 1, RETRY_BACKOFF));
+      timeoutId = setTimeout(runQueue, calculateBackoffMs(failureCount - 1, RETRY_BACKOFF));
     }
   }
 
   /** The timer coalesces the changes that one event handler makes. */
   function requestRun(): void {
     isRunRequested = true;
-    clearTimeout(timer);
-    if (!isRunning) timer = setTimeout(runQueue, 0);
+    clearTimeout(timeoutId);
+    if (!isRunning) timeoutId = setTimeout(runQueue, 0);
   }
 
   const appStateSubscription = AppState.addEventListener('change', requestRun);
@@ -84,7 +84,7 @@ export function startPhotoQueue(
 
   return () => {
     abortController.abort();
-    clearTimeout(timer);
+    clearTimeout(timeoutId);
     appStateSubscription.remove();
     unsubscribeFromNetwork();
     unsubscribeFromStore();

@@ -3,7 +3,7 @@ import { getProgress } from '@/services/xpAwards';
 import { ROOM_ID, seedRoomWithPlan } from '../../../tests/support/roomFixtures';
 import { createOnboardedStore } from '../../../tests/support/stores';
 import { abandonActivePlans } from './plans';
-import { addPlanStep, setPlanStepDone, setPlanStepSkipped } from './planSteps';
+import { addPlanStep, setPlanStepCompleted, setPlanStepSkipped } from './planSteps';
 import { deleteRoom } from './rooms';
 
 let store;
@@ -15,7 +15,7 @@ beforeEach(() => {
 });
 
 function completeAllSteps() {
-  for (const step of steps) setPlanStepDone(store, step.id, true);
+  for (const step of steps) setPlanStepCompleted(store, step.id, true);
 }
 
 function getPlanStatus() {
@@ -23,15 +23,15 @@ function getPlanStatus() {
 }
 
 it('awards the XP of a step once', () => {
-  setPlanStepDone(store, 'step-1', true);
-  setPlanStepDone(store, 'step-1', true);
+  setPlanStepCompleted(store, 'step-1', true);
+  setPlanStepCompleted(store, 'step-1', true);
 
   expect(getProgress(store).totalXp).toBe(5);
 });
 
 it('removes the XP of an uncompleted step', () => {
-  setPlanStepDone(store, 'step-1', true);
-  setPlanStepDone(store, 'step-1', false);
+  setPlanStepCompleted(store, 'step-1', true);
+  setPlanStepCompleted(store, 'step-1', false);
 
   expect(getProgress(store).totalXp).toBe(0);
 });
@@ -65,9 +65,17 @@ it('reactivates a completed plan when a step is added', () => {
 it('keeps an abandoned plan abandoned when a step is completed', () => {
   abandonActivePlans(store, ROOM_ID);
 
-  setPlanStepDone(store, 'step-1', true);
+  setPlanStepCompleted(store, 'step-1', true);
 
   expect(getPlanStatus()).toBe('abandoned');
+});
+
+it('deletes the steps of a deleted room', () => {
+  completeAllSteps();
+
+  deleteRoom(store, ROOM_ID);
+
+  expect(store.listRecords('planStep')).toEqual([]);
 });
 
 it('keeps the XP of steps when their room is deleted', () => {
@@ -75,6 +83,5 @@ it('keeps the XP of steps when their room is deleted', () => {
 
   deleteRoom(store, ROOM_ID);
 
-  expect(store.listRecords('planStep')).toEqual([]);
   expect(getProgress(store).totalXp).toBe(10);
 });

@@ -14,11 +14,15 @@ function updatePlanStatus(store: RecordStore, planId: string): void {
   if (status !== progress.plan.status) store.updateRecord('plan', planId, { status });
 }
 
-export function setPlanStepDone(store: RecordStore, stepId: string, isDone: boolean): void {
+export function setPlanStepCompleted(
+  store: RecordStore,
+  stepId: string,
+  isCompleted: boolean,
+): void {
   const step = store.getRecord('planStep', stepId);
   if (!step) return;
   if (step.isSkipped) store.updateRecord('planStep', stepId, { isSkipped: false });
-  if (isDone) grantXp(store, 'plan_step', stepId);
+  if (isCompleted) grantXp(store, 'plan_step', stepId);
   else revokeXp(store, 'plan_step', stepId);
   updatePlanStatus(store, step.planId);
 }

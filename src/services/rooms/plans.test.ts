@@ -6,7 +6,7 @@ import {
 } from '../../../tests/support/roomFixtures';
 import { createOnboardedStore } from '../../../tests/support/stores';
 import { saveSuggestedPlan } from './plans';
-import { editPlanStep, setPlanStepDone, setPlanStepSkipped } from './planSteps';
+import { editPlanStep, setPlanStepCompleted, setPlanStepSkipped } from './planSteps';
 import { getPlanProgress } from './roomQueries';
 
 const SUGGESTION = {
@@ -40,7 +40,7 @@ it('replaces an unmodified plan from the same photo', () => {
 });
 
 it.each([
-  ['completed', (step) => setPlanStepDone(store, step.id, true)],
+  ['completed', (step) => setPlanStepCompleted(store, step.id, true)],
   ['skipped', (step) => setPlanStepSkipped(store, step, true)],
   ['edited', (step) => editPlanStep(store, step, { text: 'Edited', estMinutes: 5 })],
 ])('keeps a plan in which a step was %s', (_change, changeStep) => {

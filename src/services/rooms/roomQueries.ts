@@ -10,7 +10,7 @@ import {
   type PlanStep,
 } from '@/logic/rooms/plans';
 import { getToday } from '@/services/profile';
-import { isCompleted } from '@/services/xpAwards';
+import { isSourceCompleted } from '@/services/xpAwards';
 import type { RecordStore } from '@/storage/recordStore';
 
 const EMPTY_TIMELINE: readonly RoomPhoto[] = [];
@@ -33,7 +33,7 @@ export function getPlanProgress(store: RecordStore, roomId: string): PlanProgres
   const plan = findCurrentPlan(listRoomPlans(store, roomId));
   if (!plan) return undefined;
   return calculatePlanProgress(plan, listPlanSteps(store, plan.id), (step) =>
-    isCompleted(store, 'plan_step', step.id),
+    isSourceCompleted(store, 'plan_step', step.id),
   );
 }
 

@@ -111,17 +111,21 @@ export class SessionManager {
   private async endSession(member: MemberSession, reason: SignOutReason): Promise<void> {
     const state = this.state.getState();
     if (state.status !== 'signed_in' || state.member !== member) return;
-    const keepsData = reason === 'token_revoked';
-    this.setState({ status: 'signed_out', reason, email: keepsData ? member.email : undefined });
-    this.sessionCleanup = this.cleanUpSession(member, keepsData).catch((error: unknown) =>
-      this.reportFailure(keepsData ? 'read' : 'wipe', error),
+    const shouldKeepData = reason === 'token_revoked';
+    this.setState({
+      status: 'signed_out',
+      reason,
+      email: shouldKeepData ? member.email : undefined,
+    });
+    this.sessionCleanup = this.cleanUpSession(member, shouldKeepData).catch((error: unknown) =>
+      this.reportFailure(shouldKeepData ? 'read' : 'wipe', error),
     );
     await this.sessionCleanup;
   }
 
-  private async cleanUpSession(member: MemberSession, keepsData: boolean): Promise<void> {
+  private async cleanUpSession(member: MemberSession, shouldKeepData: boolean): Promise<void> {
     await member.persister.close();
-    if (keepsData) await this.services.tokenStore.removeToken();
+    if (shouldKeepData) await this.services.tokenStore.removeToken();
     else await wipeDevice(this.services, member, member.store);
   }
 

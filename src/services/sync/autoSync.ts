@@ -20,17 +20,17 @@ export function startAutoSync(
   store: RecordStore,
   network: NetworkMonitor,
 ): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
   let isStopped = false;
 
   function scheduleSync(delayMs: number): void {
-    clearTimeout(timer);
-    if (!isStopped) timer = setTimeout(runSync, delayMs);
+    clearTimeout(timeoutId);
+    if (!isStopped) timeoutId = setTimeout(runSync, delayMs);
   }
 
   async function runSync(): Promise<void> {
-    clearTimeout(timer);
+    clearTimeout(timeoutId);
     if (await sync.syncRecords()) {
       failureCount = 0;
       scheduleSync(POLL_INTERVAL_MS);
@@ -55,7 +55,7 @@ export function startAutoSync(
 
   return () => {
     isStopped = true;
-    clearTimeout(timer);
+    clearTimeout(timeoutId);
     unsubscribeFromStore();
     unsubscribeFromNetwork();
     appStateSubscription.remove();

@@ -15,7 +15,7 @@ import { artColors } from '@/theme/artColors';
 
 import { createSlideKeyframes, type Scene } from './scene';
 
-const timerScene: Scene = {
+const TIMER_SCENE: Scene = {
   background: (
     <>
       <Stroke d="M56 118l-8 18M104 118l8 18M80 32v-8" color={artColors.stem} width={8} />
@@ -39,7 +39,7 @@ const timerScene: Scene = {
   },
 };
 
-const doorScene: Scene = {
+const DOOR_SCENE: Scene = {
   background: (
     <>
       <Path d="M26 120h60l14 32H6z" fill={artColors.sunPatch} />
@@ -60,7 +60,7 @@ const doorScene: Scene = {
   keyframes: createSlideKeyframes(-72, 8),
 };
 
-const shelfScene: Scene = {
+const SHELF_SCENE: Scene = {
   background: (
     <>
       <Sprout x={108} y={38} scale={0.45} />
@@ -84,7 +84,7 @@ const shelfScene: Scene = {
   keyframes: createSlideKeyframes(54, 30),
 };
 
-const donationScene: Scene = {
+const DONATION_SCENE: Scene = {
   background: (
     <>
       <Path d="M36 86l10-12h68l10 12z" fill={artColors.brown} />
@@ -113,7 +113,7 @@ const donationScene: Scene = {
   keyframes: createSlideKeyframes(0, -36),
 };
 
-const stallScene: Scene = {
+const STALL_SCENE: Scene = {
   background: (
     <>
       <Stroke d="M28 44v60M132 44v60" color={artColors.woodShade} width={5} />
@@ -136,7 +136,7 @@ const stallScene: Scene = {
   keyframes: createSlideKeyframes(62, -12),
 };
 
-const envelopeScene: Scene = {
+const ENVELOPE_SCENE: Scene = {
   background: (
     <>
       <Stroke
@@ -162,7 +162,7 @@ const envelopeScene: Scene = {
   keyframes: createSlideKeyframes(0, 30),
 };
 
-const photoScene: Scene = {
+const PHOTO_SCENE: Scene = {
   background: (
     <>
       <Transform x={54} y={92} rotation={-13}>
@@ -190,7 +190,7 @@ const photoScene: Scene = {
   keyframes: createSlideKeyframes(-24, 46),
 };
 
-const teacupScene: Scene = {
+const TEACUP_SCENE: Scene = {
   subject: (
     <>
       <Stroke d="M54 62q-7-8 0-15t0-15M98 62q-7-8 0-15t0-15" color={artColors.white} width={4} />
@@ -209,12 +209,12 @@ const teacupScene: Scene = {
 };
 
 export const TOPIC_SCENES: Record<TopicId, Scene> = {
-  starting: timerScene,
-  safety: doorScene,
-  organising: shelfScene,
-  'letting-go': donationScene,
-  acquiring: stallScene,
-  paper: envelopeScene,
-  memories: photoScene,
-  kindness: teacupScene,
+  starting: TIMER_SCENE,
+  safety: DOOR_SCENE,
+  organising: SHELF_SCENE,
+  'letting-go': DONATION_SCENE,
+  acquiring: STALL_SCENE,
+  paper: ENVELOPE_SCENE,
+  memories: PHOTO_SCENE,
+  kindness: TEACUP_SCENE,
 };

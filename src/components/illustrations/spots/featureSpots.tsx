@@ -1,9 +1,8 @@
 import { Circle, Path, Rect } from 'react-native-svg';
 
+import { CalmFace, Heart, Mirror, Sprout, Sun, Transform } from '@/components/illustrations/shapes';
+import { Stroke } from '@/components/illustrations/Stroke';
 import { artColors } from '@/theme/artColors';
-
-import { CalmFace, Heart, Mirror, Sprout, Sun, Transform } from '../shapes';
-import { Stroke } from '../Stroke';
 
 /** Subjects for the empty state of each feature, in a 200 × 160 view box with the floor at y = 136. */
 export const FEATURE_SPOTS = {

@@ -1,9 +1,8 @@
 import { Circle, Path, Rect } from 'react-native-svg';
 
+import { CalmFace, Heart, Sun, Transform } from '@/components/illustrations/shapes';
+import { Stroke } from '@/components/illustrations/Stroke';
 import { artColors } from '@/theme/artColors';
-
-import { CalmFace, Heart, Sun, Transform } from '../shapes';
-import { Stroke } from '../Stroke';
 
 const LANDSCAPE = (
   <>

@@ -6,7 +6,10 @@ import { Stroke } from '@/components/illustrations/Stroke';
 import { artColors } from '@/theme/artColors';
 
 /** The origin of each object is the centre of its base. `children` are drawn on top of it. */
-type ObjectProps = Placement & { color?: string; children?: ReactNode };
+interface ObjectProps extends Placement {
+  color?: string;
+  children?: ReactNode;
+}
 
 export function FloorShadow({ radius }: { radius: number }): ReactElement {
   return <Ellipse rx={radius} ry={5} fill={artColors.ink} opacity={0.14} />;

@@ -3,18 +3,18 @@ import { Ellipse, G, Path } from 'react-native-svg';
 
 import { Mirror } from '@/components/illustrations/shapes';
 import { Stroke } from '@/components/illustrations/Stroke';
+import type { SpeciesArtProps } from '@/components/pet/petAppearance';
 import { artColors } from '@/theme/artColors';
 
-import type { SpeciesArtProps } from '../petAppearance';
 import { Egg, HatchedShell } from './Egg';
 
-type AnimalProps = SpeciesArtProps & {
+interface AnimalProps extends SpeciesArtProps {
   bodyColor: string;
   markingColor: string;
   head: ReactNode;
   tail: ReactNode;
   adultMarkings: ReactNode;
-};
+}
 
 export const PROPORTIONS = {
   baby: { bodyScale: 0.7, headScale: 0.8, chinY: 142 },
@@ -32,9 +32,7 @@ export function Animal({
   tail,
   adultMarkings,
 }: AnimalProps): ReactElement {
-  if (stage === 'egg') {
-    return <Egg spotColor={bodyColor} expression={expression} />;
-  }
+  if (stage === 'egg') return <Egg spotColor={bodyColor} expression={expression} />;
   const { bodyScale, headScale, chinY } = PROPORTIONS[stage];
   const isAdult = stage === 'adult';
 

@@ -3,9 +3,9 @@ import { Ellipse, Path } from 'react-native-svg';
 
 import { Mirror } from '@/components/illustrations/shapes';
 import { Stroke } from '@/components/illustrations/Stroke';
+import type { SpeciesArtProps } from '@/components/pet/petAppearance';
 import { artColors } from '@/theme/artColors';
 
-import type { SpeciesArtProps } from '../petAppearance';
 import { Animal } from './Animal';
 import { Eyes } from './Eyes';
 

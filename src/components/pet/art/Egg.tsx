@@ -3,18 +3,17 @@ import { Circle, Ellipse, Path } from 'react-native-svg';
 
 import { Mirror } from '@/components/illustrations/shapes';
 import { Stroke } from '@/components/illustrations/Stroke';
+import type { PetExpression } from '@/components/pet/petAppearance';
 import { artColors } from '@/theme/artColors';
 
-import type { PetExpression } from '../petAppearance';
 import { Eyes } from './Eyes';
 
-export function Egg({
-  spotColor,
-  expression,
-}: {
+interface EggProps {
   spotColor: string;
   expression: PetExpression;
-}): ReactElement {
+}
+
+export function Egg({ spotColor, expression }: EggProps): ReactElement {
   return (
     <>
       <Stroke

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { Circle, Ellipse } from 'react-native-svg';
 
-import { Mirror, type Placement, Transform } from '@/components/illustrations/shapes';
+import { Mirror, Transform, type Placement } from '@/components/illustrations/shapes';
 import { Stroke } from '@/components/illustrations/Stroke';
+import type { PetExpression } from '@/components/pet/petAppearance';
 import { artColors } from '@/theme/artColors';
 
-import type { PetExpression } from '../petAppearance';
-
-type EyesProps = Placement & { expression: PetExpression; radius?: number };
+interface EyesProps extends Placement {
+  expression: PetExpression;
+  radius?: number;
+}
 
 const CLOSED_EYE_PATHS = { asleep: 'M-33 0q8 8 16 0', happy: 'M-33 3q8-11 16 0' };
 

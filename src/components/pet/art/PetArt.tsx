@@ -2,17 +2,20 @@ import type { ReactElement } from 'react';
 import { Ellipse } from 'react-native-svg';
 
 import { Transform } from '@/components/illustrations/shapes';
+import type { PetAppearance, PetExpression } from '@/components/pet/petAppearance';
 import { ACCESSORIES, type AccessorySlot } from '@/data/accessories';
 import { artColors } from '@/theme/artColors';
 
-import type { PetAppearance, PetExpression } from '../petAppearance';
 import { getAccessoryAnchors } from './accessoryAnchors';
 import { ACCESSORY_ART } from './accessoryArt';
 import { Cat } from './Cat';
 import { Dog } from './Dog';
 import { Plant } from './Plant';
 
-export type PetArtProps = PetAppearance & { expression?: PetExpression; hasShadow?: boolean };
+export interface PetArtProps extends PetAppearance {
+  expression?: PetExpression;
+  hasShadow?: boolean;
+}
 
 export const PET_VIEW_BOX = '0 0 200 200';
 

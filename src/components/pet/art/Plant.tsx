@@ -3,9 +3,9 @@ import { Ellipse, Path, Rect } from 'react-native-svg';
 
 import { Flower, Leaf, Mirror, Sprout } from '@/components/illustrations/shapes';
 import { Stroke } from '@/components/illustrations/Stroke';
+import type { SpeciesArtProps } from '@/components/pet/petAppearance';
 import { artColors } from '@/theme/artColors';
 
-import type { SpeciesArtProps } from '../petAppearance';
 import { Eyes } from './Eyes';
 
 const FOLIAGE: Record<SpeciesArtProps['stage'], ReactElement> = {

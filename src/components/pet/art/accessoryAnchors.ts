@@ -1,7 +1,7 @@
 import type { Placement } from '@/components/illustrations/shapes';
+import type { PetAppearance } from '@/components/pet/petAppearance';
 import type { AccessorySlot } from '@/data/accessories';
 
-import type { PetAppearance } from '../petAppearance';
 import { PROPORTIONS } from './Animal';
 
 type Anchors = Record<AccessorySlot, Placement>;
@@ -21,12 +21,8 @@ const EGG_ANCHORS: Anchors = {
 };
 
 export function getAccessoryAnchors({ species, stage }: PetAppearance): Anchors {
-  if (species === 'plant') {
-    return POT_ANCHORS;
-  }
-  if (stage === 'egg') {
-    return EGG_ANCHORS;
-  }
+  if (species === 'plant') return POT_ANCHORS;
+  if (stage === 'egg') return EGG_ANCHORS;
   const { headScale, chinY } = PROPORTIONS[stage];
   const eyeHeight = species === 'cat' ? 41 : 45;
   return {

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 
-type CloudProps = { x: number; y: number; scale: number; fill: string };
+interface CloudProps {
+  x: number;
+  y: number;
+  scale: number;
+  fill: string;
+}
 
 export function Cloud({ x, y, scale, fill }: CloudProps): ReactElement {
   return (

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import type { SceneId } from '@/data/scenes';
 import { useSceneColors } from '@/theme/sceneColors';
@@ -7,7 +7,10 @@ import { radii } from '@/theme/tokens';
 
 import { SceneBackdrop } from './SceneBackdrop';
 
-type SceneThumbnailProps = { sceneId: SceneId; style: StyleProp<ViewStyle> };
+interface SceneThumbnailProps {
+  sceneId: SceneId;
+  style: StyleProp<ViewStyle>;
+}
 
 export function SceneThumbnail({ sceneId, style }: SceneThumbnailProps): ReactElement {
   const { ground } = useSceneColors()[sceneId];

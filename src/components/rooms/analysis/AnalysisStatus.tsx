@@ -9,8 +9,8 @@ import { IconTile } from '@/components/common/IconTile';
 import type { ListRowContent } from '@/components/common/ListRow';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { RowText } from '@/components/common/RowText';
-import { useAnnouncement } from '@/components/common/useAnnouncement';
 import { CONSENT_MESSAGE, CONSENT_TITLE } from '@/components/rooms/capture/consentText';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useIsPhotoAvailable } from '@/hooks/rooms/useIsPhotoAvailable';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRecordStore } from '@/hooks/useRecords';
@@ -32,7 +32,7 @@ const FAILURE_MESSAGES: Record<string, string> = {
 };
 const DEFAULT_FAILURE_MESSAGE =
   'Something went wrong on our side. Your photo is saved, so you can try again.';
-// The rest of the bar stands for the analysis, which reports no progress.
+// The rest of the bar represents the analysis, which reports no progress.
 const UPLOAD_PROGRESS_SHARE = 0.8;
 
 function StatusRow({ icon, pastel, title, caption }: Required<ListRowContent>): ReactElement {
@@ -45,14 +45,13 @@ function StatusRow({ icon, pastel, title, caption }: Required<ListRowContent>): 
   );
 }
 
-/** The state of a photo that has no severity, with the actions that lead to one. */
-export function AnalysisStatus({
-  photo,
-  onRate,
-}: {
+interface AnalysisStatusProps {
   photo: RoomPhoto;
   onRate: () => void;
-}): ReactElement {
+}
+
+/** The state of a photo that has no severity, with the actions that lead to one. */
+export function AnalysisStatus({ photo, onRate }: AnalysisStatusProps): ReactElement {
   const store = useRecordStore();
   const isOnline = useIsOnline();
   const canAnalyse = useIsPhotoAvailable(photo);

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
-import { useAnnouncement } from '@/components/common/useAnnouncement';
+import { useAnnouncement } from '@/hooks/common/useAnnouncement';
 import { useTimeline } from '@/hooks/rooms/useRoomQueries';
 import { getPhotoSummary, type RatedPhoto } from '@/logic/rooms/photos';
 import { getSeverityWord, MAX_SEVERITY, SEVERITY_LEVELS } from '@/logic/rooms/severity';
@@ -17,13 +17,12 @@ const SOURCE_CAPTIONS = {
   member: 'Your own rating.',
 };
 
-export function SeveritySummary({
-  photo,
-  onAdjust,
-}: {
+interface SeveritySummaryProps {
   photo: RatedPhoto;
   onAdjust: () => void;
-}): ReactElement {
+}
+
+export function SeveritySummary({ photo, onAdjust }: SeveritySummaryProps): ReactElement {
   const styles = useStyles();
   const title = `${photo.severity} of ${MAX_SEVERITY} · ${getSeverityWord(photo.severity)}`;
   const summary = getPhotoSummary(useTimeline(photo.roomId), photo);

@@ -36,7 +36,7 @@ export function CameraControls({
         onPress={onTakePhoto}
         style={styles.shutter}
       >
-        <View style={styles.shutterCentre}>
+        <View style={styles.shutterCenter}>
           <Icon name="camera" size={28} color="onPrimary" />
         </View>
       </Touchable>
@@ -65,7 +65,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 3,
     borderColor: colors.primary,
   },
-  shutterCentre: {
+  shutterCenter: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',

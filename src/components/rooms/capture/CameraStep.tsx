@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 
 import { ErrorState } from '@/components/common/ErrorState';
@@ -40,7 +40,7 @@ export function CameraStep({ title, beforePhoto, onCapture }: CameraStepProps): 
   // A toast from the previous screen would cover the framing hint.
   useEffect(() => hideToast(), [hideToast]);
 
-  const capture = useMutation({
+  const captureMutation = useMutation({
     async mutationFn() {
       services.haptics.playTap();
       const uri = await cameraRef.current?.takePhoto();
@@ -81,10 +81,12 @@ export function CameraStep({ title, beforePhoto, onCapture }: CameraStepProps): 
       contentStyle={screenContentStyle}
       footer={
         <CameraControls
-          isShutterDisabled={cameraState !== 'ready' || capture.isPending || picker.isPicking}
+          isShutterDisabled={
+            cameraState !== 'ready' || captureMutation.isPending || picker.isPicking
+          }
           isTorchOn={isTorchOn}
           onPickPhoto={galleryAction.onPress}
-          onTakePhoto={capture.mutate}
+          onTakePhoto={captureMutation.mutate}
           onToggleTorch={() => setIsTorchOn(!isTorchOn)}
         />
       }

@@ -7,11 +7,11 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Screen } from '@/components/common/Screen';
 import { useToast } from '@/components/common/ToastProvider';
-import { useAndroidBack } from '@/components/common/useAndroidBack';
 import { AspectFitView } from '@/components/photos/AspectFitView';
 import { CropButtons } from '@/components/photos/CropButtons';
 import { CropOverlay } from '@/components/photos/CropOverlay';
 import { PhotoImage } from '@/components/photos/PhotoImage';
+import { useAndroidBack } from '@/hooks/common/useAndroidBack';
 import { useServices } from '@/hooks/useServices';
 import type { Region } from '@/logic/photos/geometry';
 import type { LocalImage } from '@/services/device/imageProcessor';
@@ -32,7 +32,7 @@ export function CropStep({ image, initialRegion, onConfirm, onBack }: CropStepPr
   const region = useSharedValue(initialRegion);
   useAndroidBack(onBack);
 
-  const crop = useMutation({
+  const cropMutation = useMutation({
     async mutationFn(cropRegion: Region) {
       const isWholeImage = cropRegion.width === 1 && cropRegion.height === 1;
       onConfirm(
@@ -53,8 +53,8 @@ export function CropStep({ image, initialRegion, onConfirm, onBack }: CropStepPr
       footer={
         <Button
           label="Use this photo"
-          loading={crop.isPending}
-          onPress={() => crop.mutate(region.get())}
+          loading={cropMutation.isPending}
+          onPress={() => cropMutation.mutate(region.get())}
         />
       }
     >

@@ -40,7 +40,7 @@ export function ComparisonSlider({
   const [announcedPercent, setAnnouncedPercent] = useState(INITIAL_PERCENT);
   const position = useSharedValue(INITIAL_PERCENT / 100);
 
-  function followPointer({ x }: { x: number }): void {
+  function handlePointer({ x }: { x: number }): void {
     'worklet';
     position.set(clampValue(x / width, 0, 1));
   }
@@ -54,9 +54,9 @@ export function ComparisonSlider({
   const panGesture = usePanGesture({
     activeOffsetX: [-6, 6],
     failOffsetY: [-12, 12],
-    onUpdate: followPointer,
+    onUpdate: handlePointer,
   });
-  const tapGesture = useTapGesture({ maxDistance: 8, onActivate: followPointer });
+  const tapGesture = useTapGesture({ maxDistance: 8, onActivate: handlePointer });
   const gesture = useCompetingGestures(panGesture, tapGesture);
   const clipStyle = useAnimatedStyle(() => ({ width: position.get() * width }));
   const dividerStyle = useAnimatedStyle(() => ({

@@ -11,11 +11,11 @@ import { clampValue } from '@/logic/numbers';
 import type { PhotoComparison } from '@/logic/rooms/photos';
 import { spacing } from '@/theme/tokens';
 
-export function SideBySide({
-  comparison: { before, after },
-}: {
+interface SideBySideProps {
   comparison: PhotoComparison;
-}): ReactElement {
+}
+
+export function SideBySide({ comparison: { before, after } }: SideBySideProps): ReactElement {
   const { formatPhotoTitle } = usePhotoLabels();
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const photos = [{ ...before, kind: 'before' } as const, after];

@@ -23,7 +23,7 @@ interface NextStepCardProps {
 }
 
 export function NextStepCard({ step, sourcePhoto }: NextStepCardProps): ReactElement {
-  const setStepDone = useStepCompletion();
+  const setStepCompleted = useStepCompletion();
   const { showToast } = useToast();
   const [isPhotoVisible, setIsPhotoVisible] = useState(false);
   const [isCooldownActive, setIsCooldownActive] = useState(false);
@@ -36,10 +36,10 @@ export function NextStepCard({ step, sourcePhoto }: NextStepCardProps): ReactEle
 
   function completeStep(): void {
     setIsCooldownActive(true);
-    setStepDone(step, true);
+    setStepCompleted(step, true);
     showToast(`Step ${step.order} done. ${formatXpReward('plan_step')}`, {
       label: 'Undo',
-      onPress: () => setStepDone(step, false),
+      onPress: () => setStepCompleted(step, false),
     });
   }
 

@@ -7,7 +7,7 @@ export function PlanProgressBar({ progress }: { progress: PlanProgress }): React
   return (
     <ProgressBar
       label="Plan progress"
-      progress={progress.doneCount / Math.max(1, progress.totalCount)}
+      progress={progress.completedCount / Math.max(1, progress.totalCount)}
     />
   );
 }

@@ -9,14 +9,13 @@ import type { PlanPreferences, Room } from '@/logic/rooms/rooms';
 
 import { PreferencesSheet } from './PreferencesSheet';
 
-/** Shows the room's plan preferences and opens their editor. */
-export function PreferencesRow({
-  room,
-  onSaved,
-}: {
+interface PreferencesRowProps {
   room: Room;
   onSaved?: () => void;
-}): ReactElement {
+}
+
+/** Shows the room's plan preferences and opens their editor. */
+export function PreferencesRow({ room, onSaved }: PreferencesRowProps): ReactElement {
   const store = useRecordStore();
   const sheet = useSheetState<void>();
 

@@ -6,16 +6,15 @@ import { useIsCompleted } from '@/hooks/useCompletion';
 import { describeStep, type PlanStep } from '@/logic/rooms/plans';
 import { formatXpReward } from '@/logic/xp';
 
-export function StepCard({
-  step,
-  onMenuPress,
-}: {
+interface StepCardProps {
   step: PlanStep;
   onMenuPress?: () => void;
-}): ReactElement {
-  const isDone = useIsCompleted('plan_step', step.id);
-  const setStepDone = useStepCompletion();
-  const isSkipped = step.isSkipped && !isDone;
+}
+
+export function StepCard({ step, onMenuPress }: StepCardProps): ReactElement {
+  const isCompleted = useIsCompleted('plan_step', step.id);
+  const setStepCompleted = useStepCompletion();
+  const isSkipped = step.isSkipped && !isCompleted;
   // The reward pill and the menu button together leave the title too little width.
   const hasRewardPill = !isSkipped && !onMenuPress;
   const rewardCaption = hasRewardPill ? '' : ` · ${formatXpReward('plan_step')}`;
@@ -24,9 +23,9 @@ export function StepCard({
     <TaskCard
       title={step.text}
       caption={isSkipped ? 'Skipped for now' : describeStep(step) + rewardCaption}
-      checked={isDone}
+      checked={isCompleted}
       rewardLabel={hasRewardPill ? formatXpReward('plan_step') : undefined}
-      onToggle={(shouldComplete) => setStepDone(step, shouldComplete)}
+      onToggle={(shouldComplete) => setStepCompleted(step, shouldComplete)}
       onMenuPress={onMenuPress}
     />
   );

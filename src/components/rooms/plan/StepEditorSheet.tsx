@@ -8,7 +8,7 @@ import { ChipGroup } from '@/components/common/ChipGroup';
 import { FormTextField } from '@/components/common/FormTextField';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useRecordStore } from '@/hooks/useRecords';
-import { type PlanStep, STEP_TEXT_MAX_LENGTH, stepFormSchema } from '@/logic/rooms/plans';
+import { MAX_STEP_TEXT_LENGTH, stepFormSchema, type PlanStep } from '@/logic/rooms/plans';
 import { MINUTES_OPTIONS } from '@/logic/rooms/preferences';
 import { addPlanStep, editPlanStep } from '@/services/rooms/planSteps';
 
@@ -54,7 +54,7 @@ export function StepEditorSheet({
         name="text"
         label="One small area"
         placeholder="For example, the top of the piano"
-        maxCodePoints={STEP_TEXT_MAX_LENGTH}
+        maxCodePoints={MAX_STEP_TEXT_LENGTH}
         enterKeyHint="done"
       />
       <AppText variant="bodyStrong">About how long?</AppText>

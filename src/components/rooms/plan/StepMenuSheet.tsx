@@ -27,7 +27,7 @@ export function StepMenuSheet({
 }: StepMenuSheetProps): ReactElement {
   const store = useRecordStore();
   const { showToast } = useToast();
-  const isDone = useIsCompleted('plan_step', step.id);
+  const isCompleted = useIsCompleted('plan_step', step.id);
   const params = { planStepId: step.id };
 
   function addStepGoal(): void {
@@ -37,7 +37,7 @@ export function StepMenuSheet({
 
   function listOptions(): SheetOption[] {
     const editOption: SheetOption = { label: 'Edit step', icon: 'pencil', onPress: onEdit };
-    if (isDone) return [editOption];
+    if (isCompleted) return [editOption];
     if (step.isSkipped) {
       return [
         {

@@ -1,8 +1,8 @@
 import { Camera as ExpoCamera, CameraView } from 'expo-camera';
-import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Camera, CameraPreviewProps } from '../camera';
+import type { Camera, CameraPreviewProps } from '@/services/device/camera';
 
 const CAPTURE_QUALITY = 0.9;
 

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { AppServices } from '../appServices';
+import type { AppServices } from '@/services/device/appServices';
+
 import { createExpoAudioService } from './audio';
 import { createExpoCamera } from './camera';
 import { createExpoFileSharing } from './fileSharing';

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileSharing } from '../fileSharing';
+import type { FileSharing } from '@/services/device/fileSharing';
 
 function getDownloadDirectory(): Directory {
   return new Directory(Paths.cache, 'downloads');

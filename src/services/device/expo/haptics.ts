@@ -1,6 +1,6 @@
-import { NotificationFeedbackType, notificationAsync, selectionAsync } from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 
-import type { Haptics } from '../haptics';
+import type { Haptics } from '@/services/device/haptics';
 
 export function createExpoHaptics(): Haptics {
   return {

@@ -1,8 +1,7 @@
-import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
 
 import { convertRegionToPixels } from '@/logic/photos/geometry';
-
-import type { ImageProcessor, JpegOptions, LocalImage } from '../imageProcessor';
+import type { ImageProcessor, JpegOptions, LocalImage } from '@/services/device/imageProcessor';
 
 async function encodeJpeg(
   sourceUri: string,

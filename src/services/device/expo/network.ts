@@ -1,7 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { createStore } from 'zustand/vanilla';
 
-import type { NetworkMonitor } from '../network';
+import type { NetworkMonitor } from '@/services/device/network';
 
 export function createExpoNetworkMonitor(): NetworkMonitor {
   const isOnline = createStore(() => true);

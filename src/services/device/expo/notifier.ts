@@ -14,13 +14,11 @@ const REMINDER_CONTENT = {
   body: 'One small step is plenty, whenever you’re ready.',
 };
 
-function toNotificationPermission({
+function convertPermissionStatus({
   status,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
-  if (status === 'granted') {
-    return 'granted';
-  }
+  if (status === 'granted') return 'granted';
   // Android 13 reports `denied` before the first prompt, so only canAskAgain identifies a refusal.
   return canAskAgain ? 'requestable' : 'blocked';
 }
@@ -55,12 +53,12 @@ export function createExpoNotifier(): Notifier {
     },
 
     async getPermission() {
-      return toNotificationPermission(await Notifications.getPermissionsAsync());
+      return convertPermissionStatus(await Notifications.getPermissionsAsync());
     },
 
     async requestPermission() {
       await createChannel();
-      return toNotificationPermission(await Notifications.requestPermissionsAsync());
+      return convertPermissionStatus(await Notifications.requestPermissionsAsync());
     },
 
     openSystemSettings: () => Linking.openSettings(),

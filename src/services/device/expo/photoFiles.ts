@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-import type { PhotoFiles } from '../photoFiles';
+import type { PhotoFiles } from '@/services/device/photoFiles';
 
 const PHOTO_EXTENSION = '.jpg';
 const DOWNLOAD_DIRECTORY_NAME = 'PhotoDownloads';

@@ -1,6 +1,6 @@
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 
-import type { PhotoPicker } from '../photoPicker';
+import type { PhotoPicker } from '@/services/device/photoPicker';
 
 export function createExpoPhotoPicker(): PhotoPicker {
   return {

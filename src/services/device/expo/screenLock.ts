@@ -7,7 +7,7 @@ import {
 } from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
-import type { ScreenLock } from '../screenLock';
+import type { ScreenLock } from '@/services/device/screenLock';
 
 const MAX_BLUR_INTENSITY = 1;
 

@@ -1,6 +1,6 @@
 import { sendSMSAsync } from 'expo-sms';
 
-import type { TextMessages } from '../textMessages';
+import type { TextMessages } from '@/services/device/textMessages';
 
 /** Uses the native composer, because an `sms:` URL has no portable syntax for a message body. */
 export function createExpoTextMessages(): TextMessages {

@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-import type { TokenStore } from '../tokenStore';
+import type { TokenStore } from '@/services/device/tokenStore';
 
 const TOKEN_KEY = 'sessionToken';
 

@@ -7,9 +7,7 @@ export function useAndroidBack(onBack: (() => void) | undefined): void {
   const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (Platform.OS !== 'android' || !isFocused || !onBack) {
-      return undefined;
-    }
+    if (Platform.OS !== 'android' || !isFocused || !onBack) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;

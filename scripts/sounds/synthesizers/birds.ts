@@ -1,4 +1,4 @@
-import { type SoundEvent, renderEvents, renderTone } from '../events';
+import { renderEvents, renderTone, type SoundEvent } from '../events';
 import { TWO_PI, type Signal, type SynthesisContext } from '../signal';
 
 interface Note {

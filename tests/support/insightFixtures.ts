@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { RecordStore } from '@/storage/recordStore';
 
+import { seedJournalEntry } from './learnFixtures';
 import { seedPhoto, seedRoom } from './roomFixtures';
 
 function createEntryFields(entryDate: string) {
@@ -9,13 +10,7 @@ function createEntryFields(entryDate: string) {
 }
 
 export function seedMood(store: RecordStore, entryDate: string, mood: number) {
-  store.saveRecord('journalEntry', {
-    ...createEntryFields(entryDate),
-    exerciseId: null,
-    answers: {},
-    text: '',
-    mood,
-  });
+  seedJournalEntry(store, { entryDate, mood });
 }
 
 /** Saves a session of 10 decisions and 1 undecided item. */

@@ -1,4 +1,4 @@
-import { cbtModules } from '@/data/modules';
+import { CBT_MODULES } from '@/data/modules';
 import { getProgress } from '@/services/xpAwards';
 
 import {
@@ -7,7 +7,7 @@ import {
   seedCompletedModules,
 } from '../../../tests/support/learnFixtures';
 import { createOnboardedStore } from '../../../tests/support/stores';
-import { saveExercise } from './programme';
+import { saveExercise } from './exercises';
 
 const reflection = getExercise(REFLECTION_ID);
 const values = { mood: 4, answers: { my_hope: 'Bake', why_it_matters: '' }, text: '' };
@@ -39,7 +39,7 @@ it('stores no answer for a skipped question', () => {
 it('completes a module on the last save, whatever the order of its exercises', () => {
   const store = createOnboardedStore();
 
-  const results = [...cbtModules[0].exercises]
+  const results = [...CBT_MODULES[0].exercises]
     .reverse()
     .map((exercise) => saveExercise(store, exercise, values));
 

@@ -1,9 +1,9 @@
-import { cbtModules, type CbtModule, type Exercise } from '@/data/modules';
+import { CBT_MODULES, type CbtModule, type Exercise } from '@/data/modules';
 import type { JournalEntry } from '@/logic/journal/entries';
 import type { EntryValues } from '@/logic/journal/entryForm';
 import type { ModuleProgress } from '@/logic/learn/moduleProgress';
 import { addJournalEntry } from '@/services/journal/entries';
-import { grantXp, isCompleted } from '@/services/xpAwards';
+import { grantXp, isSourceCompleted } from '@/services/xpAwards';
 import { hasDraft } from '@/storage/drafts';
 import type { RecordStore } from '@/storage/recordStore';
 
@@ -20,11 +20,11 @@ export function getExerciseDraftKey(exerciseId: string): string {
 
 /** Returns the ids of the completed exercises and modules. */
 export function listCompletedIds(store: RecordStore): string[] {
-  return cbtModules.flatMap(({ id: moduleId, exercises }) => {
+  return CBT_MODULES.flatMap(({ id: moduleId, exercises }) => {
     const exerciseIds = exercises
       .map(({ id }) => id)
-      .filter((id) => isCompleted(store, 'exercise', id));
-    return isCompleted(store, 'module', moduleId) ? [...exerciseIds, moduleId] : exerciseIds;
+      .filter((id) => isSourceCompleted(store, 'exercise', id));
+    return isSourceCompleted(store, 'module', moduleId) ? [...exerciseIds, moduleId] : exerciseIds;
   });
 }
 
@@ -41,10 +41,10 @@ export function findExerciseToResume(
 
 /** Grants the bonus of each module whose exercises are complete. Returns the newly awarded. */
 export function grantModuleBonuses(store: RecordStore): CbtModule[] {
-  const earnedModules = cbtModules.filter(
+  const earnedModules = CBT_MODULES.filter(
     ({ id, exercises }) =>
-      !isCompleted(store, 'module', id) &&
-      exercises.every((exercise) => isCompleted(store, 'exercise', exercise.id)),
+      !isSourceCompleted(store, 'module', id) &&
+      exercises.every((exercise) => isSourceCompleted(store, 'exercise', exercise.id)),
   );
   for (const { id } of earnedModules) {
     grantXp(store, 'module', id);

@@ -1,11 +1,11 @@
 import { applyLeakyIntegrator, renderFilteredNoise } from '../filters';
 import {
-  TWO_PI,
-  type Signal,
-  type SynthesisContext,
   applyGain,
   mixLayers,
   renderStereo,
+  TWO_PI,
+  type Signal,
+  type SynthesisContext,
 } from '../signal';
 
 // An integer frequency completes a whole number of cycles in a loop of whole seconds.
@@ -15,7 +15,7 @@ const BLADE_PASS_HZ = ROTATION_HZ * BLADE_COUNT;
 const HARMONIC_GAINS = [1, 0.8, 0.5, 0.36, 0.2, 0.14, 0.08, 0.05];
 
 /** A hum at the blade-pass frequency, air noise modulated by the blades, and a housing resonance. */
-export function synthesiseFan(context: SynthesisContext): Signal {
+export function synthesizeFan(context: SynthesisContext): Signal {
   const harmonics = HARMONIC_GAINS.map((gain, index) => ({
     gain,
     frequencyHz: BLADE_PASS_HZ * (index + 1),

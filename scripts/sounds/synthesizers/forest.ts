@@ -1,16 +1,16 @@
 import { renderImpact, renderRandomEvents } from '../events';
 import { applyReverb, renderFilteredNoise } from '../filters';
 import {
-  type Signal,
-  type SynthesisContext,
   applyGain,
   createRandomEnvelope,
   mixLayers,
+  type Signal,
+  type SynthesisContext,
 } from '../signal';
 import { renderBirds } from './birds';
 
 /** Wind, leaves that rustle with each gust, and five birds with reverberation. */
-export function synthesiseForest(context: SynthesisContext): Signal {
+export function synthesizeForest(context: SynthesisContext): Signal {
   const { getRandom } = context;
   const getGust = createRandomEnvelope(context, 0.35);
   const getFlutter = createRandomEnvelope(context, 9);

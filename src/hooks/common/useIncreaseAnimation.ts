@@ -2,12 +2,12 @@ import { useEffect, useRef } from 'react';
 import {
   Easing,
   ReduceMotion,
-  type SharedValue,
   useSharedValue,
   withTiming,
+  type SharedValue,
 } from 'react-native-reanimated';
 
-/** Returns a shared value that rests at 1 and runs from 0 to 1 each time `count` increases. */
+/** Returns a shared value that is 1 when idle and animates from 0 to 1 when `count` increases. */
 export function useIncreaseAnimation(
   count: number,
   durationMs: number,

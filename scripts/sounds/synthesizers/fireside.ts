@@ -1,11 +1,11 @@
-import { type SoundEvent, renderEvents, renderImpact, renderRandomEvents } from '../events';
+import { renderEvents, renderImpact, renderRandomEvents, type SoundEvent } from '../events';
 import { applyLeakyIntegrator, renderFilteredNoise } from '../filters';
 import {
-  type Signal,
-  type SynthesisContext,
   applyGain,
   createRandomEnvelope,
   mixLayers,
+  type Signal,
+  type SynthesisContext,
 } from '../signal';
 
 const CRACKLE_RATE_HZ = 2.6;
@@ -29,7 +29,7 @@ function createCrackle(context: SynthesisContext): SoundEvent[] {
 }
 
 /** Low flickering flames, escaping steam, small ember ticks, crackles, and occasional pops. */
-export function synthesiseFireside(context: SynthesisContext): Signal {
+export function synthesizeFireside(context: SynthesisContext): Signal {
   const { getRandom, durationSeconds } = context;
   const getFlicker = createRandomEnvelope(context, 7);
   const getSteam = createRandomEnvelope(context, 1.5);

@@ -1,15 +1,15 @@
 import { renderBubble, renderImpact, renderRandomEvents } from '../events';
 import { applyLeakyIntegrator, renderFilteredNoise } from '../filters';
 import {
-  type Signal,
-  type SynthesisContext,
   applyGain,
   createRandomEnvelope,
   mixLayers,
+  type Signal,
+  type SynthesisContext,
 } from '../signal';
 
 /** Distant rainfall, a dense layer of small drops, single near drops, and bubbles in puddles. */
-export function synthesiseRain(context: SynthesisContext): Signal {
+export function synthesizeRain(context: SynthesisContext): Signal {
   const { getRandom } = context;
   const getIntensity = createRandomEnvelope(context, 0.3);
   const distantRain = applyGain(

@@ -5,7 +5,7 @@ const NOTE_FREQUENCIES_HZ = [523.25, 659.26, 783.99];
 const NOTE_INTERVAL_SECONDS = 0.28;
 
 /** A rising C major arpeggio that has decayed after 3 seconds. */
-export function synthesiseChime(context: SynthesisContext): Signal {
+export function synthesizeChime(context: SynthesisContext): Signal {
   const notes = NOTE_FREQUENCIES_HZ.map((frequencyHz, index) => ({
     samples: renderTone(context, {
       durationSeconds: 3,

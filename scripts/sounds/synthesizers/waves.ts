@@ -1,12 +1,12 @@
 import { renderBubble, renderRandomEvents } from '../events';
 import { applyLeakyIntegrator, renderFilteredNoise } from '../filters';
 import {
-  type Envelope,
-  type Signal,
-  type SynthesisContext,
   applyGain,
   createRandomEnvelope,
   mixLayers,
+  type Envelope,
+  type Signal,
+  type SynthesisContext,
 } from '../signal';
 
 /** `position` is the fraction of the loop at which a wave breaks. The spacing is deliberately uneven. */
@@ -33,7 +33,7 @@ function createSwellEnvelope(
 }
 
 /** Distant surf, four waves that brighten as they break, and the foam that follows each one. */
-export function synthesiseWaves(context: SynthesisContext): Signal {
+export function synthesizeWaves(context: SynthesisContext): Signal {
   const getSwell = createSwellEnvelope(context, {
     delaySeconds: 0,
     attackSeconds: 1.6,
