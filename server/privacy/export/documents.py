@@ -2,6 +2,7 @@
 
 import json
 from collections.abc import Iterable, Iterator
+from pathlib import Path
 
 from django.template.loader import get_template, render_to_string
 from django.utils.text import capfirst
@@ -14,6 +15,10 @@ from journal.models import JournalEntry
 from privacy.export.photos import ExportedPhoto
 from sync.registry import RECORD_TYPES, ROW_BATCH_SIZE
 from sync.serializers import AccountStatusSerializer
+
+# `npm run generate:labels` writes this file from the app's bundled exercises.
+EXERCISE_LABELS = json.loads(Path(__file__).with_name("exercise_labels.json").read_bytes())
+MOOD_LABELS = {1: "Hard", 2: "Low", 3: "Okay", 4: "Good", 5: "Bright"}
 
 
 def list_documents(user: User, photos: list[ExportedPhoto]) -> dict[str, Iterable[str]]:
@@ -62,10 +67,24 @@ def _render_journal(user: User) -> Iterator[str]:
     yield render_to_string("privacy/export/journal_start.html", {"entry_count": entries.count()})
     entry_template = get_template("privacy/export/journal_entry.html")
     for entry in entries.iterator(ROW_BATCH_SIZE):
-        answers = [(_format_label(key), answer) for key, answer in entry.answers.items() if answer]
-        title = _format_label(entry.exercise_id or "")
-        yield entry_template.render({"entry": entry, "title": title, "answers": answers})
+        yield entry_template.render(_build_entry_context(entry))
     yield "</main>\n</body>\n</html>\n"
+
+
+def _build_entry_context(entry: JournalEntry) -> dict[str, object]:
+    """Label `entry` as the app does. An id from a newer app version is converted to words."""
+    labels = EXERCISE_LABELS.get(entry.exercise_id, {})
+    questions = labels.get("questions", {})
+    return {
+        "entry": entry,
+        "title": labels.get("title") or _format_label(entry.exercise_id or ""),
+        "mood": MOOD_LABELS[entry.mood],
+        "answers": [
+            (questions.get(answer_key) or _format_label(answer_key), answer)
+            for answer_key, answer in entry.answers.items()
+            if answer
+        ],
+    }
 
 
 def _format_label(identifier: str) -> str:

@@ -114,10 +114,17 @@ def test_journal_shows_the_date_exercise_answers_and_text(member_client):
     expected_texts = [
         "Sunday 1 March 2026",
         "Kept just in case",
-        "Evidence for",
+        "Mood:&nbsp;Good",
+        "When have you really needed one?",
         "A calm afternoon.",
     ]
     assert [text for text in expected_texts if text not in journal] == []
+
+
+def test_journal_labels_an_unknown_exercise_by_its_id(member_client):
+    push_record(member_client, "journalEntry", exerciseId="a-newer-exercise")
+
+    assert "A newer exercise" in read_journal(member_client)
 
 
 def test_journal_escapes_member_text(member_client):
