@@ -86,12 +86,25 @@ describe('rooms', () => {
   });
 
   it('moves the comparison handle by a screen reader action', async () => {
-    await renderApp({ route: `${ROOM_ROUTE}/compare`, seed: seedRoomWithAfterPhoto });
+    await renderApp({
+      route: `${ROOM_ROUTE}/compare`,
+      seed: (store, { photoFiles }) => {
+        seedRoomWithAfterPhoto(store);
+        photoFiles.getPhotoUri = async (photoId) => `file:///${photoId}.jpg`;
+      },
+    });
     const slider = await screen.findByRole('adjustable');
 
     await incrementSlider(slider);
 
     expect(slider).toHaveAccessibilityValue({ now: 75 });
+  });
+
+  it('omits the slider when a photo is only on another phone', async () => {
+    await renderApp({ route: ROOM_ROUTE, seed: seedRoomWithAfterPhoto });
+    await screen.findByText(/^From 4 to 3\./);
+
+    await waitFor(() => expect(screen.queryByRole('adjustable')).not.toBeOnTheScreen());
   });
 
   it('lists a room with its latest severity', async () => {

@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { ComparisonGuard } from '@/components/rooms/comparison/ComparisonGuard';
 import { ComparisonSlider } from '@/components/rooms/comparison/ComparisonSlider';
 import { SideBySide } from '@/components/rooms/comparison/SideBySide';
 import { RecordNotFoundScreen } from '@/components/rooms/RecordNotFoundScreen';
@@ -37,11 +38,21 @@ export function ComparisonPage(): ReactElement {
     >
       <SideBySide comparison={comparison} />
       {description !== undefined && <Notice icon="sunny" message={description} />}
-      <SectionHeader
-        title="Slide to compare"
-        caption="Drag the handle, or tap anywhere on the photo"
-      />
-      <ComparisonSlider comparison={comparison} minAspectRatio={3 / 4} />
+      <ComparisonGuard
+        comparison={comparison}
+        fallback={
+          <Notice
+            icon="phone-portrait"
+            message="A photo that wasn’t sent to Sunpatch only shows on the phone that took it."
+          />
+        }
+      >
+        <SectionHeader
+          title="Slide to compare"
+          caption="Drag the handle, or tap anywhere on the photo"
+        />
+        <ComparisonSlider comparison={comparison} minAspectRatio={3 / 4} />
+      </ComparisonGuard>
       <AppText variant="caption" color="onSurfaceVariant" align="center">
         Nothing is shared until you check it and post it.
       </AppText>

@@ -7,7 +7,9 @@ import { EmptyState } from '@/components/common/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
 import { Screen } from '@/components/common/Screen';
 import { PhotoCard } from '@/components/rooms/analysis/PhotoCard';
+import { ComparisonGuard } from '@/components/rooms/comparison/ComparisonGuard';
 import { ComparisonSlider } from '@/components/rooms/comparison/ComparisonSlider';
+import { SideBySide } from '@/components/rooms/comparison/SideBySide';
 import { PhotoTimeline } from '@/components/rooms/PhotoTimeline';
 import { NextPlanRow } from '@/components/rooms/plan/NextPlanRow';
 import { PlanSummaryCard } from '@/components/rooms/plan/PlanSummaryCard';
@@ -67,17 +69,19 @@ export function RoomPage(): ReactElement {
         />
       )}
       {comparison && (
-        <View>
-          <ComparisonSlider comparison={comparison} minAspectRatio={1} />
-          <View style={styles.expandButton}>
-            <IconButton
-              icon="expand"
-              label="See before and after"
-              variant="overlay"
-              onPress={() => router.navigate(getComparisonPath(comparison.after))}
-            />
+        <ComparisonGuard comparison={comparison} fallback={<SideBySide comparison={comparison} />}>
+          <View>
+            <ComparisonSlider comparison={comparison} minAspectRatio={1} />
+            <View style={styles.expandButton}>
+              <IconButton
+                icon="expand"
+                label="See before and after"
+                variant="overlay"
+                onPress={() => router.navigate(getComparisonPath(comparison.after))}
+              />
+            </View>
           </View>
-        </View>
+        </ComparisonGuard>
       )}
       {progress && <PlanSummaryCard progress={progress} />}
       {!hasRemainingSteps(progress) && <NextPlanRow roomId={roomId} />}
