@@ -75,6 +75,10 @@ test('plan step', async ({ page }) => {
     .waitFor();
   await captureScreen(page, 'relax/focus');
 
+  await clickButton(page, 'Add a sound');
+  await captureScreen(page, 'relax/focus-sounds');
+  await clickButton(page, 'Done');
+
   await advanceClock(page, 600);
   await page.getByText('You gave it 10 minutes').waitFor();
   await captureScreen(page, 'relax/finished');
