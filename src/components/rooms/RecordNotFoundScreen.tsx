@@ -10,7 +10,7 @@ export function RecordNotFoundScreen({ noun }: { noun: 'room' | 'photo' }): Reac
       <EmptyState
         illustration="search"
         title={`This ${noun} is no longer here`}
-        message="It may have been deleted, here or on another phone."
+        message="It may have been deleted, on this phone or another."
         action={{ label: 'Go to Rooms', onPress: () => router.dismissTo('/rooms') }}
       />
     </Screen>

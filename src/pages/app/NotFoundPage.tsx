@@ -9,7 +9,7 @@ export function NotFoundPage(): ReactElement {
     <CenteredScreen>
       <EmptyState
         illustration="search"
-        title="We can’t find that page"
+        title="We couldn’t find that page"
         message="The link may be out of date."
         action={{ label: 'Go to Home', onPress: () => router.replace('/') }}
       />
