@@ -12,7 +12,7 @@ const SCREENS = [
   { route: '/community', colorScheme: 'light' },
 ];
 
-// Run this file alone, so that the feed holds only seeded posts, then copy the result to docs/.
+// Run this file alone, so that the feed holds only seeded posts, then copy the result to docs/images.
 test('strip for the README', async ({ page }) => {
   await openApp(page, '/', await signInAccount('member@sunpatch.test'));
   await page.getByText('Today’s goals').waitFor();
