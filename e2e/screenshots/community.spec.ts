@@ -47,6 +47,30 @@ test('feed and post', async ({ page }) => {
   await captureScreen(page, 'community/reply-draft');
 });
 
+for (const [name, route] of [
+  ['community/post', `/community/posts/${crypto.randomUUID()}`],
+  ['community/my-posts', '/community/mine'],
+  ['community/blocked', '/community/blocked'],
+  ['moderation/queue', '/moderation'],
+]) {
+  test(`${name} without data`, async ({ page }) => {
+    const isListRequest = ({ origin, pathname }) =>
+      origin === getSharedServer().apiUrl && pathname !== '/sync';
+    await page.route(isListRequest, () => {});
+    await openApp(page, route, await signInAccount('moderator@sunpatch.test'));
+    await page.getByRole('button', { name: 'Back' }).waitFor();
+    await captureScreen(page, `${name}-loading`);
+
+    await page.route(isListRequest, (request) => request.fulfill({ status: 502 }));
+    await loadRoute(page, route);
+    await page.getByRole('button', { name: 'Try again' }).waitFor();
+    await captureScreen(page, `${name}-failed`);
+
+    await setOnline(page, false);
+    await captureScreen(page, `${name}-offline`);
+  });
+}
+
 test('report and block', async ({ page }) => {
   const author = await createAuthor({ displayName: LONGEST_NAME });
   const post = await createTestPost({ author, category: 'encouragement', text: 'Keep going!' });

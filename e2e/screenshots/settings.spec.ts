@@ -3,6 +3,7 @@ import { test } from '@playwright/test';
 import { createAccount } from '../../tests/support/accounts';
 import { clickButton, loadRoute, openApp, setOnline, writeStorageEntries } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
+import { choosePicture, openCamera } from '../support/photoSteps';
 
 test.beforeEach(async ({ page }) => {
   const account = await createAccount({ displayName: 'Wilhelmina Featherstonehaugh X' });
@@ -43,6 +44,39 @@ test('offline with an unsynced change', async ({ page }) => {
   await clickButton(page, 'Export my data');
   await clickButton(page, 'Make my copy');
   await captureScreen(page, 'settings/export-offline');
+});
+
+test('rejected change', async ({ page }) => {
+  await clickButton(page, 'Display name');
+  await page.getByRole('textbox').fill('Go die');
+  await clickButton(page, 'Save');
+  await clickButton(page, 'Backup and sync');
+  await page.getByText('Couldn’t be backed up', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings/sync-rejected');
+});
+
+test('full disk', async ({ page }) => {
+  await page.evaluate(() => {
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('disk full', 'QuotaExceededError');
+    };
+  });
+  // Reconnecting starts a sync, which writes its cursor.
+  await setOnline(page, false);
+  await setOnline(page, true);
+  await page.getByText('Your phone couldn’t save that').waitFor();
+  await captureScreen(page, 'settings/write-failed');
+});
+
+test('sign-out with an unsent photo', async ({ page }) => {
+  await openCamera(page);
+  await choosePicture(page, 'Take photo', 'room-full');
+  await clickButton(page, 'Use this photo');
+  await clickButton(page, 'No, keep it on my phone');
+  await page.getByText('Kept on your phone').waitFor();
+  await loadRoute(page, '/settings/sign-out');
+  await page.getByText('Photos you can save').waitFor();
+  await captureScreen(page, 'settings/sign-out-photo');
 });
 
 test('export in progress', async ({ page }) => {
