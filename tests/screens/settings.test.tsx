@@ -56,7 +56,7 @@ describe('sync status', () => {
 
     await pressButton('See details');
 
-    expect(await screen.findByText(/title.*blank/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Title: .*blank/)).toBeOnTheScreen();
   });
 });
 

@@ -86,6 +86,16 @@ describe('onboarding', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/at least 2 characters/);
   });
 
+  it('returns to the display name when the server rejects it', async () => {
+    await startOnboarding();
+    await answerOnboardingQuestions('Go die');
+
+    await pressButton('No reminder, thanks');
+
+    expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Go die');
+    expect(screen.getByRole('alert')).toHaveTextContent(/name/);
+  });
+
   it('resumes with the typed answers after a restart', async () => {
     const app = await startOnboarding();
     await fillField('Display name', 'Robin');

@@ -13,8 +13,8 @@ export async function signInThroughScreens(email, code = TEST_CODE) {
 }
 
 /** Answers every onboarding question except the last, which is the reminder. */
-export async function answerOnboardingQuestions() {
-  await fillField('Display name', 'Robin');
+export async function answerOnboardingQuestions(displayName = 'Robin') {
+  await fillField('Display name', displayName);
   await pressButton('Next');
   await pressControl('radio', 'Dog');
   await pressButton('Next');

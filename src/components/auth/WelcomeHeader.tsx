@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { WelcomeIllustration } from '@/components/illustrations/WelcomeIllustration';
+import { useIsShortLayout } from '@/hooks/common/useIsShortLayout';
 import { spacing } from '@/theme/tokens';
 
-const SHORT_WINDOW_HEIGHT = 740;
-
 export function WelcomeHeader(): ReactElement {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortLayout = useIsShortLayout();
   return (
     <View style={styles.header}>
       <View accessible role="heading" aria-label="Welcome to Sunpatch">
@@ -19,10 +18,10 @@ export function WelcomeHeader(): ReactElement {
           sunpatch
         </AppText>
       </View>
-      <WelcomeIllustration width={isShortWindow ? 180 : 320} />
-      <AppText variant={isShortWindow ? 'heading' : 'title'} align="center">
+      <WelcomeIllustration width={isShortLayout ? 180 : 320} />
+      <AppText variant={isShortLayout ? 'heading' : 'title'} align="center">
         {'Make a little room,\nat '}
-        <AppText variant={isShortWindow ? 'heading' : 'title'} color="primary">
+        <AppText variant={isShortLayout ? 'heading' : 'title'} color="primary">
           your own pace
         </AppText>
         .

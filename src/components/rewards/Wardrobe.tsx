@@ -26,7 +26,7 @@ export function Wardrobe(): ReactElement {
         ))}
       </View>
       <AppText variant="caption" color="onSurfaceVariant" align="center">
-        Something new to wear unlocks every five levels.
+        One of these unlocks every five levels, and it’s yours to keep.
       </AppText>
     </>
   );

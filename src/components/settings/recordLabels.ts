@@ -33,3 +33,11 @@ const IRREGULAR_PLURALS: Record<string, string> = {
 export function formatRecordCount(count: number, label: string): string {
   return formatCount(count, label, IRREGULAR_PLURALS[label]);
 }
+
+/** Rewrites the leading field name of a server message: "displayName: …" as "Display name: …". */
+export function formatRejectionMessage(message: string): string {
+  return message.replace(/^[\w.]+:/, (fieldPath) => {
+    const words = fieldPath.replace(/\.|(?=[A-Z])/g, ' ').toLowerCase();
+    return words.charAt(0).toUpperCase() + words.slice(1);
+  });
+}

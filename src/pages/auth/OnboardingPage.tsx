@@ -9,20 +9,21 @@ import { SpotIllustration } from '@/components/illustrations/SpotIllustration';
 import { WelcomeIllustration } from '@/components/illustrations/WelcomeIllustration';
 import { OnboardingField } from '@/components/onboarding/OnboardingField';
 import { AnimatedPet } from '@/components/pet/AnimatedPet';
+import { useIsShortLayout } from '@/hooks/common/useIsShortLayout';
 import { useDraftForm } from '@/hooks/useDraftForm';
 import { useMember } from '@/hooks/useMember';
 import { useSessionManager } from '@/hooks/useSession';
 import { onboardingFormSchema, type OnboardingFormValues } from '@/logic/onboarding';
 import { DEFAULT_REMINDER_TIME } from '@/logic/reminders/reminderTime';
 import { normalizeTimeZone } from '@/logic/timeZones';
-import { getErrorMessage } from '@/services/api/errors';
+import { getErrorMessage, getFieldErrorMessage } from '@/services/api/errors';
 import { completeOnboarding } from '@/services/session/onboarding';
 
 interface OnboardingStep {
   fieldName: keyof OnboardingFormValues;
   title: string;
   description: string;
-  renderIllustration?: (values: OnboardingFormValues) => ReactNode;
+  renderIllustration?: (values: OnboardingFormValues, isShortLayout: boolean) => ReactNode;
 }
 
 const STEPS: readonly [OnboardingStep, ...OnboardingStep[]] = [
@@ -30,7 +31,9 @@ const STEPS: readonly [OnboardingStep, ...OnboardingStep[]] = [
     fieldName: 'displayName',
     title: 'What shall we call you?',
     description: 'A nickname is fine. Other members only see it if you write in the community.',
-    renderIllustration: () => <WelcomeIllustration width={230} />,
+    renderIllustration: (_values, isShortLayout) => (
+      <WelcomeIllustration width={isShortLayout ? 120 : 230} />
+    ),
   },
   {
     fieldName: 'species',
@@ -67,6 +70,7 @@ export function OnboardingPage(): ReactElement {
 function OnboardingForm(): ReactElement {
   const member = useMember();
   const sessionManager = useSessionManager();
+  const isShortLayout = useIsShortLayout();
   const [stepIndex, setStepIndex] = useState(0);
   const { form, clearDraft } = useDraftForm<OnboardingFormValues>({
     draftKey: 'onboarding',
@@ -88,12 +92,19 @@ function OnboardingForm(): ReactElement {
       return completeOnboarding(member, { displayName, timezone, reminderTime, pet });
     },
     onSuccess: clearDraft,
+    onError: (error) => {
+      const message = getFieldErrorMessage(error, 'displayName');
+      if (!message) return;
+      form.setError('displayName', { message });
+      setStepIndex(0);
+    },
   });
   const step = STEPS[stepIndex] ?? STEPS[0];
   const isFirstStep = stepIndex === 0;
   const isLastStep = stepIndex === STEPS.length - 1;
 
   async function submitStep(): Promise<void> {
+    onboardingMutation.reset();
     if (isLastStep) onboardingMutation.mutate(form.getValues('reminderTime'));
     else if (await form.trigger(step.fieldName)) setStepIndex(stepIndex + 1);
   }
@@ -117,14 +128,14 @@ function OnboardingForm(): ReactElement {
       stepCount={STEPS.length}
       title={step.title}
       description={step.description}
-      illustration={step.renderIllustration?.(form.getValues())}
+      illustration={step.renderIllustration?.(form.getValues(), isShortLayout)}
       onBack={isFirstStep ? undefined : () => setStepIndex(stepIndex - 1)}
       onNext={submitStep}
       nextLabel={isLastStep ? 'Remind me' : 'Next'}
       nextLoading={onboardingMutation.isPending}
       secondaryAction={getSecondaryAction()}
     >
-      {onboardingMutation.isError && (
+      {isLastStep && onboardingMutation.isError && (
         <Notice tone="error" message={getErrorMessage(onboardingMutation.error)} />
       )}
       <OnboardingField

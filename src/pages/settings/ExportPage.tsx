@@ -3,6 +3,8 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
+import { ListGroup } from '@/components/common/ListGroup';
+import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { Screen } from '@/components/common/Screen';
@@ -64,8 +66,23 @@ export function ExportPage(): ReactElement {
       <PageIntroduction
         illustration="export"
         title="A copy to keep"
-        message="One ZIP file with your journal as a readable page, your photos, and everything else in your account. Anyone with the file can read it, so save it somewhere private."
+        message="It comes as one ZIP file. Anyone with the file can read it, so save it somewhere private."
       />
+      <ListGroup title="In your copy">
+        <ListRow
+          icon="journal"
+          pastel="lilac"
+          title="Your journal"
+          caption="A page to read or print"
+        />
+        <ListRow icon="images" pastel="sky" title="Your photos" caption="Every one that you sent" />
+        <ListRow
+          icon="folder-open"
+          pastel="butter"
+          title="Everything else"
+          caption="Goals, plans, posts and settings"
+        />
+      </ListGroup>
       <DeviceOnlyData
         items={{ ...items, changes: rejectedChanges }}
         title="Not in your copy"

@@ -1,4 +1,3 @@
-import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -8,10 +7,11 @@ import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/common/Screen';
 import { PageIntroduction } from '@/components/settings/PageIntroduction';
-import { RECORD_LABELS } from '@/components/settings/recordLabels';
+import { formatRejectionMessage, RECORD_LABELS } from '@/components/settings/recordLabels';
 import { useChangeCount } from '@/hooks/useChangeCount';
 import { useLocalValue } from '@/hooks/useLocalValue';
 import { useMember } from '@/hooks/useMember';
+import { useRelativeTime } from '@/hooks/useRelativeTime';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { getErrorMessage, isConnectionError } from '@/services/api/errors';
 import { listChanges } from '@/services/sync/pushBatch';
@@ -49,12 +49,7 @@ export function SyncStatusPage(): ReactElement {
         message="Sunpatch saves here first, then copies your changes to your account whenever you’re online."
       />
       <ListGroup>
-        {lastSyncedAt && (
-          <ListRow
-            title="Last synced"
-            value={formatDistanceToNow(lastSyncedAt, { addSuffix: true })}
-          />
-        )}
+        {lastSyncedAt && <LastSyncedRow lastSyncedAt={lastSyncedAt} />}
         <ListRow title="Changes waiting" value={String(pendingCount)} />
       </ListGroup>
       {rejectedChanges.length > 0 && (
@@ -66,11 +61,15 @@ export function SyncStatusPage(): ReactElement {
             <ListRow
               key={type + entry.record.id}
               title={`A ${RECORD_LABELS[type]}`}
-              caption={entry.rejectionMessage}
+              caption={formatRejectionMessage(entry.rejectionMessage ?? '')}
             />
           ))}
         </ListGroup>
       )}
     </Screen>
   );
+}
+
+function LastSyncedRow({ lastSyncedAt }: { lastSyncedAt: string }): ReactElement {
+  return <ListRow title="Last synced" value={useRelativeTime(lastSyncedAt)} />;
 }

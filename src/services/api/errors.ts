@@ -15,6 +15,10 @@ export function getErrorCode(error: unknown): string | undefined {
   return getErrorBody(error).code;
 }
 
+export function getFieldErrorMessage(error: unknown, fieldName: string): string | undefined {
+  return getErrorBody(error).fields?.[fieldName]?.[0];
+}
+
 /** Returns true if the request got no response. A timeout counts as no response. */
 export function isConnectionError(error: unknown): boolean {
   return isAxiosError(error) && !error.response;
@@ -32,6 +36,6 @@ export function getErrorMessage(
   return (
     messagesByCode[code] ??
     message ??
-    'That didn’t work just now. Nothing is lost, so please try again.'
+    'Something went wrong just now. Nothing is lost, so please try again.'
   );
 }
