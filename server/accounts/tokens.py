@@ -2,8 +2,12 @@
 
 import hashlib
 import secrets
+from functools import cache
+
+from django.db import DEFAULT_DB_ALIAS
 
 from accounts.models import AuthToken, DeletedAccountToken, User
+from core.prepared_query import Parameter, PreparedQuery
 
 
 def hash_token(token: str) -> str:
@@ -17,13 +21,17 @@ def create_token(user: User) -> str:
 
 
 def find_user_by_token(token: str) -> User | None:
-    # Every request runs this query, and building it from filters takes longer than running it.
-    users = User.objects.raw(
-        "SELECT accounts_user.* FROM accounts_user JOIN accounts_authtoken ON user_id = id"
-        " WHERE digest = %s AND NOT is_deleted",
-        [hash_token(token)],
-    )
-    return next(iter(users), None)
+    rows = _prepare_user_query().fetch_rows(digest=hash_token(token))
+    if not rows:
+        return None
+    return User.from_db(DEFAULT_DB_ALIAS, list(rows[0]), list(rows[0].values()))
+
+
+@cache
+def _prepare_user_query() -> PreparedQuery:
+    # Every request runs this query, and building and planning it take longer than running it.
+    users = User.objects.filter(auth_tokens__digest=Parameter("digest"), is_deleted=False)
+    return PreparedQuery(users.values())
 
 
 def is_deleted_account_token(token: str) -> bool:

@@ -8,10 +8,12 @@ from rest_framework.exceptions import NotFound
 from rest_framework.pagination import CursorPagination
 
 from community.access import select_blocked_ids
-from community.models import ContentState
+from community.models import ContentState, Post
 from community.pagination import PAGE_SIZE
 from community.representations import Row, select_post_rows
 from core.prepared_query import Parameter, PreparedQuery
+
+FEED_ORDER = ("-created_at", "-id")
 
 
 def fetch_feed_page(
@@ -28,7 +30,7 @@ def fetch_feed_page(
 @cache
 def _prepare_feed_query(*, category: str | None, is_own_only: bool) -> PreparedQuery:
     viewer_id, created_at, post_id = map(Parameter, ["viewer_id", "created_at", "post_id"])
-    posts = select_post_rows(viewer_id)
+    posts = Post.objects.all()
     if is_own_only:
         posts = posts.filter(author_id=viewer_id).exclude(state=ContentState.DELETED)
     else:
@@ -37,7 +39,9 @@ def _prepare_feed_query(*, category: str | None, is_own_only: bool) -> PreparedQ
     if category:
         posts = posts.filter(category=category)
     posts = posts.filter(created_at__lte=created_at).exclude(created_at=created_at, id__gte=post_id)
-    return PreparedQuery(posts.order_by("-created_at", "-id")[: PAGE_SIZE + 1])
+    # With the joins before the limit, PostgreSQL would allocate a cache for all possible authors.
+    page_ids = posts.order_by(*FEED_ORDER).values("id")[: PAGE_SIZE + 1]
+    return PreparedQuery(select_post_rows(viewer_id).filter(id__in=page_ids).order_by(*FEED_ORDER))
 
 
 def _format_cursor(row: Row) -> str:

@@ -8,6 +8,7 @@ from typing import Any
 from uuid import UUID
 
 from django.db.models import Expression, OuterRef, QuerySet
+from django.db.models.fields.json import KeyTextTransform
 
 from accounts.models import User
 from community.models import Block, ContentState, Heart, Post, Reply
@@ -19,7 +20,6 @@ MEMBER_COLUMNS = [
     "profile__display_name",
     "pet__species",
     "pet__accessories",
-    "progress_snapshot__stage",
 ]
 CONTENT_COLUMNS = [
     "id",
@@ -30,16 +30,28 @@ CONTENT_COLUMNS = [
     "created_at",
     *(f"author__{column}" for column in MEMBER_COLUMNS),
 ]
+# Selected as text, so that Python parses no JSON.
+AUTHOR_STAGE = KeyTextTransform("stage", "author__progress_snapshot")
 
 Row = dict[str, Any]
 
 # Built once, because resolving these columns and joins takes as long as running the query.
 POST_ROWS: QuerySet[Post, Row] = Post.objects.values(
-    *CONTENT_COLUMNS, "category", "reply_count", "heart_count", "has_unread_replies"
+    *CONTENT_COLUMNS,
+    "category",
+    "reply_count",
+    "heart_count",
+    "has_unread_replies",
+    pet_stage=AUTHOR_STAGE,
 )
-REPLY_ROWS: QuerySet[Reply, Row] = Reply.objects.values(*CONTENT_COLUMNS, "post_id")
+REPLY_ROWS: QuerySet[Reply, Row] = Reply.objects.values(
+    *CONTENT_COLUMNS, "post_id", pet_stage=AUTHOR_STAGE
+)
 BLOCK_ROWS: QuerySet[Block, Row] = Block.objects.filter(blocked__is_deleted=False).values(
-    "blocked_id", "created_at", *(f"blocked__{column}" for column in MEMBER_COLUMNS)
+    "blocked_id",
+    "created_at",
+    *(f"blocked__{column}" for column in MEMBER_COLUMNS),
+    pet_stage=KeyTextTransform("stage", "blocked__progress_snapshot"),
 )
 
 
@@ -109,7 +121,7 @@ def _serialize_pet(row: Row, *, relation: str) -> dict[str, object] | None:
         return None
     return {
         "species": species,
-        "stage": row[f"{relation}__progress_snapshot__stage"] or "egg",
+        "stage": row["pet_stage"] or "egg",
         "accessories": row[f"{relation}__pet__accessories"],
     }
 

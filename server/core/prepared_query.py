@@ -1,9 +1,11 @@
 """Querysets that Django compiles once per process, and PostgreSQL plans once per connection."""
 
+from collections.abc import Callable
 from typing import Any
 
 import psycopg
 from django.db import connection
+from django.db.backends.utils import CursorWrapper
 from django.db.models import QuerySet
 from django.db.models.expressions import RawSQL
 from psycopg.rows import dict_row
@@ -24,9 +26,15 @@ class PreparedQuery:
         with connection.cursor() as cursor:
             self.sql = cursor.mogrify(*queryset.query.sql_with_params())
 
-    def fetch_rows(self, **parameters: object) -> list[dict[str, Any]]:
+    def fetch_rows(self, **parameters: Any) -> list[dict[str, Any]]:
         connection.ensure_connection()
         # Django's own cursor binds parameters in the client, so it cannot prepare a statement.
         cursor = psycopg.Cursor(connection.connection, row_factory=dict_row)
-        with connection.wrap_database_errors, cursor:
-            return cursor.execute(self.sql, parameters, prepare=True, binary=True).fetchall()
+        cursor.format = psycopg.pq.Format.BINARY
+        # Django's wrapper converts errors and lets tests count the query.
+        wrap_cursor: Callable[[Any], CursorWrapper] = (
+            connection.make_debug_cursor if connection.queries_logged else connection.make_cursor
+        )
+        with wrap_cursor(cursor) as wrapped_cursor:
+            wrapped_cursor.execute(self.sql, parameters)
+            return cursor.fetchall()
